@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#4F46E5';
+
+const config: ExpoConfig = {
+  name: 'Wardmark',
+  slug: 'wardmark',
+  scheme: 'wardmark',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.wardmark', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.wardmark',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Wardmark reads your location when you check in or out, to confirm you are at the site.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Wardmark uses the camera to photograph credentials and skill evidence.',
+        photosPermission: 'Wardmark opens your photos so you can attach one to a record or chat.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;
