@@ -1,0 +1,106 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+
+import { type Colors, LIGHT_COLORS } from '@/theme/colors';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { useColors } from '@/theme/useTheme';
+
+import type { IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant =
+  | 'primary'
+  | 'secondary'
+  | 'tinted'
+  | 'plain'
+  | 'danger'
+  | 'dangerPlain'
+  | 'onPrimaryHero'
+  | 'onSuccessHero';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  size?: 'large' | 'small';
+  /** Shares a row's width with its siblings. */
+  grow?: boolean;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Replaces `label` for screen readers, when the same label repeats in a list. */
+  accessibilityLabel?: string;
+}
+
+function getVariantStyles(colors: Colors): Record<ButtonVariant, ViewStyle & { color: string }> {
+  const { tones, onSolid } = colors;
+  return {
+    primary: { backgroundColor: colors.solidPrimary, color: onSolid },
+    secondary: {
+      backgroundColor: colors.card,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      color: colors.text,
+    },
+    tinted: { backgroundColor: tones.primary.tint, color: tones.primary.text },
+    plain: { paddingHorizontal: SPACING.xs, color: tones.primary.text },
+    danger: { backgroundColor: colors.solidDanger, color: onSolid },
+    dangerPlain: { paddingHorizontal: SPACING.xs, color: tones.danger.text },
+    onPrimaryHero: { backgroundColor: onSolid, color: LIGHT_COLORS.tones.primary.text },
+    onSuccessHero: { backgroundColor: onSolid, color: LIGHT_COLORS.tones.success.text },
+  };
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  size = 'large',
+  grow,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+}: ButtonProps): ReactElement {
+  const { color, ...variantStyle } = getVariantStyles(useColors())[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      onPress={() => isLoading || onPress()}
+      disabled={disabled}
+      aria-busy={isLoading}
+      style={[
+        styles.button,
+        size === 'small' && styles.small,
+        variantStyle,
+        grow && styles.grow,
+        disabled && styles.disabled,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size="small" color={color} />}
+      {icon && !isLoading && <Ionicons aria-hidden name={icon} size={18} color={color} />}
+      <Text variant={size === 'small' ? 'label' : 'button'} align="center" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    minWidth: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  small: { minHeight: MIN_TARGET_SIZE, gap: 6 },
+  grow: { flex: 1 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,134 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+
+import { Avatar } from './Avatar';
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Divider, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  subtitleLineCount?: number;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shows this person's avatar in place of an icon. */
+  avatarName?: string;
+  leading?: ReactNode;
+  badge?: BadgeProps;
+  /** Static content at the end of the row. It replaces the chevron. */
+  trailing?: ReactNode;
+  /** A button or switch beside the row, outside the row's own press target. */
+  action?: ReactNode;
+  onPress?: () => unknown;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
+  /** Highlights the row whose detail is open beside the list. */
+  isSelected?: boolean;
+}
+
+function RowContent(props: RowProps): ReactElement {
+  const { title, subtitle, icon, avatarName, badge, trailing, isChecked } = props;
+  const isCheckbox = isChecked !== undefined;
+  const hasChevron = props.onPress && !badge && !trailing && !props.action && !isCheckbox;
+  return (
+    <>
+      {isCheckbox && (
+        <Icon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isChecked ? 'primary' : 'secondary'}
+        />
+      )}
+      {props.leading}
+      {icon && <IconTile icon={icon} tone={props.tone} />}
+      {avatarName !== undefined && <Avatar name={avatarName} />}
+      <Stack grow gap="none">
+        <Text variant="row">{title}</Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={props.subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {badge && (
+        <View style={{ maxWidth: '38%' }}>
+          <Badge {...badge} />
+        </View>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
+    </>
+  );
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, subtitle, badge, action, onPress, isChecked, isSelected } = props;
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {onPress ? (
+        <Touchable
+          label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          onPress={onPress}
+          style={styles.content}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View style={styles.content}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+export function RowDivider(): ReactElement {
+  return (
+    <View style={{ marginHorizontal: 14 }}>
+      <Divider />
+    </View>
+  );
+}
+
+/** A card of a few rows. A list that can grow uses RowList. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card flush>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={(row as ReactElement).key ?? index}>
+          {index > 0 && <RowDivider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.tones.primary.tint },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    outlineOffset: -3,
+  },
+  action: { paddingRight: SPACING.md },
+}));

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+
+import {
+  type ScreenFrame,
+  ScreenFrameContext,
+  useContentStyle,
+  useScreenFrame,
+} from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** The main action, pinned above the keyboard and the safe area. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself, as a RowList does. */
+  scroll?: boolean;
+  /** `wide` for tables and dashboards. */
+  contentWidth?: ScreenFrame['contentWidth'];
+}
+
+/** A browser scrolls a region by keyboard only if the region can take focus. */
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
+function ScreenLayout({ children, footer, scroll = true, ...header }: ScreenProps): ReactElement {
+  const { banner, hasTabBar } = useScreenFrame();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const paddingBottom = hasTabBar ? 0 : insets.bottom;
+  return (
+    // Android needs padding too: edge-to-edge stops the keyboard from resizing the window.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenHeader {...header} />
+      {banner}
+      <View style={[styles.body, !footer && { paddingBottom }]}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={SCROLL_TAB_INDEX}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={[contentStyle, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <View style={[contentStyle, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({ contentWidth = 'narrow', ...props }: ScreenProps): ReactElement {
+  const frame = useScreenFrame();
+  return (
+    <ScreenFrameContext value={{ ...frame, contentWidth }}>
+      <ScreenLayout {...props} />
+    </ScreenFrameContext>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  scroller: { outlineOffset: -2 },
+  content: { gap: SPACING.md, paddingBottom: SPACING.xl },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
+}));

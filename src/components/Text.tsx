@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { Colors, Tone } from '@/theme/colors';
+import { FONTS, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import { useColors } from '@/theme/useTheme';
+
+export type TextColor = Tone | 'title' | 'text' | 'secondary' | 'onSolid';
+
+const DEFAULT_COLORS: Partial<Record<TextVariant, TextColor>> = {
+  display: 'title',
+  figure: 'title',
+  title: 'title',
+  heading: 'title',
+  section: 'title',
+  secondary: 'secondary',
+  caption: 'secondary',
+  overline: 'secondary',
+};
+
+export function getTextColor(colors: Colors, color: TextColor): string {
+  const isTone = (name: TextColor): name is Tone => name in colors.tones;
+  return isTone(color) ? colors.tones[color].text : colors[color];
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  weight?: keyof typeof FONTS;
+  align?: TextStyle['textAlign'];
+  /** Equal-width digits, for figures that tick or line up in a column. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = DEFAULT_COLORS[variant] ?? 'text',
+  weight,
+  align,
+  tabular = variant === 'display' || variant === 'figure',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].fontSize > 20 ? 1.4 : 2}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: getTextColor(colors, color), textAlign: align, flexShrink: 1 },
+        weight && { fontFamily: FONTS[weight] },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColors } from '@/theme/useTheme';
+
+import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useInputStyles } from './FieldFrame';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A text box without a visible label. Forms use TextField. */
+export function Input({
+  label,
+  icon,
+  trailing,
+  isInvalid,
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const styles = useInputStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {icon && <Icon name={icon} size={18} color="secondary" />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        maxFontSizeMultiplier={2}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        style={[styles.text, props.multiline && { minHeight: 104, lineHeight: 22 }, style]}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          props.onBlur?.(event);
+        }}
+      />
+      {trailing ? <View style={{ marginRight: -10 }}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+interface SearchInputProps {
+  /** Also the placeholder, such as "Search sites". */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchInput({ label, value, onChange, autoFocus }: SearchInputProps): ReactElement {
+  const clearButton = (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      size={18}
+      color="secondary"
+      onPress={() => onChange('')}
+    />
+  );
+  return (
+    <Input
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChange}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={value ? clearButton : null}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { DeviceServices } from '@/device/deviceServices';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export const [DeviceContext, useDevice] = createRequiredContext<DeviceServices>('DeviceContext');

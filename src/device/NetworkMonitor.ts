@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  isConnected(): boolean;
+  subscribe(listener: () => void): () => void;
+}

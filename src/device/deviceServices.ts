@@ -1,0 +1,40 @@
+import { type Clock, systemClock } from './Clock';
+import { createFilePicker } from './createFilePicker';
+import { createFileSharer } from './createFileSharer';
+import { createMediaStore } from './createMediaStore';
+import { createNetworkMonitor } from './createNetworkMonitor';
+import { createNotificationScheduler } from './createNotificationScheduler';
+import { expoLocationProvider } from './expoLocationProvider';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
+import type { LocationProvider } from './LocationProvider';
+import type { MediaStore } from './MediaStore';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { NotificationScheduler } from './NotificationScheduler';
+
+/** The website serves educators only, and stores no records in the browser. */
+export type Surface = 'phone' | 'website';
+
+export interface DeviceServices {
+  surface: Surface;
+  clock: Clock;
+  network: NetworkMonitor;
+  location: LocationProvider;
+  notifications: NotificationScheduler;
+  media: MediaStore;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+}
+
+export function createDeviceServices(surface: Surface): DeviceServices {
+  return {
+    surface,
+    clock: systemClock,
+    network: createNetworkMonitor(),
+    location: expoLocationProvider,
+    notifications: createNotificationScheduler(),
+    media: createMediaStore(),
+    filePicker: createFilePicker(),
+    fileSharer: createFileSharer(),
+  };
+}

@@ -1,0 +1,69 @@
+import type { User } from '@domain/schemas/members';
+import type { Cohort, Site } from '@domain/schemas/program';
+import type { Rotation } from '@domain/schemas/rotations';
+import type { Competency, Skill, StudentSkill } from '@domain/schemas/skills';
+import type { MonthlySummary } from '@domain/schemas/summaries';
+
+import { useMember } from '@/contexts/MemberContext';
+import {
+  buildMembersQuery,
+  buildProgramQuery,
+  buildRotationsQuery,
+  buildStudentQuery,
+} from '@/services/queries';
+
+import type { Loadable } from './loadable';
+import { useLiveDocument, useLiveDocuments, useLiveQuery } from './useLiveData';
+
+/* Data that many screens share. Results are unsorted and include archived documents. */
+
+/** Only a student's own data is stored on the phone; an educator's can exceed AsyncStorage. */
+function useOfflineOptions(): { isAvailableOffline: boolean } {
+  return { isAvailableOffline: useMember().user.role === 'student' };
+}
+
+/** The user's own rotations, or all of them for a coordinator. */
+export function useRotations(): Loadable<Rotation[]> {
+  return useLiveQuery(buildRotationsQuery(useMember().user), useOfflineOptions());
+}
+
+/** A student's evaluators, an evaluator's students, or all members for a coordinator. */
+export function useMembers(): Loadable<User[]> {
+  return useLiveQuery(buildMembersQuery(useMember().user), useOfflineOptions());
+}
+
+/** Every site. It grows with the program, so student and evaluator screens use `useSitesById`. */
+export function useSites(): Loadable<Site[]> {
+  return useLiveQuery(buildProgramQuery(useMember().user, 'sites'));
+}
+
+export function useSitesById(ids: readonly string[] | undefined): Loadable<Site[]> {
+  return useLiveDocuments('sites', ids, useOfflineOptions());
+}
+
+/** Every cohort. Student and evaluator screens use `useCohort`. */
+export function useCohorts(): Loadable<Cohort[]> {
+  return useLiveQuery(buildProgramQuery(useMember().user, 'cohorts'));
+}
+
+export function useCohort(id: string | null | undefined): Loadable<Cohort | null> {
+  return useLiveDocument('cohorts', id, useOfflineOptions());
+}
+
+export function useCompetencies(): Loadable<Competency[]> {
+  return useLiveQuery(buildProgramQuery(useMember().user, 'competencies'), useOfflineOptions());
+}
+
+export function useSkills(): Loadable<Skill[]> {
+  return useLiveQuery(buildProgramQuery(useMember().user, 'skills'), useOfflineOptions());
+}
+
+export function useStudentSkills(studentId: string): Loadable<StudentSkill[]> {
+  const query = buildStudentQuery(useMember().user, 'studentSkills', studentId);
+  return useLiveQuery(query, useOfflineOptions());
+}
+
+export function useMonthlySummaries(studentId: string): Loadable<MonthlySummary[]> {
+  const query = buildStudentQuery(useMember().user, 'monthlySummaries', studentId);
+  return useLiveQuery(query, useOfflineOptions());
+}

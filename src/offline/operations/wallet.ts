@@ -1,0 +1,3 @@
+import type { SyncOperation } from '../syncEntry';
+
+export const WALLET_OPERATIONS: SyncOperation[] = [];

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+// SCAFFOLD
+export function NextReminderRow(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,129 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  documentId,
+  type DocumentSnapshot,
+  enableNetwork,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  type Query,
+  type QueryConstraint,
+  type QuerySnapshot,
+  type SnapshotMetadata,
+  where,
+} from 'firebase/firestore';
+
+import { type CollectionName, type DocumentOf, getCollectionPath } from '@domain/data/collections';
+import type { QuerySpec } from '@domain/data/query';
+import { parseDocument, serializeValue } from '@domain/data/serialization';
+
+import { enforceTimeout } from './errors';
+import { getFirebase } from './firebase';
+import { convertFirebaseError, rethrowFirebaseError } from './firebaseErrors';
+
+export interface Observer<T> {
+  next: (value: T) => void;
+  error: (error: unknown) => void;
+}
+
+function buildQuery<C extends CollectionName>(spec: QuerySpec<C>): Query {
+  const constraints: QueryConstraint[] = spec.where.map(([field, operator, value]) =>
+    where(field === 'id' ? documentId() : field, operator, serializeValue(field, value)),
+  );
+  if (spec.orderBy) constraints.push(orderBy(...spec.orderBy));
+  if (spec.limit !== undefined) constraints.push(limit(spec.limit));
+  const path = getCollectionPath(spec.collection, spec.threadId);
+  return query(collection(getFirebase().firestore, path), ...constraints);
+}
+
+function parseSnapshot<C extends CollectionName>(
+  collectionName: C,
+  snapshot: DocumentSnapshot,
+): DocumentOf<C> | null {
+  const fields = snapshot.data({ serverTimestamps: 'estimate' });
+  return fields ? parseDocument(collectionName, snapshot.id, fields) : null;
+}
+
+/** Omits a malformed document, so that one student's bad write cannot block an educator's list. */
+function parseSnapshots<C extends CollectionName>(
+  collectionName: C,
+  snapshots: DocumentSnapshot[],
+): DocumentOf<C>[] {
+  return snapshots.flatMap((snapshot) => {
+    try {
+      return parseSnapshot(collectionName, snapshot) ?? [];
+    } catch (error) {
+      console.error(`${snapshot.ref.path} does not match its schema`, error);
+      return [];
+    }
+  });
+}
+
+/**
+ * Ignores snapshots until one comes from the server. Offline, the SDK's empty cache reports an
+ * empty query or a missing document, which must not replace what the device has stored.
+ */
+function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata }, T>(
+  observer: Observer<T>,
+  parse: (snapshot: Snapshot) => T,
+): Observer<Snapshot> {
+  let hasServerSnapshot = false;
+  return {
+    next(snapshot) {
+      hasServerSnapshot ||= !snapshot.metadata.fromCache;
+      if (!hasServerSnapshot) return;
+      try {
+        observer.next(parse(snapshot));
+      } catch (error) {
+        observer.error(error);
+      }
+    },
+    error: (error) => observer.error(convertFirebaseError(error)),
+  };
+}
+
+export function subscribeToQuery<C extends CollectionName>(
+  spec: QuerySpec<C>,
+  observer: Observer<DocumentOf<C>[]>,
+): () => void {
+  return onSnapshot(
+    buildQuery(spec),
+    { includeMetadataChanges: true },
+    createSnapshotObserver(observer, (snapshot: QuerySnapshot) =>
+      parseSnapshots(spec.collection, snapshot.docs),
+    ),
+  );
+}
+
+export function subscribeToDocument<C extends CollectionName>(
+  collectionName: C,
+  id: string,
+  observer: Observer<DocumentOf<C> | null>,
+): () => void {
+  return onSnapshot(
+    doc(getFirebase().firestore, collectionName, id),
+    { includeMetadataChanges: true },
+    createSnapshotObserver(observer, (snapshot) => parseSnapshot(collectionName, snapshot)),
+  );
+}
+
+/** One read from the server, for an action that needs current documents. */
+export async function fetchQuery<C extends CollectionName>(
+  spec: QuerySpec<C>,
+): Promise<DocumentOf<C>[]> {
+  const request = getDocsFromServer(buildQuery(spec)).catch(rethrowFirebaseError);
+  return parseSnapshots(spec.collection, (await enforceTimeout(request)).docs);
+}
+
+export function disconnectFirestore(): Promise<void> {
+  return disableNetwork(getFirebase().firestore);
+}
+
+/** Resets the SDK's reconnect backoff, which otherwise reaches 60 s. */
+export async function reconnectFirestore(): Promise<void> {
+  await Promise.all([disconnectFirestore(), enableNetwork(getFirebase().firestore)]);
+}
