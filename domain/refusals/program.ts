@@ -1,1 +1,3 @@
-export const PROGRAM_REFUSALS = {} as const;
+export const PROGRAM_REFUSALS = {
+  already_in_program: 'You already belong to a program. Use another account to start a new one.',
+} as const;

@@ -1,1 +1,3 @@
-export {};
+export { createProgramHandler } from './createProgram';
+export { reorderSkillsHandler } from './reorderSkills';
+export { saveSkillHandler } from './saveSkill';
