@@ -438,7 +438,10 @@ service cloud.firestore {
             && (isId(data.imagePath) || (data.imagePath == null && isRequiredText(data.text, 2000)))
             && data.sentAt == request.time;
         }
-        allow read: if isParticipant(getData('threads', threadId));
+        // A participant listens before the first message has created the thread.
+        allow read: if exists(/databases/$(database)/documents/threads/$(threadId))
+          ? isParticipant(getData('threads', threadId))
+          : isMember() && request.auth.uid in threadId.split('_');
         allow create: if canSend(getAfter(/databases/$(database)/documents/threads/$(threadId)).data)
           && isValidMessage(request.resource.data);
       }

@@ -72,6 +72,7 @@ export function buildUser(fields: Fields<User, 'programId' | 'role' | 'name'>): 
     cohortMemberships: cohortId ? [{ cohortId, startDate: '2020-01-01', endDate: null }] : [],
     studentIds: [],
     evaluatorIds: [],
+    supervisedRanges: [],
     createdAt: DEFAULT_INSTANT,
     ...fields,
   };

@@ -27,6 +27,8 @@ export const userSchema = documentSchema.extend({
   studentIds: z.array(idSchema),
   /** On a student: the educators who share a rotation. */
   evaluatorIds: z.array(idSchema),
+  /** On a student: the dates of placements that have an evaluator. Routes the review queue. */
+  supervisedRanges: z.array(z.object({ startDate: dateSchema, endDate: dateSchema })).default([]),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

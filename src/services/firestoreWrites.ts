@@ -20,8 +20,14 @@ export interface BatchWriter {
 
 export type QueuedCollection = 'activities' | 'attempts' | 'sbar' | 'credentials' | 'reminders';
 
-/** Commits atomically. Rejects with RefusalError or NetworkError. */
-export async function commitWrites(addWrites: (writer: BatchWriter) => void): Promise<void> {
+/**
+ * Commits atomically. Rejects with RefusalError or NetworkError. Without a timeout, it stays
+ * pending through a network failure while the SDK retries.
+ */
+export async function commitWrites(
+  addWrites: (writer: BatchWriter) => void,
+  { hasTimeout = true } = {},
+): Promise<void> {
   const { firestore } = getFirebase();
   const batch = writeBatch(firestore);
   addWrites({
@@ -34,7 +40,8 @@ export async function commitWrites(addWrites: (writer: BatchWriter) => void): Pr
       batch.update(doc(firestore, collection, id), serializeFields(fields));
     },
   });
-  await enforceTimeout(batch.commit().catch(rethrowFirebaseError));
+  const commit = batch.commit().catch(rethrowFirebaseError);
+  await (hasTimeout ? enforceTimeout(commit) : commit);
 }
 
 /** For the sync queue: does nothing if `document.mutationId` has already been applied. */

@@ -71,6 +71,7 @@ export async function createTestProgram(database: Database, options: TestProgram
   });
   evaluator.studentIds = [student.id];
   student.evaluatorIds = [evaluator.id];
+  student.supervisedRanges = [term];
   const rotation = buildRotation(cohort, {
     siteId: site.id,
     evaluatorIds: [evaluator.id],

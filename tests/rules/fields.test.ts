@@ -1,0 +1,197 @@
+import { serverTimestamp } from 'firebase/firestore';
+
+import type { CollectionName } from '@domain/data/collections';
+
+import { createTestProgram, saveDocuments, type TestProgram } from '../support/testProgram';
+import { buildSampleDocuments, type SampleDocuments } from './sampleDocuments';
+import {
+  database,
+  deleteAs,
+  expectAllowed,
+  expectPermissionDenied,
+  readAs,
+  writeAs,
+} from './support';
+
+let testProgram: TestProgram;
+let otherProgram: TestProgram;
+let samples: SampleDocuments;
+
+beforeAll(async () => {
+  otherProgram = await createTestProgram(database);
+});
+
+beforeEach(async () => {
+  testProgram = await createTestProgram(database);
+  samples = buildSampleDocuments(testProgram);
+});
+
+const createText = (length: number) => 'a'.repeat(length);
+
+type Case = [collection: CollectionName, field: string, validValue: unknown, invalidValue: unknown];
+
+const STUDENT_CASES: Case[] = [
+  ['users', 'name', createText(100), createText(101)],
+  ['users', 'role', 'student', 'coordinator'],
+  ['users', 'studentIds', [], ['someone']],
+  ['activities', 'notes', createText(2000), createText(2001)],
+  ['activities', 'skillIds', Array(20).fill('id'), Array(21).fill('id')],
+  ['activities', 'ageGroup', 'child', 'toddler'],
+  ['activities', 'status', 'submitted', 'verified'],
+  ['attempts', 'status', 'submitted', 'verified'],
+  ['attempts', 'setting', 'lab', 'home'],
+  ['attempts', 'date', '2027-03-09', '03/09/2027'],
+  ['sbar', 'assessment', 'Stable', ' '],
+  ['sbar', 'situation', createText(2000), createText(2001)],
+  ['sbar', 'status', 'submitted', 'reviewed'],
+  ['credentials', 'issuer', createText(100), createText(101)],
+  ['credentials', 'filePaths', ['front', 'back'], ['front', 'back', 'third']],
+  ['reminders', 'weekdays', [0, 6], [7]],
+  ['reminders', 'leadMin', 1440, 1441],
+];
+
+const COORDINATOR_CASES: Case[] = [
+  ['programs', 'lateThresholdMin', 240, 241],
+  ['programs', 'discipline', 'nursing', 'dental'],
+  ['programs', 'holidays', ['2027-03-15'], ['spring break']],
+  ['programs', 'activityTypes', Array(50).fill('a'), Array(51).fill('a')],
+  ['sites', 'radiusM', 50, 49],
+  ['sites', 'radiusM', 500, 501],
+  ['sites', 'lat', 90, 91],
+  ['cohorts', 'endDate', '2027-01-01', '2026-12-31'],
+  ['competencies', 'code', createText(30), createText(31)],
+  ['lectures', 'title', createText(120), createText(121)],
+  ['sbarAssignments', 'instructions', createText(2000), createText(2001)],
+];
+
+describe.each([
+  ['student', STUDENT_CASES],
+  ['coordinator', COORDINATOR_CASES],
+] as const)('a %s', (role, cases) => {
+  test.each(cases)(
+    'can write only a valid %s.%s',
+    async (name, field, validValue, invalidValue) => {
+      const caller = testProgram[role];
+      await expectPermissionDenied(
+        writeAs(caller, name, { ...samples[name], [field]: invalidValue }),
+      );
+      await expectAllowed(writeAs(caller, name, { ...samples[name], [field]: validValue }));
+    },
+  );
+
+  const names = [...new Set(cases.map(([name]) => name))];
+
+  test.each(names)('cannot add an unknown field to %s', async (name) => {
+    await expectPermissionDenied(
+      writeAs(testProgram[role], name, { ...samples[name], isPaid: true }),
+    );
+  });
+
+  test.each(names)('cannot write %s with another programId', async (name) => {
+    const document = { ...samples[name], programId: otherProgram.program.id };
+    await expectPermissionDenied(writeAs(testProgram[role], name, document));
+  });
+});
+
+describe.each(['activities', 'sbar'] as const)('a draft in %s', (name) => {
+  beforeEach(() => saveDocuments(database, name, { ...samples[name], status: 'draft' }));
+
+  test('can be submitted by its student', () =>
+    expectAllowed(writeAs(testProgram.student, name, samples[name])));
+  test('can be deleted by its student', () =>
+    expectAllowed(deleteAs(testProgram.student, name, samples[name])));
+  test('is hidden from the evaluator', () =>
+    expectPermissionDenied(readAs(testProgram.evaluator, name, samples[name])));
+  test('is hidden from the coordinator', () =>
+    expectPermissionDenied(readAs(testProgram.coordinator, name, samples[name])));
+});
+
+describe.each([
+  ['activities', 'verified'],
+  ['attempts', 'verified'],
+  ['sbar', 'reviewed'],
+] as const)('a decided form in %s', (name, lockedStatus) => {
+  test('can be resubmitted when returned', async () => {
+    await saveDocuments(database, name, { ...samples[name], status: 'returned' });
+    await expectAllowed(writeAs(testProgram.student, name, samples[name]));
+  });
+
+  test(`cannot be resubmitted when ${lockedStatus}`, async () => {
+    await saveDocuments(database, name, { ...samples[name], status: lockedStatus } as never);
+    await expectPermissionDenied(writeAs(testProgram.student, name, samples[name]));
+  });
+});
+
+test('an attempt cannot name a skill of another program', async () => {
+  const attempt = { ...samples.attempts, skillId: otherProgram.skill.id };
+  await expectPermissionDenied(writeAs(testProgram.student, 'attempts', attempt));
+});
+
+test('an attempt cannot have evidence when the program turns photos off', async () => {
+  await saveDocuments(database, 'programs', {
+    ...testProgram.program,
+    allowsEvidencePhotos: false,
+  });
+  const attempt = { ...samples.attempts, evidencePath: 'photo' };
+  await expectPermissionDenied(writeAs(testProgram.student, 'attempts', attempt));
+});
+
+describe('an evaluation', () => {
+  const readAt = Date.parse('2027-01-05T12:00:00Z');
+  beforeEach(() => saveDocuments(database, 'evaluations', samples.evaluations));
+
+  test('can be marked read by its student', () =>
+    expectAllowed(writeAs(testProgram.student, 'evaluations', { ...samples.evaluations, readAt })));
+  test('cannot be marked read by its evaluator', () =>
+    expectPermissionDenied(
+      writeAs(testProgram.evaluator, 'evaluations', { ...samples.evaluations, readAt }),
+    ));
+  test('cannot have its rating changed by its student', () =>
+    expectPermissionDenied(
+      writeAs(testProgram.student, 'evaluations', { ...samples.evaluations, readAt, rating: 4 }),
+    ));
+});
+
+describe('a lecture that has started', () => {
+  const times = {
+    startsAt: Date.parse('2020-01-06T14:00:00Z'),
+    endsAt: Date.parse('2020-01-06T15:00:00Z'),
+  };
+  const updateLecture = (changes: object) =>
+    writeAs(testProgram.coordinator, 'lectures', { ...samples.lectures, ...times, ...changes });
+  beforeEach(() => saveDocuments(database, 'lectures', { ...samples.lectures, ...times }));
+
+  test('can be renamed', () => expectAllowed(updateLecture({ title: 'Review' })));
+  test('can be cancelled', () => expectAllowed(updateLecture({ cancelled: true })));
+  test('cannot be moved', () =>
+    expectPermissionDenied(updateLecture({ endsAt: times.endsAt + 60_000 })));
+});
+
+describe('chat', () => {
+  const sendMessage = (changes: object) =>
+    writeAs(testProgram.student, 'messages', {
+      ...samples.messages,
+      sentAt: serverTimestamp(),
+      ...changes,
+    });
+  beforeEach(() => saveDocuments(database, 'threads', samples.threads));
+
+  test('accepts a message of 2,000 characters', () =>
+    expectAllowed(sendMessage({ text: createText(2000) })));
+  test('refuses a message of 2,001 characters', () =>
+    expectPermissionDenied(sendMessage({ text: createText(2001) })));
+  test('refuses a message sent as the other participant', () =>
+    expectPermissionDenied(sendMessage({ senderId: testProgram.evaluator.id })));
+  test('refuses a backdated message', () => expectPermissionDenied(sendMessage({ sentAt: 0 })));
+
+  test('refuses a thread between people who share no rotation', async () => {
+    const { student, unassignedEvaluator } = testProgram;
+    const thread = {
+      ...samples.threads,
+      id: `${student.id}_${unassignedEvaluator.id}`,
+      evaluatorId: unassignedEvaluator.id,
+      lastMessageAt: serverTimestamp(),
+    };
+    await expectPermissionDenied(writeAs(student, 'threads', thread));
+  });
+});
