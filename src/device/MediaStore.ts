@@ -4,4 +4,20 @@ export interface MediaStore {
   /** Returns the URL of a local copy. */
   getUrl(path: string): Promise<string>;
   remove(path: string): Promise<void>;
+
+  /**
+   * The first half of `put`, which needs no network: copies the file to durable storage and
+   * returns its final path. `getUrl` accepts the path at once.
+   */
+  stage(localUri: string, contentType: string): Promise<string>;
+  /** The second half of `put`. Does nothing for a path that is already uploaded. */
+  upload(path: string, threadId?: string): Promise<void>;
+  /** From 0 to 1 while `path` uploads, and otherwise null. */
+  getUploadProgress(path: string): number | null;
+  subscribeToProgress(listener: () => void): () => void;
+
+  /** Keeps durable copies of exactly these files, downloading the missing ones. */
+  keepOffline(paths: readonly string[]): Promise<void>;
+  /** For sign-out. Staged files stay, because unsent entries wait for their user. */
+  clearCache(): Promise<void>;
 }

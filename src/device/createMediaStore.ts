@@ -1,9 +1,9 @@
+import { callableMediaServer } from '@/services/media';
+
+import { CachingMediaStore } from './CachingMediaStore';
+import { openMediaDirectory } from './localFiles';
 import type { MediaStore } from './MediaStore';
 
-// SCAFFOLD
 export function createMediaStore(): MediaStore {
-  return {
-    cancelAll: async () => undefined,
-    getPermission: async () => 'denied',
-  } as unknown as MediaStore;
+  return new CachingMediaStore(callableMediaServer, openMediaDirectory);
 }

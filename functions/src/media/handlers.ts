@@ -1,1 +1,3 @@
-export {};
+export { deleteMediaHandler } from './deleteMedia';
+export { downloadMediaHandler } from './downloadMedia';
+export { uploadMediaHandler } from './uploadMedia';

@@ -1,0 +1,41 @@
+import { DELETE_MEDIA, DOWNLOAD_MEDIA, UPLOAD_MEDIA } from '@domain/callables/media';
+import { countBase64Bytes, splitBase64 } from '@domain/media/chunks';
+
+import { callFunction } from './functions';
+
+/** Long enough for a 10 MB PDF on a weak mobile connection. */
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+export interface UploadRequest {
+  path: string;
+  contentBase64: string;
+  threadId?: string;
+  /** Receives the stored share of the file, from 0 to 1. */
+  onProgress: (ratio: number) => void;
+}
+
+/** Where MediaStore keeps files for other devices. Every method is idempotent. */
+export interface MediaServer {
+  upload(request: UploadRequest): Promise<void>;
+  /** Returns the content as base64. */
+  download(path: string): Promise<string>;
+  remove(path: string): Promise<void>;
+}
+
+export const callableMediaServer: MediaServer = {
+  async upload({ path, contentBase64, threadId, onProgress }) {
+    const byteCount = countBase64Bytes(contentBase64);
+    const chunks = splitBase64(contentBase64);
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+      const request = { path, threadId, byteCount, chunkIndex, contentBase64: chunk };
+      await callFunction(UPLOAD_MEDIA, request, TRANSFER_TIMEOUT_MS);
+      onProgress((chunkIndex + 1) / chunks.length);
+    }
+  },
+  async download(path) {
+    return (await callFunction(DOWNLOAD_MEDIA, { path }, TRANSFER_TIMEOUT_MS)).contentBase64;
+  },
+  async remove(path) {
+    await callFunction(DELETE_MEDIA, { path });
+  },
+};
