@@ -1,1 +1,15 @@
-export const CHECK_IN_REFUSALS = {} as const;
+export const CHECK_IN_REFUSALS = {
+  out_of_radius: 'You are {distance} from the site. Give a reason to check in from here.',
+  no_position: 'Your location wasn’t found. Give a reason to check in without it.',
+  outside_placement: 'That day isn’t part of the placement on {name}.',
+  outside_cohort: 'This lecture is for another cohort.',
+  lecture_cancelled: 'This lecture was cancelled.',
+  lecture_not_open: 'Check-in opens {time}, 15 minutes before the lecture starts.',
+  lecture_ended: 'Check-in closed when the lecture ended at {time}.',
+  lecture_already_attended: 'There is already a check-in for this lecture.',
+  already_checked_in: 'You’re still checked in to {name}. Check out first.',
+  overlapping_check_in: 'These times overlap the check-in to {name} on {time}.',
+  check_out_before_check_in: 'The check-out time can’t be before the check-in time.',
+  check_in_auto_closed: 'This check-in closed by itself at {time}. Request a correction.',
+  check_in_already_decided: 'This check-in has already been reviewed, so its times are set.',
+} as const;

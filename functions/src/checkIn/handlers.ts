@@ -1,1 +1,2 @@
-export {};
+export { closeCheckInHandler } from './closeCheckIn';
+export { createCheckInHandler } from './createCheckIn';
