@@ -26,6 +26,8 @@ export interface RowProps {
   badge?: BadgeProps;
   /** Static content at the end of the row. It replaces the chevron. */
   trailing?: ReactNode;
+  /** What a screen reader announces for `trailing`. */
+  trailingLabel?: string;
   /** A button or switch beside the row, outside the row's own press target. */
   action?: ReactNode;
   onPress?: () => unknown;
@@ -77,7 +79,7 @@ export function Row(props: RowProps): ReactElement {
     <View style={[styles.row, isSelected && styles.selected]}>
       {onPress ? (
         <Touchable
-          label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
+          label={[title, subtitle, badge?.label, props.trailingLabel].filter(Boolean).join(', ')}
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           onPress={onPress}

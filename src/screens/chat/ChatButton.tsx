@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
 
-// SCAFFOLD
-export function ChatButton(): ReactElement | null {
-  return null;
+import { IconButton } from '@/components/IconButton';
+import { useAppNavigation } from '@/navigation/params';
+
+import { useUnreadMessageCount } from './useUnreadMessageCount';
+
+export function ChatButton(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon="chatbubble-outline"
+      label="Chat"
+      unreadCount={useUnreadMessageCount()}
+      onPress={() => navigation.navigate('Threads')}
+    />
+  );
 }

@@ -1,4 +1,7 @@
-// SCAFFOLD
+import { sumBy } from '@domain/data/lists';
+
+import { useThreads } from './useThreads';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return sumBy(useThreads().data ?? [], (thread) => thread.unreadCount);
 }
