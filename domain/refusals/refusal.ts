@@ -1,3 +1,4 @@
+import { ACCOUNT_REFUSALS } from './account';
 import { ATTENDANCE_REFUSALS } from './attendance';
 import { CHECK_IN_REFUSALS } from './checkIn';
 import { COMMON_REFUSALS } from './common';
@@ -11,6 +12,7 @@ import { REVIEW_REFUSALS } from './review';
 /** Text for the user by reason. `{name}` is replaced by the refusal's parameter of that name. */
 const REFUSAL_TEXTS = {
   ...COMMON_REFUSALS,
+  ...ACCOUNT_REFUSALS,
   ...ATTENDANCE_REFUSALS,
   ...CHECK_IN_REFUSALS,
   ...MEDIA_REFUSALS,

@@ -1,4 +1,5 @@
 /* Every callable handler, without its Firebase trigger. */
+export * from './account/handlers';
 export * from './attendance/handlers';
 export * from './checkIn/handlers';
 export * from './media/handlers';

@@ -1,3 +1,4 @@
+export * from './account/triggers';
 export * from './attendance/triggers';
 export * from './checkIn/triggers';
 export * from './media/triggers';

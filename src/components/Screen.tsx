@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a RowList does. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** `wide` for tables and dashboards. */
   contentWidth?: ScreenFrame['contentWidth'];
 }
@@ -26,7 +27,13 @@ export interface ScreenProps extends ScreenHeaderProps {
 /** A browser scrolls a region by keyboard only if the region can take focus. */
 const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
-function ScreenLayout({ children, footer, scroll = true, ...header }: ScreenProps): ReactElement {
+function ScreenLayout({
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  ...header
+}: ScreenProps): ReactElement {
   const { banner, hasTabBar } = useScreenFrame();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
@@ -40,6 +47,7 @@ function ScreenLayout({ children, footer, scroll = true, ...header }: ScreenProp
       <View style={[styles.body, !footer && { paddingBottom }]}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={SCROLL_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}

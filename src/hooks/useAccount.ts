@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { loadCachedAccount, saveCachedAccount } from '@/offline/cachedAccount';
+import { cancelNotifications } from '@/offline/notificationSchedule';
 import { clearResults } from '@/offline/storedResults';
 import { type Account, subscribeToAccount } from '@/services/auth';
 
@@ -10,7 +11,7 @@ import { type Account, subscribeToAccount } from '@/services/auth';
  * restore the user on a network that does not respond.
  */
 export function useAccount(): Account | null | undefined {
-  const { notifications } = useDevice();
+  const device = useDevice();
   const [account, setAccount] = useState<Account | null>();
 
   useEffect(() => {
@@ -27,8 +28,9 @@ export function useAccount(): Account | null | undefined {
   useEffect(() => {
     if (account !== null) return;
     void clearResults();
-    void notifications.cancelAll();
-  }, [account, notifications]);
+    void device.media.clearCache();
+    void cancelNotifications(device);
+  }, [account, device]);
 
   return account;
 }

@@ -3,7 +3,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import { COLLECTION_SCHEMAS, type CollectionName } from '@domain/data/collections';
 
 import { type CallerName, createCallers } from '../support/callers';
-import { buildSampleDocuments, type SampleDocuments } from './sampleDocuments';
+import { buildSampleDocuments, type SampleDocuments } from '../support/sampleDocuments';
 import { database, deleteAs, isAllowed, queryAs, readAs, writeAs } from './support';
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;

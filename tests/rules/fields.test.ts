@@ -3,7 +3,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import type { CollectionName } from '@domain/data/collections';
 
 import { createTestProgram, saveDocuments, type TestProgram } from '../support/testProgram';
-import { buildSampleDocuments, type SampleDocuments } from './sampleDocuments';
+import { buildSampleDocuments, type SampleDocuments } from '../support/sampleDocuments';
 import {
   database,
   deleteAs,

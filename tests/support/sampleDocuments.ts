@@ -10,7 +10,7 @@ import {
 import type { CollectionName, DocumentOf } from '@domain/data/collections';
 import { getRotationSession } from '@domain/schedule/sessions';
 
-import type { TestProgram } from '../support/testProgram';
+import type { TestProgram } from './testProgram';
 
 export type SampleDocuments = { [C in CollectionName]: DocumentOf<C> };
 

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { formatCount } from '@domain/text';
+
+import type { BadgeProps } from '@/components/Badge';
+import { Row, RowGroup, type RowProps } from '@/components/Row';
+import { SYNC_BADGES } from '@/components/syncBadges';
+import { useDevice } from '@/contexts/DeviceContext';
+import type { LocationPermission } from '@/device/LocationProvider';
+import { type PermissionSource, usePermission } from '@/hooks/usePermission';
+import { useAllSyncEntries } from '@/hooks/useSyncEntries';
+import { useAppNavigation } from '@/navigation/params';
+
+const PERMISSION_BADGES: Record<LocationPermission, BadgeProps> = {
+  granted: { label: 'Allowed', tone: 'success' },
+  undetermined: { label: 'Allow', tone: 'primary' },
+  denied: { label: 'Blocked', tone: 'danger' },
+  approximate: { label: 'Approximate', tone: 'warning' },
+  services_off: { label: 'Turned off', tone: 'warning' },
+};
+
+function PermissionRow({
+  source,
+  ...rowProps
+}: RowProps & { source: PermissionSource<LocationPermission> }): ReactElement {
+  const { permission, requestPermission } = usePermission(source);
+  return (
+    <Row
+      {...rowProps}
+      badge={permission && PERMISSION_BADGES[permission]}
+      onPress={permission === 'undetermined' ? requestPermission : () => Linking.openSettings()}
+    />
+  );
+}
+
+function SyncRow(): ReactElement {
+  const navigation = useAppNavigation();
+  const unsent = useAllSyncEntries().filter((entry) => entry.status !== 'synced');
+  const { status = 'synced' } =
+    unsent.find((entry) => entry.status === 'refused') ?? unsent[0] ?? {};
+  return (
+    <Row
+      icon="sync"
+      tone="info"
+      title="Sync"
+      subtitle={
+        unsent.length === 0
+          ? 'Everything is saved'
+          : `${formatCount(unsent.length, 'entry')} not sent yet`
+      }
+      badge={SYNC_BADGES[status]}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}
+
+export function DeviceRows({ isStudent }: { isStudent: boolean }): ReactElement {
+  const { location, notifications, surface } = useDevice();
+  const isPhone = surface === 'phone';
+  return (
+    <RowGroup>
+      {isPhone && (
+        <PermissionRow
+          source={location}
+          icon="location"
+          tone="success"
+          title="Location"
+          subtitle={isStudent ? 'To check you in and out' : 'Only to place a site'}
+        />
+      )}
+      {isStudent && (
+        <PermissionRow
+          source={notifications}
+          icon="notifications"
+          tone="warning"
+          title="Notifications"
+          subtitle="Reminders and expiring cards"
+        />
+      )}
+      <SyncRow />
+    </RowGroup>
+  );
+}
