@@ -17,6 +17,6 @@ export function createFakeDeviceServices(
     network: createFakeNetworkMonitor(settings, real.network),
     location: createFakeLocationProvider(settings, real.location),
     notifications: createFakeNotificationScheduler(settings, real.notifications),
-    media: createFakeMediaStore(settings, real.media),
+    media: createFakeMediaStore(settings),
   };
 }
