@@ -1,1 +1,3 @@
-export const REPORT_REFUSALS = {} as const;
+export const REPORT_REFUSALS = {
+  export_too_large: 'These dates have more than {maxRowCount} check-ins. Export a shorter range.',
+} as const;

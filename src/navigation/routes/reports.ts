@@ -1,9 +1,13 @@
+import type { ReportFilters } from '@domain/reports/reportSchema';
+
+import { NeedsAttentionScreen } from '@/screens/reports/NeedsAttentionScreen';
 import { SkillsMatrixScreen } from '@/screens/reports/SkillsMatrixScreen';
 
 import type { RouteTable } from '../routeTable';
 
 export type ReportsParams = {
-  SkillsMatrix: { cohortId?: string } | undefined;
+  SkillsMatrix: Partial<ReportFilters> | undefined;
+  NeedsAttention: undefined;
 };
 
 export const REPORT_ROUTES: RouteTable<ReportsParams> = {
@@ -12,5 +16,11 @@ export const REPORT_ROUTES: RouteTable<ReportsParams> = {
     title: 'Skills matrix',
     roles: ['coordinator'],
     component: SkillsMatrixScreen,
+  },
+  NeedsAttention: {
+    path: 'needs-attention',
+    title: 'Needs attention',
+    roles: ['coordinator'],
+    component: NeedsAttentionScreen,
   },
 };

@@ -1,8 +1,76 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { getSkillsMatrixCallable } from '@domain/callables/reports';
+import type { SkillsMatrix } from '@domain/reports/reportSchema';
+import { formatDate } from '@domain/time/format';
 
-// SCAFFOLD
+import { EmptyState } from '@/components/EmptyState';
+import { Stack } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { useContentStyle } from '@/components/ScreenFrame';
+import { useAppNavigation } from '@/navigation/params';
+
+import { FilterBar } from './FilterBar';
+import { MatrixGrid } from './MatrixGrid';
+import { NoCohortState, NoStudentsState, StaleNotice } from './ReportStates';
+import { useFreshQuery } from './useFreshQuery';
+import { type ReportSelection, useReportSelection } from './useReportSelection';
+
+function NoSkillsState(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="ribbon"
+      title="No skills to show"
+      message="Add skills to your competencies, and each student’s progress will appear here."
+      action={{ label: 'Open competencies', onPress: () => navigation.navigate('Competencies') }}
+    />
+  );
+}
+
+function CohortMatrix({ selection }: { selection: ReportSelection }): ReactElement {
+  const matrix = useFreshQuery(getSkillsMatrixCallable, selection.filters);
+
+  function renderMatrix(data: SkillsMatrix): ReactElement {
+    if (data.students.length === 0) return <NoStudentsState />;
+    if (data.skills.length === 0) return <NoSkillsState />;
+    // Another set of skills starts again on its first page.
+    return <MatrixGrid key={data.skills.map(({ skillId }) => skillId).join()} matrix={data} />;
+  }
+
+  return (
+    <>
+      <FilterBar selection={selection} />
+      <StaleNotice loadable={matrix} />
+      <Loaded loadable={matrix}>{renderMatrix}</Loaded>
+    </>
+  );
+}
+
+function Gutter({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <Stack grow style={useContentStyle()}>
+      {children}
+    </Stack>
+  );
+}
+
 export function SkillsMatrixScreen(): ReactElement {
-  return <Screen title="SkillsMatrixScreen">{null}</Screen>;
+  const selection = useReportSelection();
+  const endDate = selection.data?.filters.endDate;
+  return (
+    <Screen
+      title="Skills matrix"
+      subtitle={endDate && `Verified attempts up to ${formatDate(endDate, 'full')}`}
+      contentWidth="wide"
+      scroll={false}
+    >
+      <Gutter>
+        <Loaded loadable={selection}>
+          {(data) => (data ? <CohortMatrix selection={data} /> : <NoCohortState />)}
+        </Loaded>
+      </Gutter>
+    </Screen>
+  );
 }

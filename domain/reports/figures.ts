@@ -1,0 +1,59 @@
+import { formatCount, formatNumber, formatPercent } from '../text';
+import { formatHours } from '../time/format';
+import type { Report, ReportFigures, StudentRow } from './reportSchema';
+
+/* The wording and rounding of each figure, shared by the screen and the exports. */
+
+export const STUDENT_STATUS_LABELS: Record<StudentRow['status'], string> = {
+  on_track: 'On track',
+  behind_pace: 'Behind pace',
+  left: 'Left cohort',
+};
+
+type SkillCounts = Pick<ReportFigures, 'completedSkillCount' | 'requiredSkillCount'>;
+
+/** Null when no skill is required. */
+export function calculateCompletionRate(counts: SkillCounts): number | null {
+  const { completedSkillCount, requiredSkillCount } = counts;
+  return requiredSkillCount === 0 ? null : completedSkillCount / requiredSkillCount;
+}
+
+/** "14 of 22". */
+export function formatSkillCounts(counts: SkillCounts): string {
+  const { completedSkillCount, requiredSkillCount } = counts;
+  return `${formatNumber(completedSkillCount)} of ${formatNumber(requiredSkillCount)}`;
+}
+
+export interface HeadlineFigure {
+  title: string;
+  value: string;
+  caption: string;
+}
+
+export function listHeadlineFigures({ totals, students }: Report): HeadlineFigure[] {
+  const classroomHours = formatHours(totals.verifiedMinutesBySiteType.classroom);
+  const pendingHours = formatHours(totals.pendingMinutes);
+  const sessionCount = totals.presentCount + totals.absentCount;
+  return [
+    {
+      title: 'Verified hours',
+      value: `${formatHours(totals.verifiedMinutes)} h`,
+      caption: `Plus ${classroomHours}\u00A0h classroom · ${pendingHours}\u00A0h pending`,
+    },
+    {
+      title: 'Attendance',
+      value: formatPercent(totals.attendanceRate),
+      caption: `${formatNumber(totals.presentCount)} of ${formatCount(sessionCount, 'session')}`,
+    },
+    {
+      title: 'Required skills complete',
+      value: formatPercent(calculateCompletionRate(totals)),
+      caption: formatSkillCounts(totals),
+    },
+    {
+      title: 'Students behind pace',
+      value: formatNumber(students.filter(({ status }) => status === 'behind_pace').length),
+      caption: `of ${formatCount(students.length, 'student')}`,
+    },
+  ];
+}

@@ -1,0 +1,100 @@
+import { RefusalError } from '@domain/refusals/refusal';
+import type { ReportFilters } from '@domain/reports/reportSchema';
+import {
+  type CohortSchedule,
+  extractStudentRecords,
+  type ReportSource,
+  type StudentRecords,
+} from '@domain/reports/studentRecords';
+import type { User } from '@domain/schemas/members';
+import type { Cohort, Program } from '@domain/schemas/program';
+import { getMonth } from '@domain/time/dates';
+
+import { requireProgramDocument } from '../core/authorization';
+import type { Reader } from '../core/database';
+import type { MemberContext } from '../core/handler';
+import { listByStudent, type StudentScope } from './studentQueries';
+
+/**
+ * From this share of the program's students, one query for the whole program replaces one query
+ * for every 30 students, at the price of a few documents that the report then ignores.
+ */
+const PROGRAM_QUERY_MIN_SHARE = 0.9;
+
+/** Resolves to the function that returns one student's records up to `endDate`. */
+export type RecordsLoader = (
+  reader: Reader,
+  scope: StudentScope,
+  endDate: string,
+) => Promise<(studentId: string) => StudentRecords>;
+
+/** Months before the range are read too, because skill completion is cumulative. */
+const loadRecordsFromSummaries: RecordsLoader = async (reader, scope, endDate) => {
+  const summaries = await listByStudent(reader, scope, 'monthlySummaries', [
+    ['month', '<=', getMonth(endDate)],
+  ]);
+  return (studentId) => extractStudentRecords(summaries.get(studentId) ?? []);
+};
+
+export async function loadCohortSchedule(
+  reader: Reader,
+  program: Program,
+  cohort: Cohort,
+): Promise<CohortSchedule> {
+  const where = [
+    ['programId', '==', program.id],
+    ['cohortId', '==', cohort.id],
+  ] as const;
+  const [rotations, lectures] = await Promise.all([
+    reader.list({ collection: 'rotations', where }),
+    reader.list({ collection: 'lectures', where }),
+  ]);
+  const siteIds = [...rotations, ...lectures].map(({ siteId }) => siteId);
+  return { program, cohort, rotations, lectures, sites: await reader.getAll('sites', siteIds) };
+}
+
+function listCohortStudents(users: User[], { cohort, rotations }: CohortSchedule): User[] {
+  const placedIds = new Set(rotations.flatMap(({ studentIds }) => studentIds));
+  return users.filter(
+    ({ id, cohortMemberships }) =>
+      placedIds.has(id) || cohortMemberships.some(({ cohortId }) => cohortId === cohort.id),
+  );
+}
+
+export async function loadReportSource(
+  { database, caller }: Pick<MemberContext, 'database' | 'caller'>,
+  { cohortId, competencyId, endDate }: ReportFilters,
+  loadRecords: RecordsLoader = loadRecordsFromSummaries,
+): Promise<ReportSource> {
+  const { programId } = caller;
+  const where = [['programId', '==', programId]] as const;
+  const [program, cohort] = await Promise.all([
+    requireProgramDocument(database, caller, 'programs', programId),
+    requireProgramDocument(database, caller, 'cohorts', cohortId),
+  ]);
+  // Firestore cannot filter on a field inside `cohortMemberships`, so every member is read.
+  const [schedule, users, competencies, skills] = await Promise.all([
+    loadCohortSchedule(database, program, cohort),
+    database.list({ collection: 'users', where }),
+    database.list({ collection: 'competencies', where }),
+    database.list({ collection: 'skills', where }),
+  ]);
+  if (competencyId && !competencies.some(({ id }) => id === competencyId)) {
+    throw new RefusalError('not_found', `competencies/${competencyId} is not in the program`);
+  }
+
+  const members = listCohortStudents(users, schedule);
+  const programStudentCount = users.filter(({ role }) => role === 'student').length;
+  const isMostOfProgram = members.length >= PROGRAM_QUERY_MIN_SHARE * programStudentCount;
+  const scope = { programId, studentIds: isMostOfProgram ? null : members.map(({ id }) => id) };
+  const [getRecords, optIns] = await Promise.all([
+    loadRecords(database, scope, endDate),
+    listByStudent(database, scope, 'studentSkills', [['optedIn', '==', true]]),
+  ]);
+  const students = members.map((student) => ({
+    student,
+    records: getRecords(student.id),
+    optedInSkillIds: (optIns.get(student.id) ?? []).map(({ skillId }) => skillId),
+  }));
+  return { ...schedule, competencies, skills, students };
+}

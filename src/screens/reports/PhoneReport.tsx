@@ -1,0 +1,72 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { sortBy } from '@domain/data/lists';
+
+import { ChipGroup, type Option } from '@/components/Chip';
+import { Row } from '@/components/Row';
+import { RowList } from '@/components/RowList';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useAppNavigation } from '@/navigation/params';
+
+import { HeadlineFigures, ReportCharts } from './ReportSections';
+import { ReportTools, type ReportViewProps } from './ReportTools';
+import { describeFigures, getStatusBadge, SORT_KEYS } from './studentRows';
+
+type Section = 'charts' | 'students';
+type SortName = keyof typeof SORT_KEYS;
+
+const SECTIONS: Option<Section>[] = [
+  { value: 'charts', label: 'Charts' },
+  { value: 'students', label: 'Students' },
+];
+
+const SORT_OPTIONS: Option<SortName>[] = [
+  { value: 'name', label: 'A to Z' },
+  { value: 'hours', label: 'Fewest hours' },
+  { value: 'attendance', label: 'Lowest attendance' },
+  { value: 'skills', label: 'Fewest skills' },
+  { value: 'status', label: 'Behind pace first' },
+];
+
+export function PhoneReport({
+  header,
+  ...props
+}: ReportViewProps & { header: ReactNode }): ReactElement {
+  const { report } = props;
+  const navigation = useAppNavigation();
+  const [section, setSection] = useState<Section>('charts');
+  const [sortName, setSortName] = useState<SortName>('name');
+  return (
+    <RowList
+      items={section === 'students' ? sortBy(report.students, SORT_KEYS[sortName]) : []}
+      getKey={({ studentId }) => studentId}
+      header={
+        <>
+          {header}
+          <HeadlineFigures report={report} />
+          <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+          {section === 'charts' ? (
+            <ReportCharts report={report} />
+          ) : (
+            <ChipGroup
+              label="Sort students"
+              options={SORT_OPTIONS}
+              value={sortName}
+              onChange={setSortName}
+            />
+          )}
+        </>
+      }
+      renderRow={(row) => (
+        <Row
+          avatarName={row.name}
+          title={row.name}
+          subtitle={describeFigures(row)}
+          badge={row.status === 'on_track' ? undefined : getStatusBadge(row)}
+          onPress={() => navigation.navigate('StudentDetail', { studentId: row.studentId })}
+        />
+      )}
+      footer={<ReportTools {...props} />}
+    />
+  );
+}
