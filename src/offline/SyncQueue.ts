@@ -1,3 +1,4 @@
+import { sortBy } from '@domain/data/lists';
 import { RefusalError } from '@domain/refusals/refusal';
 
 import type { DeviceServices } from '@/device/deviceServices';
@@ -9,6 +10,12 @@ import type { SyncStorage } from './syncStorage';
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const MAX_SYNCED_ENTRIES = 30;
+
+/** Retrying an entry from another app version would block every later entry. */
+const UNREADABLE_ENTRY_REFUSAL = {
+  reason: 'unreadable',
+  text: 'This version of Wardmark can’t send this entry. Update the app and try again.',
+};
 
 export interface SyncQueueOptions {
   userId: string;
@@ -66,12 +73,17 @@ export class SyncQueue {
     clearTimeout(this.retryTimer);
   }
 
-  /** Resolves once the entry is on the device. It never waits for the network. */
+  /**
+   * Resolves once the entry is on the device. It never waits for the network. `replacesRefused`
+   * discards the subject's refused entry, but only after the new entry is stored.
+   */
   async enqueue<Payload>(
     operation: SyncOperation<Payload>,
     payload: Payload,
     description: Pick<SyncEntry, 'subjectId' | 'title'>,
+    { replacesRefused = false } = {},
   ): Promise<void> {
+    const replaced = replacesRefused ? this.listBlockedEntries(description.subjectId) : [];
     const entry: SyncEntry = {
       ...description,
       id: this.options.createId(),
@@ -84,22 +96,20 @@ export class SyncQueue {
       refusal: null,
     };
     await this.options.storage.saveEntry(entry);
-    this.setEntries([...this.entries, entry].sort((left, right) => left.sequence - right.sequence));
+    await this.replaceEntries(replaced, [entry]);
     void this.flush();
   }
 
   /** Sends a refused entry again. */
   async retry(entryId: string): Promise<void> {
+    if (!this.entries.some(({ id, status }) => id === entryId && status === 'refused')) return;
     await this.updateEntry(entryId, { status: 'pending', refusal: null });
     void this.flush();
   }
 
   /** Removes a subject's refused entry and the entries that it blocks. */
-  async discardRefused(subjectId: string): Promise<void> {
-    const unsent = this.entries.filter(
-      (entry) => entry.subjectId === subjectId && entry.status !== 'synced',
-    );
-    if (unsent.some((entry) => entry.status === 'refused')) await this.removeEntries(unsent);
+  discardRefused(subjectId: string): Promise<void> {
+    return this.replaceEntries(this.listBlockedEntries(subjectId), []);
   }
 
   /** Resolves when no entry can be sent, or after a failure that will be retried. */
@@ -119,12 +129,20 @@ export class SyncQueue {
     }
     const synced = this.entries.filter((entry) => entry.status === 'synced');
     if (synced.length > MAX_SYNCED_ENTRIES) {
-      await this.removeEntries(synced.slice(0, -MAX_SYNCED_ENTRIES));
+      await this.replaceEntries(synced.slice(0, -MAX_SYNCED_ENTRIES), []);
     }
   }
 
   private async isOwnerSignedIn(): Promise<boolean> {
     return (await this.options.getSignedInUserId()) === this.options.userId && this.isRunning;
+  }
+
+  /** The subject's unsent entries if one of them is refused, and otherwise none. */
+  private listBlockedEntries(subjectId: string): SyncEntry[] {
+    const unsent = this.entries.filter(
+      (entry) => entry.subjectId === subjectId && entry.status !== 'synced',
+    );
+    return unsent.some((entry) => entry.status === 'refused') ? unsent : [];
   }
 
   private findNextEntry(): SyncEntry | undefined {
@@ -138,9 +156,12 @@ export class SyncQueue {
   private async sendEntry({ id, kind, payload }: SyncEntry): Promise<void> {
     const { operations, device } = this.options;
     const operation = operations.find((candidate) => candidate.kind === kind);
-    if (!operation) throw new Error(`No sync operation has kind ${kind}`);
+    const parsed = operation?.payloadSchema.safeParse(payload);
+    if (!operation || !parsed?.success) {
+      return this.updateEntry(id, { status: 'refused', refusal: UNREADABLE_ENTRY_REFUSAL });
+    }
     try {
-      await operation.send(operation.payloadSchema.parse(payload), {
+      await operation.send(parsed.data, {
         entryId: id,
         device,
         savePayload: (newPayload) => this.updateEntry(id, { payload: newPayload }),
@@ -168,10 +189,12 @@ export class SyncQueue {
     this.setEntries(this.entries.map((entry) => (entry.id === id ? updated : entry)));
   }
 
-  private async removeEntries(removed: SyncEntry[]): Promise<void> {
-    const ids = removed.map((entry) => entry.id);
-    await Promise.all(ids.map((id) => this.options.storage.removeEntry(id)));
-    this.setEntries(this.entries.filter((entry) => !ids.includes(entry.id)));
+  /** Listeners see one change. `added` must already be stored. */
+  private async replaceEntries(removed: SyncEntry[], added: SyncEntry[]): Promise<void> {
+    const removedIds = removed.map((entry) => entry.id);
+    await Promise.all(removedIds.map((id) => this.options.storage.removeEntry(id)));
+    const remaining = this.entries.filter((entry) => !removedIds.includes(entry.id));
+    this.setEntries(sortBy([...remaining, ...added], (entry) => entry.sequence));
   }
 
   private setEntries(entries: SyncEntry[]): void {

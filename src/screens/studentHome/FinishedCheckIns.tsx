@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { HOUR_MS } from '@domain/time/dates';
+import { formatDuration, formatTimeRange } from '@domain/time/format';
+
+import { getCheckInBadge } from '@/components/checkInBadges';
+import { Row, RowGroup } from '@/components/Row';
+import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
+import { SYNC_BADGES } from '@/components/syncBadges';
+import { useAppNavigation } from '@/navigation/params';
+
+import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
+
+/** Keeps a night shift, which has the previous date, on Home for the rest of the morning. */
+const RECENT_CHECK_OUT_MS = 6 * HOUR_MS;
+
+/** The receipts for today's finished check-ins. */
+export function FinishedCheckIns({ schedule }: { schedule: CheckInSchedule }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { today, now } = schedule;
+  const rows = schedule.checkIns.flatMap((checkIn) => {
+    const { id, date, inAt, outAt, durationMin, timeZone, status, flagged, syncStatus } = checkIn;
+    if (outAt === null || (date !== today && now - outAt > RECENT_CHECK_OUT_MS)) return [];
+    const isUnsent = syncStatus === 'pending' || syncStatus === 'refused';
+    const showsSyncStatus = isUnsent || (status === 'closed' && !flagged);
+    return (
+      <Row
+        key={id}
+        {...SITE_TYPE_STYLES[checkIn.siteType]}
+        title={`${formatDuration(durationMin ?? 0)} · ${checkIn.sessionName}`}
+        subtitle={formatTimeRange(inAt, outAt, timeZone)}
+        badge={
+          showsSyncStatus ? SYNC_BADGES[syncStatus ?? 'synced'] : getCheckInBadge(checkIn, now)
+        }
+        onPress={() =>
+          isUnsent
+            ? navigation.navigate('Sync')
+            : navigation.navigate('CheckInDetail', { checkInId: id })
+        }
+      />
+    );
+  });
+  return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
+}
