@@ -1,1 +1,1 @@
-export {};
+export { setSkillOptInHandler } from './setSkillOptIn';

@@ -1,1 +1,4 @@
-export {};
+import { createCallable } from '../core/triggers';
+import { setSkillOptInHandler } from './setSkillOptIn';
+
+export const setSkillOptIn = createCallable(setSkillOptInHandler);

@@ -1,8 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { useRouteParams } from '@/navigation/params';
+import { ACTIVITY_CHANGES } from '@/offline/operations/records';
 
-// SCAFFOLD
+import { RecordLoader } from '../logbook/RecordLoader';
+import { useRecord } from '../logbook/useRecord';
+import { ActivityEditor } from './ActivityEditor';
+import { ActivityView } from './ActivityView';
+
 export function ActivityFormScreen(): ReactElement {
-  return <Screen title="ActivityFormScreen">{null}</Screen>;
+  const [{ activityId }] = useRouteParams<'ActivityForm'>();
+  return (
+    <RecordLoader
+      title="Activity"
+      noun="activity"
+      isNew={!activityId}
+      loadable={useRecord('activities', activityId, ACTIVITY_CHANGES)}
+      renderEditor={(state) => <ActivityEditor key={activityId} {...state} />}
+      renderLocked={(activity) => <ActivityView activity={activity} />}
+    />
+  );
 }

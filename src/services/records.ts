@@ -1,0 +1,111 @@
+import { MAX_IN_VALUES, type QuerySpec, splitIntoChunks } from '@domain/data/query';
+import type { User } from '@domain/schemas/members';
+import type { SbarAssignment } from '@domain/schemas/records';
+
+import { commitWrites } from './firestoreWrites';
+import { buildProgramQuery, buildStudentQuery } from './queries';
+
+/** As many as the sync queue keeps synced entries, so that each one finds its stored attempt. */
+const LATEST_ATTEMPT_COUNT = 30;
+
+/** Limits the reads of Home, and therefore the count on the unread badge. */
+const MAX_UNREAD_FEEDBACK_COUNT = 30;
+
+export function buildLogbookQuery<C extends 'activities' | 'sbar'>(
+  student: User,
+  collection: C,
+): QuerySpec<C> {
+  const query = buildStudentQuery(student, collection, student.id);
+  return { ...query, orderBy: ['date', 'desc'] } as QuerySpec<C>;
+}
+
+/** The attempts that are not verified yet, and the most recently changed ones. They overlap. */
+export function buildCurrentAttemptQueries(student: User): QuerySpec<'attempts'>[] {
+  return [
+    buildStudentQuery(student, 'attempts', student.id, {
+      where: [['status', 'in', ['submitted', 'returned']]],
+    }),
+    buildStudentQuery(student, 'attempts', student.id, {
+      orderBy: ['updatedAt', 'desc'],
+      limit: LATEST_ATTEMPT_COUNT,
+    }),
+  ];
+}
+
+export function buildSkillAttemptsQuery(student: User, skillId: string): QuerySpec<'attempts'> {
+  return buildStudentQuery(student, 'attempts', student.id, {
+    where: [['skillId', '==', skillId]],
+  });
+}
+
+export function buildSkillEvaluationsQuery(
+  student: User,
+  skillId: string,
+): QuerySpec<'evaluations'> {
+  return buildStudentQuery(student, 'evaluations', student.id, {
+    where: [
+      ['targetType', '==', 'attempt'],
+      ['skillIds', 'array-contains', skillId],
+    ],
+  });
+}
+
+export function buildCheckInsSinceQuery(student: User, startDate: string): QuerySpec<'checkins'> {
+  return buildStudentQuery(student, 'checkins', student.id, {
+    where: [['date', '>=', startDate]],
+    orderBy: ['date', 'desc'],
+  });
+}
+
+export function buildFeedbackQuery(student: User): QuerySpec<'evaluations'> {
+  return buildStudentQuery(student, 'evaluations', student.id, {
+    where: [['isFeedback', '==', true]],
+    orderBy: ['createdAt', 'desc'],
+  });
+}
+
+export function buildUnreadFeedbackQuery(student: User): QuerySpec<'evaluations'> {
+  const query = buildFeedbackQuery(student);
+  return {
+    ...query,
+    where: [...query.where, ['readAt', '==', null]],
+    limit: MAX_UNREAD_FEEDBACK_COUNT,
+  };
+}
+
+export function buildOpenAssignmentsQuery(student: User): QuerySpec<'sbarAssignments'> {
+  return buildProgramQuery(student, 'sbarAssignments', {
+    where: [
+      ['cohortId', '==', student.cohortId],
+      ['archived', '==', false],
+    ],
+  });
+}
+
+export function buildAssignedSbarQueries(
+  student: User,
+  assignmentIds: readonly string[],
+): QuerySpec<'sbar'>[] {
+  return splitIntoChunks(assignmentIds, MAX_IN_VALUES).map((chunk) =>
+    buildStudentQuery(student, 'sbar', student.id, { where: [['assignmentId', 'in', chunk]] }),
+  );
+}
+
+export function buildSubmissionsQuery(coordinator: User, assignmentId: string): QuerySpec<'sbar'> {
+  return buildProgramQuery(coordinator, 'sbar', {
+    where: [
+      ['assignmentId', '==', assignmentId],
+      ['status', 'in', ['submitted', 'reviewed', 'returned']],
+    ],
+  });
+}
+
+export function saveSbarAssignment(assignment: SbarAssignment): Promise<void> {
+  return commitWrites((writer) => writer.set('sbarAssignments', assignment));
+}
+
+export function markEvaluationsRead(ids: readonly string[], readAt: number): Promise<void> {
+  return commitWrites((writer) =>
+    ids.forEach((id) => writer.update('evaluations', id, { readAt })),
+  );
+}
