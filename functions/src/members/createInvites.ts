@@ -1,0 +1,81 @@
+import { randomInt } from 'node:crypto';
+
+import { createInvitesCallable } from '@domain/callables/members';
+import { splitIntoChunks } from '@domain/data/query';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@domain/members/inviteCodes';
+import type { Invitee } from '@domain/members/inviteeMatching';
+import { getInviteExpiry, getInviteState } from '@domain/members/invites';
+import { RefusalError } from '@domain/refusals/refusal';
+import type { Invite } from '@domain/schemas/members';
+
+import { requireProgramDocument } from '../core/authorization';
+import type { Transaction } from '../core/database';
+import { defineHandler } from '../core/handler';
+import { indexKnownPeople } from './indexKnownPeople';
+
+const MAX_INVITES_PER_TRANSACTION = 450;
+
+type SharedFields = Omit<Invite, 'id' | 'name' | 'email'>;
+
+function generateInviteCode(): string {
+  const getCharacter = (): string =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
+  return Array.from({ length: INVITE_CODE_LENGTH }, getCharacter).join('');
+}
+
+/** Reading and writing in one transaction keeps two simultaneous imports from both adding. */
+async function inviteUnknownPeople(
+  transaction: Transaction,
+  invitees: Invitee[],
+  fields: SharedFields,
+): Promise<{ code: string; isNew: boolean }[]> {
+  const index = await indexKnownPeople(transaction, fields.programId);
+  return invitees.flatMap((invitee) => {
+    const match = index.match(invitee);
+    if (!match) {
+      const invite = { ...fields, ...invitee, id: generateInviteCode() };
+      transaction.set('invites', invite);
+      index.add({ ...invitee, invite });
+      return [{ code: invite.id, isNew: true }];
+    }
+    if (!match.invite) return [];
+    if (getInviteState(match.invite, fields.createdAt) === 'expired') {
+      transaction.update('invites', match.invite.id, { expiresAt: fields.expiresAt });
+    }
+    return [{ code: match.invite.id, isNew: false }];
+  });
+}
+
+export const createInvitesHandler = defineHandler(
+  createInvitesCallable,
+  ['coordinator'],
+  async ({ database, caller, now }, { role, cohortId, invitees }) => {
+    if (cohortId) await requireProgramDocument(database, caller, 'cohorts', cohortId);
+    else if (role === 'student') {
+      throw new RefusalError('cohort_required', 'cohortId is required when role is student');
+    }
+    const fields: SharedFields = {
+      programId: caller.programId,
+      role,
+      cohortId: role === 'student' && cohortId ? cohortId : null,
+      rotationIds: [],
+      status: 'pending',
+      usedBy: null,
+      createdAt: now,
+      expiresAt: getInviteExpiry(now),
+    };
+    const people = invitees.map(({ name, email }) => ({
+      name: name || null,
+      email: email ?? null,
+    }));
+
+    const invites = [];
+    for (const chunk of splitIntoChunks(people, MAX_INVITES_PER_TRANSACTION)) {
+      const results = await database.runTransaction((transaction) =>
+        inviteUnknownPeople(transaction, chunk, fields),
+      );
+      invites.push(...results);
+    }
+    return { invites };
+  },
+);

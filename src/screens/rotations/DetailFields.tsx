@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { sortBy } from '@domain/data/lists';
+import { listCohortOptions } from '@domain/members/cohortChoices';
+import type { RotationFormValues } from '@domain/rotations/rotationForm';
+
+import { Card } from '@/components/Card';
+import { SelectField } from '@/components/form/ChoiceFields';
+import { TextField } from '@/components/form/TextField';
+import { Grid } from '@/components/Layout';
+import { SectionHeader } from '@/components/SectionHeader';
+
+import type { RotationSetup } from './useRotationSetup';
+
+export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement {
+  const { control } = useFormContext<RotationFormValues>();
+  const [cohortId, siteId] = useWatch({ control, name: ['cohortId', 'siteId'] });
+  const sites = setup.sites.filter(({ id, archived }) => !archived || id === siteId);
+  const siteOptions = sortBy(sites, ({ name }) => name).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+  return (
+    <>
+      <SectionHeader title="Details" />
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Medical-Surgical, Group 1"
+          autoCapitalize="words"
+        />
+        <Grid minColumnWidth={220}>
+          <SelectField
+            control={control}
+            name="cohortId"
+            label="Cohort"
+            options={listCohortOptions(setup.cohorts, cohortId)}
+          />
+          <SelectField control={control} name="siteId" label="Site" options={siteOptions} />
+        </Grid>
+      </Card>
+    </>
+  );
+}
