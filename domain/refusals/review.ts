@@ -1,1 +1,16 @@
-export const REVIEW_REFUSALS = {} as const;
+export const REVIEW_REFUSALS = {
+  already_decided: '{name} has already {verb} this.',
+  not_awaiting_review: 'This isn’t waiting for review.',
+  not_session_evaluator: 'This check-in is for someone else to review.',
+  student_still_checked_in: 'The student hasn’t checked out yet.',
+  correction_awaiting_review: 'The student has asked for a correction. Review that first.',
+  check_out_time_required: 'There is no check-out. Enter the times before you verify.',
+  rating_required: 'Choose a rating.',
+  rating_below_competent: 'A skill is verified only at Competent or Proficient.',
+  return_comment_required: 'Tell the student why you’re returning this.',
+  unsafe_comment_required: 'Describe what was unsafe.',
+  feedback_comment_required: 'Write a comment.',
+  observation_in_future: 'Choose today or an earlier date.',
+  observed_skill_archived: 'This skill has been archived.',
+  record_not_verified: 'Only a verified record can be reopened.',
+} as const;

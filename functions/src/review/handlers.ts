@@ -1,1 +1,2 @@
-export {};
+export { reopenRecordHandler } from './reopenRecord';
+export { submitEvaluationsHandler } from './submitEvaluations';

@@ -1,1 +1,5 @@
-export {};
+import { createCallable } from '../core/triggers';
+import { reopenRecordHandler, submitEvaluationsHandler } from './handlers';
+
+export const reopenRecord = createCallable(reopenRecordHandler);
+export const submitEvaluations = createCallable(submitEvaluationsHandler);

@@ -1,0 +1,32 @@
+import type { QueueItem } from '@domain/review/queue';
+
+import type { Option } from '@/components/Chip';
+
+export const ALL_ITEMS_FILTER = 'all';
+
+const FILTER_LABELS: Record<QueueItem['type'], string> = {
+  checkin: 'Flagged',
+  correction: 'Corrections',
+  attempt: 'Skills',
+  sbar: 'SBAR',
+  activity: 'Logs',
+};
+
+export function filterQueueItems(items: readonly QueueItem[], filter: string): QueueItem[] {
+  return items.filter((item) => filter === ALL_ITEMS_FILTER || item.type === filter);
+}
+
+/** `filter`, or all items once nothing of its type is left. */
+export function resolveQueueFilter(items: readonly QueueItem[], filter?: string): string {
+  return filter && items.some((item) => item.type === filter) ? filter : ALL_ITEMS_FILTER;
+}
+
+/** "All 5", then each type that has items. */
+export function listFilterOptions(items: readonly QueueItem[]): Option[] {
+  return Object.entries({ [ALL_ITEMS_FILTER]: 'All', ...FILTER_LABELS }).flatMap(
+    ([value, label]) => {
+      const itemCount = filterQueueItems(items, value).length;
+      return itemCount > 0 ? [{ value, label: `${label} ${itemCount}` }] : [];
+    },
+  );
+}
