@@ -39,3 +39,9 @@ export const reorderSkillsCallable = defineCallable(
   }),
   emptyResponseSchema,
 );
+
+export const setCompetencyArchivedCallable = defineCallable(
+  'setCompetencyArchived',
+  z.object({ competencyId: idSchema, archived: z.boolean() }),
+  emptyResponseSchema,
+);

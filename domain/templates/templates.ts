@@ -1,5 +1,7 @@
+import { sumBy } from '../data/lists';
 import { RefusalError } from '../refusals/refusal';
 import type { Discipline } from '../schemas/program';
+import { formatCount } from '../text';
 import dental from './dental.json';
 import imaging from './imaging.json';
 import nursing from './nursing.json';
@@ -44,4 +46,10 @@ export function getTemplate(discipline: Discipline, trackId?: string | null): Te
       .filter(isInTrack)
       .map((competency) => ({ ...competency, skills: competency.skills.filter(isInTrack) })),
   };
+}
+
+/** "9 competencies · 54 skills". */
+export function formatTemplateSize({ competencies }: Template): string {
+  const skillCount = sumBy(competencies, ({ skills }) => skills.length);
+  return `${formatCount(competencies.length, 'competency')} · ${formatCount(skillCount, 'skill')}`;
 }

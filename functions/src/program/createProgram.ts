@@ -37,6 +37,7 @@ export const createProgramHandler = defineAccountHandler(
         cohortMemberships: [],
         studentIds: [],
         evaluatorIds: [],
+        supervisedRanges: [],
         createdAt: now,
       });
       competencies.forEach((competency) => transaction.set('competencies', competency));

@@ -1,3 +1,4 @@
 export { createProgramHandler } from './createProgram';
 export { reorderSkillsHandler } from './reorderSkills';
 export { saveSkillHandler } from './saveSkill';
+export { setCompetencyArchivedHandler } from './setCompetencyArchived';

@@ -1,5 +1,6 @@
 import { saveSkillCallable } from '@domain/callables/program';
 import { recountStudentSkills, requiresRecount } from '@domain/program/skillRecount';
+import { RefusalError } from '@domain/refusals/refusal';
 import type { Skill, StudentSkill } from '@domain/schemas/skills';
 
 import { findProgramDocument, requireProgramDocument } from '../core/authorization';
@@ -29,7 +30,15 @@ export const saveSkillHandler = defineHandler(
   ({ database, caller }, input) =>
     database.runTransaction(async (transaction) => {
       const skill = { ...input, programId: caller.programId };
-      await requireProgramDocument(transaction, caller, 'competencies', skill.competencyId);
+      const competency = await requireProgramDocument(
+        transaction,
+        caller,
+        'competencies',
+        skill.competencyId,
+      );
+      if (competency.archived && !skill.archived) {
+        throw new RefusalError('competency_archived', `competencies/${competency.id} is archived`);
+      }
       const stored = await findProgramDocument(transaction, caller, 'skills', skill.id);
       const changedRecords =
         stored && requiresRecount(stored, skill)

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/ConfirmProvider';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { Stack } from '@/components/Layout';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useShowToast } from '@/components/ToastProvider';
+import { useAction } from '@/hooks/useAction';
+
+interface Archival {
+  isArchived: boolean;
+  /** What archiving does, for the confirmation and for the notice on an archived item. */
+  effectText: string;
+  setArchived: (archived: boolean) => Promise<unknown>;
+}
+
+interface SetupFormProps<Values extends FieldValues, Output> {
+  title: string;
+  /** Completes "Save …" and "Archive …". */
+  noun: string;
+  savedMessage: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  onSave: (values: Output) => Promise<unknown>;
+  /** Runs after validation. False keeps the form open without saving. */
+  confirmSave?: (values: Output) => Promise<boolean>;
+  /** Absent for a new item. */
+  archival?: Archival;
+  children: ReactNode;
+}
+
+/** The frame of every setup form: Save, the discard guard, and Archive or Restore. */
+export function SetupForm<Values extends FieldValues, Output>(
+  props: SetupFormProps<Values, Output>,
+): ReactElement {
+  const { title, noun, form, confirmSave, archival } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const { closeForm } = useDiscardGuard(isDirty);
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const save = useAction(props.onSave);
+  const archive = useAction(async (archived: boolean) => archival?.setArchived(archived));
+
+  const submitForm = form.handleSubmit(async (values) => {
+    if (confirmSave && !(await confirmSave(values))) return;
+    if (!(await save.run(values))) return;
+    showToast({ message: props.savedMessage });
+    closeForm();
+  });
+
+  async function archiveItem({ effectText }: Archival): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Archive this ${noun}?`,
+      message: `${effectText} You can restore it later.`,
+      confirmLabel: 'Archive',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await archive.run(true))) return;
+    showToast({ message: `Archived the ${noun}`, icon: 'archive' });
+    closeForm();
+  }
+
+  async function restoreItem(): Promise<void> {
+    if (await archive.run(false)) showToast({ message: `Restored the ${noun}` });
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ErrorNotice text={save.errorText ?? archive.errorText} />
+          <Button label={`Save ${noun}`} isLoading={save.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      {archival?.isArchived && (
+        <Notice
+          tone="neutral"
+          icon="archive"
+          title={`This ${noun} is archived`}
+          message={archival.effectText}
+          link={{ label: `Restore ${noun}`, onPress: restoreItem }}
+        />
+      )}
+      <Stack gap="lg">{props.children}</Stack>
+      {archival && !archival.isArchived && (
+        <Button
+          label={`Archive ${noun}`}
+          variant="dangerPlain"
+          size="small"
+          icon="archive-outline"
+          isLoading={archive.isPending}
+          onPress={() => archiveItem(archival)}
+        />
+      )}
+    </Screen>
+  );
+}
