@@ -36,7 +36,7 @@ export interface AttendanceTotals {
   attendanceRate: number | null;
 }
 
-function countsAsPresent({ status, flagged }: CheckInEntry): boolean {
+export function countsAsPresent({ status, flagged }: CheckInEntry): boolean {
   return status === 'verified' || (!flagged && status !== 'rejected');
 }
 

@@ -14,8 +14,8 @@ export type AttendanceParams = {
   Schedule: undefined;
   CheckInDetail: { checkInId: string };
   CorrectionForm: { checkInId?: string; refusedSubjectId?: string };
-  Today: undefined;
-  Lectures: undefined;
+  Today: { date?: string; filter?: string } | undefined;
+  Lectures: { period?: string; cohortId?: string; lectureId?: string } | undefined;
   LectureForm: { lectureId?: string } | undefined;
   LectureRoster: { lectureId: string };
 };

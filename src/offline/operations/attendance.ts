@@ -1,3 +1,13 @@
-import type { SyncOperation } from '../syncEntry';
+import { correctionRequestSchema, requestCorrectionCallable } from '@domain/callables/attendance';
 
-export const ATTENDANCE_OPERATIONS: SyncOperation[] = [];
+import { callFunction } from '@/services/functions';
+
+import { defineSyncOperation, type SyncOperation } from '../syncEntry';
+
+export const requestCorrectionOperation = defineSyncOperation({
+  kind: 'requestCorrection',
+  payloadSchema: correctionRequestSchema,
+  send: (request) => callFunction(requestCorrectionCallable, request),
+});
+
+export const ATTENDANCE_OPERATIONS: SyncOperation[] = [requestCorrectionOperation];

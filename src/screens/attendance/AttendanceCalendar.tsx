@@ -1,6 +1,97 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 
-// SCAFFOLD
-export function AttendanceCalendar(_props: { studentId: string }): ReactElement | null {
-  return null;
+import { getMonthRange } from '@domain/attendance/months';
+import { DAY_STATUSES, type StudentDay } from '@domain/attendance/studentDays';
+import { isWithinRange } from '@domain/time/dates';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Divider, Grid, Inline, Stack } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { useContentStyle } from '@/components/ScreenFrame';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { combineLoadables } from '@/hooks/loadable';
+import { useToday } from '@/hooks/useNow';
+import { useStudentAttendance, useTermAttendance } from '@/hooks/useStudentAttendance';
+import { useStudent } from '@/hooks/useStudentHours';
+import { SPACING } from '@/theme/metrics';
+
+import { AttendanceRateCard } from './AttendanceRateCard';
+import { CalendarGrid } from './CalendarGrid';
+import { DAY_BADGES } from './dayBadges';
+import { PeriodStepper } from './PeriodStepper';
+import { SelectedDay } from './SelectedDay';
+import { useMonthStepper } from './useMonthStepper';
+
+interface AttendanceCalendarProps {
+  studentId: string;
+  /** Rendered at the top of the scrolling content. */
+  header?: ReactNode;
+}
+
+/** Names each icon in the month, with its count. */
+function Legend({ days }: { days: StudentDay[] }): ReactElement {
+  const entries = DAY_STATUSES.map((status) => ({
+    ...DAY_BADGES[status],
+    count: days.filter((day) => day.status === status).length,
+  })).filter(({ count }) => count > 0);
+  return (
+    <Inline wrap gap="xs" style={{ columnGap: SPACING.md, paddingHorizontal: 6 }}>
+      {entries.length === 0 && <Text variant="caption">Nothing is scheduled this month.</Text>}
+      {entries.map(({ label, icon, tone, count }) => (
+        <Inline key={label} gap="xs">
+          <Icon name={icon} color={tone} size={14} />
+          <Text variant="caption">{`${label} ${count}`}</Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
+}
+
+/** A student's attendance for an educator, a month at a time. It scrolls by itself. */
+export function AttendanceCalendar({ studentId, header }: AttendanceCalendarProps): ReactElement {
+  const contentStyle = useContentStyle();
+  const today = useToday();
+  const { month, stepperProps } = useMonthStepper();
+  const [chosenDate, setChosenDate] = useState(today);
+  const range = getMonthRange(month);
+  const selectedDate =
+    [chosenDate, today].find((date) => isWithinRange(date, range)) ?? range.startDate;
+  const termTotals = useTermAttendance(studentId);
+  const sources = combineLoadables({
+    student: useStudent(studentId),
+    attendance: useStudentAttendance(studentId, range),
+  });
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+      <Stack>
+        {header}
+        <Loaded loadable={termTotals} skeleton={<Skeleton rowCount={1} />}>
+          {(totals) => <AttendanceRateCard totals={totals} />}
+        </Loaded>
+        <PeriodStepper {...stepperProps} />
+        <Loaded loadable={sources} skeleton={<Skeleton rowCount={5} />}>
+          {({ student, attendance: { days } }) => (
+            <Grid minColumnWidth={340}>
+              <Card style={{ paddingHorizontal: SPACING.sm }}>
+                <CalendarGrid {...{ range, days, selectedDate }} onSelect={setChosenDate} />
+                <Divider />
+                <Legend days={days} />
+              </Card>
+              {student && (
+                <SelectedDay
+                  student={student}
+                  date={selectedDate}
+                  days={days.filter(({ session }) => session.date === selectedDate)}
+                />
+              )}
+            </Grid>
+          )}
+        </Loaded>
+      </Stack>
+    </ScrollView>
+  );
 }

@@ -1,8 +1,63 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { isCorrectable } from '@domain/attendance/corrections';
+import { hasPendingCorrection } from '@domain/checkIn/record';
+import { getRefusalText } from '@domain/refusals/refusal';
+import type { CheckIn } from '@domain/schemas/checkIns';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { type RefusedTap, useRefusedTap } from '@/hooks/useQueuedCheckIns';
+import { useAppNavigation, useRouteParams } from '@/navigation/params';
 
-// SCAFFOLD
+import { CorrectionForm, type CorrectionSubject } from './CorrectionForm';
+import { useCheckIn } from './useCheckIn';
+
+function findSubject(
+  stored: CheckIn | null | undefined,
+  refusedTap: RefusedTap | null,
+): CorrectionSubject | null {
+  if (refusedTap && !refusedTap.isStored) return { checkIn: refusedTap.preview, refusedTap };
+  if (!stored || !isCorrectable(stored) || hasPendingCorrection(stored)) return null;
+  return { checkIn: refusedTap?.preview ?? stored, refusedTap };
+}
+
 export function CorrectionFormScreen(): ReactElement {
-  return <Screen title="CorrectionFormScreen">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const [{ checkInId, refusedSubjectId }] = useRouteParams<'CorrectionForm'>();
+  const id = checkInId ?? refusedSubjectId;
+  const stored = useCheckIn(id);
+  const currentSubject = findSubject(stored.data, useRefusedTap(id));
+  // Kept once found: sending the request changes its sources while the form is still on screen.
+  const [subject, setSubject] = useState(currentSubject);
+  if (!subject && currentSubject) setSubject(currentSubject);
+
+  if (subject) return <CorrectionForm subject={subject} />;
+  return (
+    <Screen title="Request a correction">
+      <Loaded loadable={stored}>
+        {(checkIn) =>
+          checkIn ? (
+            <EmptyState
+              icon="lock-closed"
+              tone="neutral"
+              title="This can’t be corrected now"
+              message={getRefusalText(
+                hasPendingCorrection(checkIn)
+                  ? 'correction_already_requested'
+                  : 'check_in_not_correctable',
+              )}
+              action={{
+                label: 'View the check-in',
+                onPress: () => navigation.replace('CheckInDetail', { checkInId: checkIn.id }),
+              }}
+            />
+          ) : (
+            <NotFound noun="check-in" />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,6 +1,73 @@
 import type { ReactElement } from 'react';
 
-// SCAFFOLD
-export function TodaySummary(): ReactElement | null {
-  return null;
+import { formatCount } from '@domain/text';
+
+import { Stack } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Row, RowGroup } from '@/components/Row';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { combineLoadables } from '@/hooks/loadable';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/params';
+
+import { LectureRow } from '../lectures/LectureRow';
+import { useLecturesOn } from '../lectures/useLectureSessions';
+import { getDayOverview } from './dayOverview';
+import { useShiftRosters } from './useShiftRosters';
+
+const MAX_LECTURE_COUNT = 3;
+
+/** Who is on site, and today's lectures, for an educator's Home. */
+export function TodaySummary(): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const now = useNow();
+  const sources = combineLoadables({
+    rosters: useShiftRosters(today),
+    lectures: useLecturesOn(today),
+  });
+  const openToday = (): void => navigation.navigate('Today');
+
+  return (
+    <Stack>
+      <SectionHeader
+        title="Today"
+        link={{ label: 'Lectures', onPress: () => navigation.navigate('Lectures') }}
+      />
+      <Loaded loadable={sources} skeleton={<Skeleton rowCount={1} />}>
+        {({ rosters, lectures }) => {
+          const { headline, detail } = getDayOverview(rosters, now);
+          // Lectures that have ended give up their rows first.
+          const endedCount = lectures.filter(({ endsAt }) => endsAt <= now).length;
+          const hiddenCount = Math.max(0, lectures.length - MAX_LECTURE_COUNT);
+          const firstIndex = Math.min(endedCount, hiddenCount);
+          return (
+            <RowGroup>
+              <Row
+                icon="location"
+                tone="success"
+                title={headline}
+                subtitle={detail}
+                onPress={openToday}
+              />
+              {lectures.slice(firstIndex, firstIndex + MAX_LECTURE_COUNT).map((session) => (
+                <LectureRow
+                  key={session.id}
+                  session={session}
+                  onPress={() => navigation.navigate('LectureRoster', { lectureId: session.id })}
+                />
+              ))}
+              {hiddenCount > 0 && (
+                <Row
+                  title={`${formatCount(hiddenCount, 'more lecture')} today`}
+                  onPress={openToday}
+                />
+              )}
+            </RowGroup>
+          );
+        }}
+      </Loaded>
+    </Stack>
+  );
 }

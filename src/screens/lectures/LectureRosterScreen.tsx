@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { useRouteParams } from '@/navigation/params';
 
-// SCAFFOLD
+import { LectureRoster } from './LectureRoster';
+
 export function LectureRosterScreen(): ReactElement {
-  return <Screen title="LectureRosterScreen">{null}</Screen>;
+  const [{ lectureId }] = useRouteParams<'LectureRoster'>();
+  return <LectureRoster key={lectureId} lectureId={lectureId} />;
 }

@@ -1,0 +1,3 @@
+export function getExcusedAbsenceId(studentId: string, sessionId: string): string {
+  return `${studentId}_${sessionId}`;
+}

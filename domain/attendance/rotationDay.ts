@@ -1,0 +1,64 @@
+import { indexById, sortBy } from '../data/lists';
+import { getRotationSession, isOvernight, type Session } from '../schedule/sessions';
+import type { ScheduleSetup } from '../schedule/timetable';
+import type { Rotation } from '../schemas/rotations';
+import { addDays, isWithinRange } from '../time/dates';
+import { buildRoster, isOnSite, type RosterEntry, type RosterSources } from './roster';
+
+export interface ShiftRoster {
+  rotation: Rotation;
+  session: Session;
+  siteName: string;
+  entries: RosterEntry[];
+}
+
+export interface OnSiteCounts {
+  onSiteCount: number;
+  /** The students who are on site, and those whose shift is in progress and not excused. */
+  dueCount: number;
+  lateCount: number;
+  missingCount: number;
+  excusedCount: number;
+}
+
+/** The shifts that start on `date`. With `includesLastNight`, also those that end on it. */
+export function listShiftRosters(
+  setup: Omit<ScheduleSetup, 'lectures'>,
+  sources: RosterSources,
+  { date, includesLastNight }: { date: string; includesLastNight: boolean },
+  now: number,
+): ShiftRoster[] {
+  const sitesById = indexById(setup.sites);
+  const rosters = setup.rotations.flatMap((rotation) => {
+    const site = sitesById.get(rotation.siteId);
+    const dates = includesLastNight && isOvernight(rotation) ? [addDays(date, -1), date] : [date];
+    return dates
+      .filter((shiftDate) => isWithinRange(shiftDate, rotation))
+      .map((shiftDate) => {
+        const session = getRotationSession(rotation, shiftDate, site, setup.program);
+        const entries = buildRoster(session, rotation, sources, now);
+        return { rotation, session, siteName: site?.name ?? '', entries };
+      });
+  });
+  return sortBy(
+    rosters.filter(({ entries }) => entries.length > 0),
+    ({ session }) => session.startsAt,
+  );
+}
+
+export function countOnSite(entries: readonly RosterEntry[], now: number): OnSiteCounts {
+  const isDue = ({ session, status }: RosterEntry): boolean =>
+    session.state === 'scheduled' &&
+    status !== 'excused' &&
+    session.startsAt <= now &&
+    now < session.endsAt;
+  const countEntries = (isMatch: (entry: RosterEntry) => boolean): number =>
+    entries.filter(isMatch).length;
+  return {
+    onSiteCount: countEntries(isOnSite),
+    dueCount: countEntries((entry) => isOnSite(entry) || isDue(entry)),
+    lateCount: countEntries(({ status }) => status === 'late'),
+    missingCount: countEntries(({ status }) => status === 'missing' || status === 'absent'),
+    excusedCount: countEntries(({ status }) => status === 'excused'),
+  };
+}

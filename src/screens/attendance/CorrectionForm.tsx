@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getScheduledPeriod } from '@domain/attendance/corrections';
+import { getSessionKey, resolveSessionTimes } from '@domain/attendance/sessionTimes';
+import { createTimesFormSchema, type TimesFormValues } from '@domain/attendance/timesForm';
+import type { CorrectionRequest } from '@domain/callables/attendance';
+import type { CheckIn } from '@domain/schemas/checkIns';
+import { formatDate, formatTime, formatTimeRange } from '@domain/time/format';
+import { getLocalTime } from '@domain/time/zonedTime';
+
+import { Button } from '@/components/Button';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { ErrorNotice, Hint, Notice } from '@/components/Notice';
+import { Row, RowGroup } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
+import { useShowToast } from '@/components/ToastProvider';
+import { useDevice } from '@/contexts/DeviceContext';
+import { useMember } from '@/contexts/MemberContext';
+import { useSession } from '@/contexts/SessionContext';
+import { createId } from '@/device/createId';
+import { useAction } from '@/hooks/useAction';
+import type { RefusedTap } from '@/hooks/useQueuedCheckIns';
+import { requestCorrectionOperation } from '@/offline/operations/attendance';
+
+import { ReasonField } from './ReasonField';
+import { TimesFields } from './TimesFields';
+import { getCorrectionSubjectId } from './useCorrectionState';
+
+const COMMON_REASONS = ['Forgot to check out', 'Forgot to check in', 'Phone not working'];
+
+export interface CorrectionSubject {
+  checkIn: CheckIn;
+  refusedTap: RefusedTap | null;
+}
+
+function getTarget({ checkIn, refusedTap }: CorrectionSubject): CorrectionRequest['target'] {
+  if (!refusedTap || refusedTap.isStored) return { checkInId: checkIn.id };
+  const session = getSessionKey({ ...checkIn, id: checkIn.sessionId });
+  return { session, position: refusedTap.position };
+}
+
+export function CorrectionForm({ subject }: { subject: CorrectionSubject }): ReactElement {
+  const { checkIn, refusedTap } = subject;
+  const { inAt, outAt, timeZone, sessionName } = checkIn;
+  const { terms } = useMember().program;
+  const { syncQueue } = useSession();
+  const { clock, network } = useDevice();
+  const showToast = useShowToast();
+  const [correctionId] = useState(createId);
+  const session = getScheduledPeriod(checkIn);
+  const { control, handleSubmit, formState } = useForm<TimesFormValues>({
+    resolver: zodResolver(
+      createTimesFormSchema(session, { isCheckOutRequired: true, getNow: clock.now }),
+    ),
+    defaultValues: {
+      inTime: getLocalTime(inAt, timeZone),
+      outTime: getLocalTime(outAt ?? session.endsAt, timeZone),
+      reason: '',
+    },
+  });
+  const { closeForm } = useDiscardGuard(formState.isDirty);
+
+  const submit = useAction(
+    async ({ inTime, outTime, reason }: TimesFormValues) => {
+      const times = resolveSessionTimes(session, inTime, outTime);
+      if (times.outAt === null) throw new Error('outTime is required by the form schema');
+      await syncQueue.enqueue(
+        requestCorrectionOperation,
+        {
+          correctionId,
+          target: getTarget(subject),
+          proposedInAt: times.inAt,
+          proposedOutAt: times.outAt,
+          reason,
+        },
+        { subjectId: getCorrectionSubjectId(checkIn.id), title: `Correction · ${sessionName}` },
+        { replacesRefused: true },
+      );
+      // The request now holds the refused tap's times, so the tap itself can go.
+      await syncQueue.discardRefused(checkIn.id);
+      showToast({
+        message: network.isConnected()
+          ? 'Correction requested'
+          : 'Saved. It’s sent when you reconnect.',
+      });
+      closeForm();
+    },
+    { worksOffline: true },
+  );
+
+  const recordedText =
+    outAt === null
+      ? `In at ${formatTime(inAt, timeZone)}, no check-out`
+      : formatTimeRange(inAt, outAt, timeZone);
+  const reviewer = checkIn.kind === 'lecture' ? 'coordinator' : terms.evaluator;
+  return (
+    <Screen
+      title="Request a correction"
+      footer={
+        <>
+          <ErrorNotice text={submit.errorText} />
+          <Button
+            label="Send request"
+            icon="send"
+            isLoading={submit.isPending}
+            onPress={handleSubmit((values) => submit.run(values))}
+          />
+        </>
+      }
+    >
+      <RowGroup>
+        <Row
+          {...SITE_TYPE_STYLES[checkIn.siteType]}
+          title={sessionName}
+          subtitle={`${formatDate(checkIn.date)} · ${recordedText}`}
+        />
+      </RowGroup>
+      {refusedTap && (
+        <Notice tone="warning" title="This wasn’t saved" message={refusedTap.refusalText} />
+      )}
+      <TimesFields control={control} session={session} />
+      <ReasonField control={control} name="reason" label="Reason" suggestions={COMMON_REASONS} />
+      <Hint
+        icon="information-circle-outline"
+        text={`Enter the times that you were really there. They count once your ${reviewer} approves them.`}
+      />
+    </Screen>
+  );
+}

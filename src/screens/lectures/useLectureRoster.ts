@@ -1,0 +1,38 @@
+import { buildRoster, type RosterEntry } from '@domain/attendance/roster';
+import { getLectureSession, type Session } from '@domain/schedule/sessions';
+import type { Lecture } from '@domain/schemas/attendance';
+
+import { useMember } from '@/contexts/MemberContext';
+import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
+import { useLiveDocument, useLiveQueries } from '@/hooks/useLiveData';
+import { useNow } from '@/hooks/useNow';
+import { useMembers } from '@/hooks/useProgramData';
+import { buildSessionQueries } from '@/services/attendance';
+
+export interface LectureRosterData {
+  lecture: Lecture;
+  session: Session;
+  siteName: string;
+  entries: RosterEntry[];
+}
+
+/** The cohort for a coordinator, and an evaluator's own students. Null for a missing lecture. */
+export function useLectureRoster(lectureId: string): Loadable<LectureRosterData | null> {
+  const { user, program } = useMember();
+  const now = useNow();
+  const storedLecture = useLiveDocument('lectures', lectureId);
+  const sources = combineLoadables({
+    lecture: storedLecture,
+    site: useLiveDocument('sites', storedLecture.data?.siteId),
+    members: useMembers(),
+    checkIns: useLiveQueries(buildSessionQueries(user, 'checkins', lectureId)),
+    excusedAbsences: useLiveQueries(buildSessionQueries(user, 'excusedAbsences', lectureId)),
+  });
+  return mapLoadable(sources, ({ lecture, site, ...records }) => {
+    if (!lecture) return null;
+    const session = getLectureSession(lecture, site, program);
+    const { lateThresholdMin } = program;
+    const entries = buildRoster(session, null, { ...records, lateThresholdMin }, now);
+    return { lecture, session, siteName: site?.name ?? '', entries };
+  });
+}
