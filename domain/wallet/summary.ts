@@ -55,3 +55,15 @@ export function summarizeWallet(
   for (const { status } of requirements) counts[status] += 1;
   return { requirements, counts };
 }
+
+/** Missing requirements, and every expiring or expired credential that no later one replaces. */
+export function countWalletProblems(
+  { counts }: WalletSummary,
+  credentials: readonly Credential[],
+  today: string,
+): number {
+  const lapsing = listEffectiveCredentials(credentials).filter(
+    ({ expiresOn }) => getExpiryStatus(expiresOn, today) !== 'current',
+  );
+  return counts.missing + lapsing.length;
+}

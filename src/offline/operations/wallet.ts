@@ -1,3 +1,58 @@
-import type { SyncOperation } from '../syncEntry';
+import { z } from 'zod';
 
-export const WALLET_OPERATIONS: SyncOperation[] = [];
+import { idSchema } from '@domain/schemas/fields';
+import { credentialSchema, reminderSchema } from '@domain/schemas/wallet';
+
+import { deleteDocumentOnce, setDocumentOnce } from '@/services/firestoreWrites';
+
+import { removeAttachments, uploadAttachments } from '../attachments';
+import { defineSyncOperation, type SyncOperation } from '../syncEntry';
+
+const saveCredentialSchema = z.object({
+  credential: credentialSchema.omit({ mutationId: true }),
+  /** The files that the previous version had and this one does not. */
+  removedPaths: z.array(idSchema),
+});
+export type SaveCredentialPayload = z.infer<typeof saveCredentialSchema>;
+
+export const SAVE_CREDENTIAL = defineSyncOperation({
+  kind: 'saveCredential',
+  payloadSchema: saveCredentialSchema,
+  async send({ credential, removedPaths }, { entryId, device }) {
+    await uploadAttachments(device.media, credential.filePaths);
+    await setDocumentOnce('credentials', { ...credential, mutationId: entryId });
+    await removeAttachments(device.media, removedPaths);
+  },
+});
+
+export const DELETE_CREDENTIAL = defineSyncOperation({
+  kind: 'deleteCredential',
+  payloadSchema: z.object({ id: idSchema, removedPaths: z.array(idSchema) }),
+  async send({ id, removedPaths }, { device }) {
+    await deleteDocumentOnce('credentials', id);
+    await removeAttachments(device.media, removedPaths);
+  },
+});
+
+const saveReminderSchema = reminderSchema.omit({ mutationId: true });
+export type SaveReminderPayload = z.infer<typeof saveReminderSchema>;
+
+export const SAVE_REMINDER = defineSyncOperation({
+  kind: 'saveReminder',
+  payloadSchema: saveReminderSchema,
+  send: (reminder, { entryId }) =>
+    setDocumentOnce('reminders', { ...reminder, mutationId: entryId }),
+});
+
+export const DELETE_REMINDER = defineSyncOperation({
+  kind: 'deleteReminder',
+  payloadSchema: z.object({ id: idSchema }),
+  send: ({ id }) => deleteDocumentOnce('reminders', id),
+});
+
+export const WALLET_OPERATIONS: SyncOperation[] = [
+  SAVE_CREDENTIAL,
+  DELETE_CREDENTIAL,
+  SAVE_REMINDER,
+  DELETE_REMINDER,
+];

@@ -1,8 +1,130 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import { sortBy } from '@domain/data/lists';
+import { findDefaultCohort } from '@domain/reports/defaultFilters';
+import type { Cohort } from '@domain/schemas/program';
+import { type StudentWalletSummary, summarizeCohortWallets } from '@domain/wallet/cohortWallets';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Select } from '@/components/form/Select';
+import { Inline, Stack } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { useContentStyle } from '@/components/ScreenFrame';
+import { useMember } from '@/contexts/MemberContext';
+import { combineLoadables, type Loadable } from '@/hooks/loadable';
+import { useLiveQueries } from '@/hooks/useLiveData';
+import { useToday } from '@/hooks/useNow';
+import { useCohorts, useMembers } from '@/hooks/useProgramData';
+import { openTab, useAppNavigation, useRouteParams } from '@/navigation/params';
+import { buildStudentListQueries } from '@/services/queries';
 
-// SCAFFOLD
+import { CohortWallets } from './CohortWallets';
+
+/** Reads the credentials of the cohort's active students only. */
+function useCohortWallets(cohortId: string | undefined): Loadable<StudentWalletSummary[]> {
+  const { user, program } = useMember();
+  const today = useToday();
+  const members = useMembers();
+  const students = useMemo(
+    () =>
+      members.data?.filter(
+        (member) =>
+          member.role === 'student' && member.status === 'active' && member.cohortId === cohortId,
+      ),
+    [members.data, cohortId],
+  );
+  const studentIds = students?.map(({ id }) => id);
+  const credentials = useLiveQueries(
+    studentIds ? buildStudentListQueries(user, 'credentials', studentIds) : null,
+  );
+  const wallets = useMemo(
+    () =>
+      students &&
+      credentials.data &&
+      summarizeCohortWallets(students, program.credentialTypes, credentials.data, today),
+    [students, program.credentialTypes, credentials.data, today],
+  );
+  return { ...combineLoadables({ members, credentials }), data: wallets };
+}
+
+function Padded({ children }: { children: ReactNode }): ReactElement {
+  return <Stack style={useContentStyle()}>{children}</Stack>;
+}
+
+function CohortGrid({
+  cohorts,
+  typeNames,
+}: {
+  cohorts: Cohort[];
+  typeNames: string[];
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [{ cohortId }, setParams] = useRouteParams<'CredentialGrid'>();
+  const cohort = cohorts.find(({ id }) => id === cohortId) ?? findDefaultCohort(cohorts, today);
+  const loadable = useCohortWallets(cohort?.id);
+  const options = sortBy(cohorts, ({ startDate }) => startDate, 'desc')
+    .filter(({ id, archived }) => !archived || id === cohort?.id)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const cohortSelect = cohort && (
+    <Inline>
+      <Select
+        label="Cohort"
+        shape="pill"
+        options={options}
+        value={cohort.id}
+        onChange={(id) => setParams({ cohortId: id })}
+      />
+    </Inline>
+  );
+
+  if (loadable.data?.length) {
+    return (
+      <CohortWallets typeNames={typeNames} wallets={loadable.data} cohortSelect={cohortSelect} />
+    );
+  }
+  return (
+    <Padded>
+      {cohortSelect}
+      <Loaded loadable={loadable}>
+        {() => (
+          <EmptyState
+            icon="people"
+            title="No students yet"
+            message="Once students join a cohort, their credentials appear here."
+            action={{ label: 'Go to People', onPress: () => openTab(navigation, 'People') }}
+          />
+        )}
+      </Loaded>
+    </Padded>
+  );
+}
+
 export function CredentialGridScreen(): ReactElement {
-  return <Screen title="CredentialGridScreen">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const cohorts = useCohorts();
+  const { credentialTypes } = useMember().program;
+  const typeNames = credentialTypes.filter(({ required }) => required).map(({ name }) => name);
+  return (
+    <Screen title="Credentials" contentWidth="wide" scroll={false}>
+      {typeNames.length === 0 ? (
+        <Padded>
+          <EmptyState
+            icon="shield-checkmark"
+            title="No required credentials"
+            message="Mark the ones your students need, and see who has them here."
+            action={{
+              label: 'Open program settings',
+              onPress: () => navigation.navigate('ProgramSettings'),
+            }}
+          />
+        </Padded>
+      ) : (
+        <Loaded padded loadable={cohorts}>
+          {(items) => <CohortGrid cohorts={items} typeNames={typeNames} />}
+        </Loaded>
+      )}
+    </Screen>
+  );
 }
