@@ -7,6 +7,7 @@ import {
   buildSbar,
   buildSkill,
 } from '@dev/seed/factories';
+import { movePositionNorth } from '@dev/settings';
 import { HOUR_MS, MINUTE_MS } from '@domain/time/dates';
 import { submitEvaluationsHandler } from '@functions/handlers';
 
@@ -57,8 +58,7 @@ async function createQueue() {
     flags: ['out_of_radius'],
     flagReason: 'Floated to the outpatient building for the morning.',
     distanceM: 800,
-    inLat: site.lat - 0.003,
-    inLng: site.lng + 0.0087,
+    inLat: movePositionNorth(site, 800).lat,
   });
   await saveCheckIns(database, ...shifts, flagged);
   await saveCorrectedCheckIn(

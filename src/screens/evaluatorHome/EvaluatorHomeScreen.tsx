@@ -51,9 +51,9 @@ function Columns({ main, aside }: { main: ReactNode; aside: ReactNode }): ReactE
     <ScreenFrameContext value={{ ...frame, isPane: true }}>
       <View style={styles.columns}>
         <View style={styles.main}>{main}</View>
-        <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
-          {aside}
-        </ScrollView>
+        <View style={styles.aside}>
+          <ScrollView contentContainerStyle={styles.asideContent}>{aside}</ScrollView>
+        </View>
       </View>
     </ScreenFrameContext>
   );

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { describeFlag, FLAG_LABELS } from '@domain/checkIn/flagText';
-import type { CheckIn } from '@domain/schemas/checkIns';
-
 import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 
 interface TimeColumnProps {
@@ -36,16 +32,4 @@ export function StudentReason({ text }: { text: string }): ReactElement {
       <Text selectable>{`“${text}”`}</Text>
     </Inline>
   );
-}
-
-export function FlagNotices({ checkIn }: { checkIn: CheckIn }): ReactElement[] {
-  return checkIn.flags.map((flag) => (
-    <Notice
-      key={flag}
-      tone="warning"
-      icon="flag"
-      title={FLAG_LABELS[flag]}
-      message={describeFlag(flag, checkIn)}
-    />
-  ));
 }

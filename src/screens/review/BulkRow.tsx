@@ -3,14 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { listBulkWarnings } from '@domain/review/bulkWarnings';
 import type { CheckInItem } from '@domain/review/queue';
-import { formatDate, formatDuration, formatTimeRange } from '@domain/time/format';
+import { formatDate, formatTimeRange } from '@domain/time/format';
 
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Layout';
 import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation } from '@/navigation/params';
 import { SPACING } from '@/theme/metrics';
+
+import { formatItemHours } from './BulkCard';
 
 interface BulkRowProps {
   item: CheckInItem;
@@ -20,16 +24,23 @@ interface BulkRowProps {
 
 export function BulkRow({ item, isChecked, onToggle }: BulkRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const { id, kind, date, inAt, outAt, closesAt, timeZone, durationMin, siteName } = item.record;
+  const isWide = useIsWide();
+  const { id, kind, date, inAt, outAt, closesAt, timeZone, siteName } = item.record;
   const warnings = listBulkWarnings(item.record);
   const name = kind === 'lecture' ? item.student.name : formatDate(date);
+  const hours = formatItemHours([item]);
   const times = formatTimeRange(inAt, outAt ?? closesAt, timeZone);
   return (
     <>
       <Row
-        title={`${name} · ${formatDuration(durationMin ?? 0)}`}
-        subtitle={kind === 'lecture' ? times : `${times} · ${siteName}`}
-        subtitleLineCount={1}
+        title={name}
+        trailing={
+          <Text variant="label" tabular style={styles.hours}>
+            {hours}
+          </Text>
+        }
+        trailingLabel={hours}
+        subtitle={isWide ? `${times} · ${siteName}` : times}
         isChecked={isChecked}
         onPress={onToggle}
         action={
@@ -54,6 +65,7 @@ export function BulkRow({ item, isChecked, onToggle }: BulkRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  hours: { flexShrink: 0, marginRight: -SPACING.md },
   // Aligned with the row's title, after its checkbox.
   notes: { marginTop: -SPACING.xs, paddingLeft: 50, paddingRight: 14, paddingBottom: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getScheduledPeriod } from '@domain/attendance/corrections';
+import { calculateDistanceM } from '@domain/checkIn/distance';
 import { listBulkWarnings } from '@domain/review/bulkWarnings';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import { formatDate, formatDuration, formatTime, formatTimeRange } from '@domain/time/format';
@@ -13,8 +14,9 @@ import { Grid } from '@/components/Layout';
 import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
+import { CheckInFlags } from '@/screens/attendance/CheckInOverview';
 
-import { FlagNotices, StudentReason, TimeColumn } from './AttendanceFacts';
+import { StudentReason, TimeColumn } from './AttendanceFacts';
 import { DecisionForm, type DecisionProps } from './DecisionForm';
 import { TargetCard } from './TargetCard';
 import { useTimeAdjustment } from './TimeAdjustment';
@@ -30,8 +32,11 @@ function listBadges(checkIn: CheckIn): BadgeProps[] {
   const { scheduledStartAt, scheduledEndAt, timeZone, recordedBy } = checkIn;
   const badges: BadgeProps[] = [
     { label: formatDate(checkIn.date), icon: 'calendar' },
-    { label: formatTimeRange(scheduledStartAt, scheduledEndAt, timeZone), icon: 'time' },
     { label: checkIn.siteName, icon: SITE_TYPE_STYLES[checkIn.siteType].icon },
+    {
+      label: `Scheduled ${formatTimeRange(scheduledStartAt, scheduledEndAt, timeZone)}`,
+      icon: 'time',
+    },
   ];
   if (checkIn.isExtraDay) badges.push({ label: 'Extra day', tone: 'info' });
   if (recordedBy) badges.push({ label: `Recorded by ${recordedBy.name}`, tone: 'info' });
@@ -39,11 +44,20 @@ function listBadges(checkIn: CheckIn): BadgeProps[] {
   return [...badges, ...warnings.map((label) => ({ label, tone: 'warning' as const }))];
 }
 
+/** Hidden once the site has been moved, because it would contradict the stored distance. */
+function PositionDiagram({ checkIn }: { checkIn: CheckIn }): ReactElement | null {
+  const { siteId, inLat, inLng, accuracyM, distanceM, radiusM } = checkIn;
+  const site = useLiveDocument('sites', siteId).data;
+  if (!site || inLat === null || inLng === null) return null;
+  const position = { lat: inLat, lng: inLng, accuracyM };
+  if (calculateDistanceM(position, site) !== distanceM) return null;
+  return <GeofenceDiagram site={{ ...site, radiusM }} position={position} height={170} />;
+}
+
 export function CheckInDecision(props: DecisionProps<'checkin'>): ReactElement {
   const checkIn = props.target.record;
-  const { inAt, outAt, inLat, inLng, accuracyM, radiusM, durationMin, timeZone } = checkIn;
+  const { inAt, outAt, durationMin, timeZone } = checkIn;
   const now = useNow();
-  const site = useLiveDocument('sites', checkIn.siteId).data;
   const adjustment = useTimeAdjustment(getScheduledPeriod(checkIn), checkIn);
   return (
     <DecisionForm {...props} adjustment={adjustment}>
@@ -53,32 +67,24 @@ export function CheckInDecision(props: DecisionProps<'checkin'>): ReactElement {
         statusBadge={getCheckInBadge(checkIn, now)}
         badges={listBadges(checkIn)}
       >
-        <Grid minColumnWidth={76}>
+        <Grid minColumnWidth={110}>
           <TimeColumn
             label="Check-in"
             value={formatTime(inAt, timeZone)}
             caption={formatReceipt(checkIn.receivedAt, checkIn)}
           />
           <TimeColumn
-            label="Check-out"
+            label={
+              durationMin === null ? 'Check-out' : `Check-out · ${formatDuration(durationMin)}`
+            }
             value={outAt === null ? 'None' : formatTime(outAt, timeZone)}
             caption={formatReceipt(checkIn.outReceivedAt, checkIn)}
-          />
-          <TimeColumn
-            label="Duration"
-            value={durationMin === null ? '–' : formatDuration(durationMin)}
           />
         </Grid>
         {checkIn.flagReason ? <StudentReason text={checkIn.flagReason} /> : null}
       </TargetCard>
-      <FlagNotices checkIn={checkIn} />
-      {site && inLat !== null && inLng !== null && (
-        <GeofenceDiagram
-          site={{ ...site, radiusM }}
-          position={{ lat: inLat, lng: inLng, accuracyM }}
-          height={170}
-        />
-      )}
+      <CheckInFlags checkIn={checkIn} />
+      <PositionDiagram checkIn={checkIn} />
     </DecisionForm>
   );
 }

@@ -15,8 +15,9 @@ import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
 import { useRotations } from '@/hooks/useProgramData';
 import { useAppNavigation } from '@/navigation/params';
+import { CheckInFlags } from '@/screens/attendance/CheckInOverview';
 
-import { FlagNotices, StudentReason, TimeColumn } from './AttendanceFacts';
+import { StudentReason, TimeColumn } from './AttendanceFacts';
 import { DecisionForm, type DecisionProps } from './DecisionForm';
 import { TargetCard } from './TargetCard';
 import { useTimeAdjustment } from './TimeAdjustment';
@@ -47,7 +48,7 @@ function StoredCheckIn({ checkIn }: { checkIn: CheckIn }): ReactElement {
           onPress={() => navigation.navigate('CheckInDetail', { checkInId: id })}
         />
       </RowGroup>
-      <FlagNotices checkIn={checkIn} />
+      <CheckInFlags checkIn={checkIn} />
     </>
   );
 }

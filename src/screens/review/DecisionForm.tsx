@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import type { AdjustedTimes } from '@domain/callables/review';
 import { createDecisionFormSchema, type DecisionValues } from '@domain/review/forms';
@@ -52,6 +52,7 @@ export function DecisionForm(props: DecisionFormProps): ReactElement {
   const { type: targetType, record } = target;
   const showToast = useShowToast();
   const scrollRef = useRef<ScrollView>(null);
+  const [adjustmentY, setAdjustmentY] = useState(0);
   const { getId } = useRequestIds();
   const { control, handleSubmit, setValue } = useForm<DecisionValues>({
     resolver: zodResolver(createDecisionFormSchema(targetType)),
@@ -81,7 +82,7 @@ export function DecisionForm(props: DecisionFormProps): ReactElement {
     if (saving.isPending) return;
     setValue('decision', newDecision);
     const times = newDecision === 'verify' && adjustment ? await adjustment.submit() : {};
-    if (!times) return scrollRef.current?.scrollToEnd();
+    if (!times) return scrollRef.current?.scrollTo({ y: adjustmentY });
     await handleSubmit(
       (values) => saving.run({ ...values, ...times }),
       () => scrollRef.current?.scrollToEnd(),
@@ -133,6 +134,11 @@ export function DecisionForm(props: DecisionFormProps): ReactElement {
       )}
       {isEditable && (
         <>
+          {adjustment && (
+            <View onLayout={({ nativeEvent }) => setAdjustmentY(nativeEvent.layout.y)}>
+              {adjustment.fields}
+            </View>
+          )}
           <RatingField
             control={control}
             name="rating"
@@ -147,7 +153,6 @@ export function DecisionForm(props: DecisionFormProps): ReactElement {
             multiline
             characterLimit={TEXT_LIMITS.notes}
           />
-          {adjustment?.fields}
           {props.footnote}
         </>
       )}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { hasPendingCorrection } from '@domain/checkIn/record';
-import { sortBy } from '@domain/data/lists';
 import {
   DECISION_VERBS,
   getRecordDecision,
@@ -17,6 +16,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { useLiveQuery } from '@/hooks/useLiveData';
 import { useAppNavigation } from '@/navigation/params';
 import { useCanManageSession } from '@/screens/attendance/useCanManageSession';
+import { useTargetEvaluations } from '@/screens/feedback/useTargetEvaluations';
 import { buildStudentQuery } from '@/services/queries';
 
 export function useCanDecide(target: ReviewTarget): boolean {
@@ -27,14 +27,8 @@ export function useCanDecide(target: ReviewTarget): boolean {
 }
 
 function DecidedNotice(props: { target: ReviewTarget; decision: Decision }): ReactElement {
-  const { user } = useMember();
   const { record } = props.target;
-  const { data: evaluations = [] } = useLiveQuery(
-    buildStudentQuery(user, 'evaluations', record.studentId, {
-      where: [['targetId', '==', record.id]],
-    }),
-  );
-  const [latest] = sortBy(evaluations, ({ createdAt }) => createdAt, 'desc');
+  const [latest] = useTargetEvaluations(record.studentId, record.id);
   const name = 'decidedBy' in record ? record.decidedBy?.name : latest?.evaluatorName;
   const verb = capitalizeFirst(DECISION_VERBS[props.decision]);
   const title = name ? `${verb} by ${name}` : verb;

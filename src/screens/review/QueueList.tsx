@@ -6,6 +6,7 @@ import { filterBySearch } from '@domain/text';
 import { ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation } from '@/navigation/params';
 
 import { BulkCard } from './BulkCard';
@@ -56,6 +57,7 @@ function EmptyQueue({ queue }: { queue: LoadedQueue }): ReactElement | null {
 /** The bulk cards, the filter chips and the queue. It scrolls by itself. */
 export function QueueList(props: QueueListProps): ReactElement {
   const { queue, filter, onChangeFilter, onPressItem, searchText = '', selectedId } = props;
+  const isWide = useIsWide();
   const items = filterBySearch(
     filterQueueItems(queue.items, filter),
     searchText,
@@ -80,6 +82,7 @@ export function QueueList(props: QueueListProps): ReactElement {
           <BulkCard kind="lecture" items={queue.bulkItems.lecture} />
           {queue.items.length > 0 && (
             <ChipGroup
+              wrap={isWide}
               label="Filter the queue"
               options={listFilterOptions(queue.items)}
               value={filter}

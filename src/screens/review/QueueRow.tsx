@@ -36,7 +36,7 @@ export function getQueueItemTitle(
     case 'checkin':
       return getFlagTitle(record);
     case 'correction':
-      return `Correction for ${formatDate(record.date)}`;
+      return `Correction for ${formatDate(record.date, 'short')}`;
     case 'attempt':
       return skillsById.get(record.skillId)?.title ?? 'Skill attempt';
     case 'sbar':

@@ -10,7 +10,6 @@ import { Grid, Inline } from '@/components/Layout';
 import { RATING_TONES } from '@/components/recordBadges';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsWide } from '@/hooks/useIsWide';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook, useColors } from '@/theme/useTheme';
 
@@ -60,11 +59,10 @@ export function RatingField<Values extends FieldValues, Output>({
   ...labels
 }: FieldProps<Values, Output> & { ratings?: readonly Rating[] }): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const isWide = useIsWide();
   return (
     <FieldFrame {...labels} errorText={fieldState.error?.message}>
       <View role="radiogroup" aria-label={labels.label}>
-        <Grid minColumnWidth={120} maxColumnCount={isWide ? ratings.length : 2}>
+        <Grid minColumnWidth={120} maxColumnCount={2}>
           {ratings.map((rating) => (
             <RatingOption
               key={rating}

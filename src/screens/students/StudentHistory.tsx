@@ -27,7 +27,7 @@ function HistoryRow({ evaluation }: { evaluation: Evaluation }): ReactElement {
       title={targetTitle}
       subtitle={comment ? `${byline}\n“${comment}”` : byline}
       // General feedback has no screen of its own, so its row shows the whole comment.
-      subtitleLineCount={targetId ? 3 : undefined}
+      subtitleLineCount={targetId ? 4 : undefined}
       badge={badge ?? undefined}
       onPress={
         targetId ? () => navigation.navigate('Evaluate', { targetType, targetId }) : undefined
