@@ -24,7 +24,7 @@ export interface Tap extends TapTimes {
   position: Position | null;
 }
 
-type TapSubject = Pick<OpenCheckInFields, 'id' | 'student' | 'session' | 'site'>;
+export type TapSubject = Pick<OpenCheckInFields, 'id' | 'student' | 'session' | 'site'>;
 
 function createMissingReasonRefusal(distanceM: number | null): RefusalError {
   return distanceM === null

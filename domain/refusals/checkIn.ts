@@ -4,7 +4,7 @@ export const CHECK_IN_REFUSALS = {
   outside_placement: 'That day isn’t part of the placement on {name}.',
   outside_cohort: 'This lecture is for another cohort.',
   lecture_cancelled: 'This lecture was cancelled.',
-  lecture_not_open: 'Check-in opens {time}, 15 minutes before the lecture starts.',
+  lecture_not_open: 'Check-in opens {time}.',
   lecture_ended: 'Check-in closed when the lecture ended at {time}.',
   lecture_already_attended: 'There is already a check-in for this lecture.',
   already_checked_in: 'You’re still checked in to {name}. Check out first.',

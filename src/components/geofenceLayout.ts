@@ -1,5 +1,6 @@
 import { calculateBearing, calculateDistanceM, type Coordinates } from '@domain/checkIn/distance';
 import type { Geofence } from '@domain/checkIn/flags';
+import { MAX_RADIUS_M } from '@domain/schemas/program';
 
 export interface Point {
   x: number;
@@ -14,7 +15,7 @@ export interface GeofenceLayout {
 }
 
 const PADDING = 28;
-const MIN_RADIUS = 34;
+const MIN_RADIUS = 46;
 /** Leaves room for the distance label between the circle and the marker. */
 const MIN_MARKER_GAP = 86;
 
@@ -29,7 +30,11 @@ export function calculateGeofenceLayout(
 ): GeofenceLayout {
   const center = { x: width / 2, y: height / 2 };
   const radius = Math.min(width, height) / 2 - PADDING;
-  if (!position) return { center, radius, marker: null };
+  if (!position) {
+    // The area grows with `radiusM`, so that editing a site's radius shows.
+    const scale = 0.55 + 0.45 * Math.sqrt(Math.min(1, site.radiusM / MAX_RADIUS_M));
+    return { center, radius: radius * scale, marker: null };
+  }
 
   const distanceM = calculateDistanceM(site, position);
   const bearing = calculateBearing(site, position);
@@ -41,9 +46,9 @@ export function calculateGeofenceLayout(
   }
 
   const span = Math.min(width - 4 * PADDING, 320);
-  const scaledRadius = Math.max(MIN_RADIUS + 14, (span * site.radiusM) / distanceM);
-  const outerRadius = Math.max(MIN_RADIUS, Math.min(scaledRadius, radius, span - MIN_MARKER_GAP));
-  const side = east < -0.01 ? -1 : 1;
+  const maxRadius = Math.min(radius, span - MIN_MARKER_GAP);
+  const outerRadius = Math.min(maxRadius, Math.max(MIN_RADIUS, (span * site.radiusM) / distanceM));
+  const side = Math.sign(east) || 1;
   const siteX = center.x - (side * (span - outerRadius / 2)) / 2;
   const siteY = center.y - (south * (radius - outerRadius + PADDING / 2)) / 2;
   const point = { x: siteX + side * span, y: center.y + south * radius * 0.6 };

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { AgendaItem } from '@domain/checkIn/agenda';
 import { listLocationFlags, requiresReason } from '@domain/checkIn/flags';
@@ -18,8 +19,12 @@ import { formatFlagReason, ReasonFields, useReasonForm } from './ReasonFields';
 import { SessionDetails } from './SessionDetails';
 import { formatSwitchLabel } from './sessionText';
 import type { CheckInSchedule } from './useCheckInSchedule';
+import { useCurrentErrorText } from './useCurrentErrorText';
 import { useLocationReading } from './useLocation';
 import { useTaps } from './useTaps';
+
+/** The diagram takes a share of the window, so that a small phone still shows the reason. */
+const MAX_PHONE_HEIGHT = 900;
 
 interface CheckInFormProps {
   schedule: CheckInSchedule;
@@ -35,6 +40,7 @@ export function CheckInForm(props: CheckInFormProps): ReactElement {
   const { terms } = useMember().program;
   const { session, site } = item;
   const { openCheckIn, today, now } = schedule;
+  const windowHeight = Math.min(useWindowDimensions().height, MAX_PHONE_HEIGHT);
   const reading = useLocationReading();
   const taps = useTaps(schedule);
   const form = useReasonForm();
@@ -52,17 +58,19 @@ export function CheckInForm(props: CheckInFormProps): ReactElement {
     },
     { worksOffline: true },
   );
+  const errorText = useCurrentErrorText(action, session, now);
 
   const { result } = reading;
   const position = result?.status === 'located' ? result.position : null;
   const flags = position || result?.status === 'timeout' ? listLocationFlags(site, position) : [];
   const isOpen = session.kind === 'rotation' || now >= getOpensAt(session);
   const isReasonRequired = isOpen && requiresReason(flags);
+  const diagramHeight = Math.round(windowHeight * (isReasonRequired ? 0.21 : 0.31));
   const defaultLabel = isReasonRequired ? 'Check in with reason' : 'Check in';
 
   const footer = (
     <>
-      <ErrorNotice text={action.errorText} />
+      <ErrorNotice text={errorText} />
       <CheckInActions
         reading={reading}
         offersRetry={flags.length > 0}
@@ -81,7 +89,7 @@ export function CheckInForm(props: CheckInFormProps): ReactElement {
   return (
     <Screen title="Check in" footer={footer}>
       {header}
-      <GeofenceDiagram site={site} position={position} height={isReasonRequired ? 180 : 260} />
+      <GeofenceDiagram site={site} position={position} height={diagramHeight} />
       <LocationStatus
         site={site}
         result={result}

@@ -45,12 +45,11 @@ export function formatCountdown(session: Session, today: string, now: number): s
   return remainingMin < 24 * 60 ? `Starts in ${formatDuration(remainingMin)}` : 'Tomorrow';
 }
 
-/** "4:30 PM · check-in opens 4:15 PM" for a lecture today; otherwise the date, time and site. */
-export function describeUpcomingItem(item: AgendaItem, today: string, now: number): string {
-  const { session, site } = item;
+/** "4:30 PM · check-in opens 4:15 PM" for a lecture today; otherwise the date and time. */
+export function describeUpcomingSession(session: Session, today: string, now: number): string {
   const time = formatTime(session.startsAt, session.timeZone);
   if (session.kind === 'rotation' || session.date !== today) {
-    return `${formatRelativeDate(session.date, today)} at ${time} · ${site.name}`;
+    return `${formatRelativeDate(session.date, today)} at ${time}`;
   }
   const opensAt = getOpensAt(session);
   return now < opensAt

@@ -1,13 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDevice } from '@/contexts/DeviceContext';
-import type { LocationPermission, LocationResult } from '@/device/LocationProvider';
+import type { LocationResult } from '@/device/LocationProvider';
 import { useOnForeground } from '@/hooks/useOnForeground';
 
 /* The latest result is shared, so the Check-in screen does not repeat the request made on Home. */
 
 const RESULT_KEY = ['location', 'result'];
-const PERMISSION_KEY = ['location', 'permission'];
 /** Long enough to cover the navigation from Home. */
 const SHARED_RESULT_MAX_AGE_MS = 3000;
 
@@ -21,7 +20,8 @@ export function useReadLocation(): (maxAgeMs?: number) => Promise<LocationResult
       queryFn: () => location.getPosition(),
       staleTime: maxAgeMs,
     });
-    void queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
+    // The request may have prompted, so usePermission must read again.
+    void queryClient.invalidateQueries({ queryKey: ['permission'] });
     return result;
   };
 }
@@ -54,27 +54,5 @@ export function useLocationReading(): LocationReading {
     result: isOutdated ? null : (data ?? null),
     isLocating: isFetching,
     retry: () => void readLocation(),
-  };
-}
-
-export interface LocationPermissionState {
-  permission: LocationPermission | undefined;
-  requestPermission: () => Promise<void>;
-}
-
-/** Never prompts by itself. */
-export function useLocationPermission(): LocationPermissionState {
-  const { location } = useDevice();
-  const { data, refetch } = useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: () => location.getPermission(),
-  });
-  useOnForeground(() => void refetch());
-  return {
-    permission: data,
-    async requestPermission() {
-      await location.requestPermission();
-      await refetch();
-    },
   };
 }

@@ -2,14 +2,9 @@ import { useRef } from 'react';
 
 import type { AgendaItem } from '@domain/checkIn/agenda';
 import { listLocationFlags, requiresReason } from '@domain/checkIn/flags';
-import { closeIfExpired } from '@domain/checkIn/record';
+import { previewCheckIn, previewCheckOut } from '@domain/checkIn/localTaps';
 import { requireLectureWindow, requireShift } from '@domain/checkIn/sessionRules';
-import {
-  applyCheckInTap,
-  applyCheckOutTap,
-  requireNoConflict,
-  type Tap,
-} from '@domain/checkIn/taps';
+import type { Tap } from '@domain/checkIn/taps';
 import type { Session } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import { formatDuration } from '@domain/time/format';
@@ -53,7 +48,7 @@ function buildTap(occurredAt: number, result: LocationResult | null): Tap {
   return { position, occurredAt, sentAt: occurredAt, receivedAt: occurredAt };
 }
 
-export function useTaps({ checkIns, sites }: CheckInSchedule): Taps {
+export function useTaps(schedule: CheckInSchedule): Taps {
   const member = useMember();
   const { clock } = useDevice();
   const { syncQueue } = useSession();
@@ -71,10 +66,6 @@ export function useTaps({ checkIns, sites }: CheckInSchedule): Taps {
     showToast({ message });
   }
 
-  function closeCheckIn(open: CheckIn, tap: Tap): CheckIn {
-    return applyCheckOutTap(open, sites.find(({ id }) => id === open.siteId) ?? null, tap);
-  }
-
   async function checkIn(item: AgendaItem, flagReason = ''): Promise<CheckInOutcome> {
     const occurredAt = clock.now();
     if (isDoubleTap(occurredAt)) return 'ignored';
@@ -85,16 +76,8 @@ export function useTaps({ checkIns, sites }: CheckInSchedule): Taps {
     const tap = buildTap(occurredAt, result);
     if (requiresReason(listLocationFlags(site, tap.position)) && !flagReason) return 'needs_input';
 
-    const current = checkIns.map((other) => closeIfExpired(other, occurredAt));
-    const open = current.find(({ status }) => status === 'open');
-    const closed = open && closeCheckIn(open, tap);
     const subject = { id: createId(), student: member.user, session, site };
-    const preview = applyCheckInTap(subject, tap, flagReason);
-    requireNoConflict(
-      preview,
-      current.map((other) => (other.id === closed?.id ? closed : other)),
-    );
-
+    const { checkIn: preview, closed } = previewCheckIn(schedule, subject, tap, flagReason);
     if (closed) await enqueueCheckOut(syncQueue, closed, tap);
     await enqueueCheckIn(syncQueue, preview, tap);
     confirmTap(occurredAt, preview.flagged ? 'Checked in, flagged for review' : 'Checked in');
@@ -106,7 +89,7 @@ export function useTaps({ checkIns, sites }: CheckInSchedule): Taps {
     if (isDoubleTap(occurredAt)) return;
     // No rule uses the position of a lecture check-out, so it is not requested.
     const tap = buildTap(occurredAt, open.kind === 'rotation' ? await readLocation() : null);
-    const closed = closeCheckIn(open, tap);
+    const closed = previewCheckOut(schedule, open, tap);
     await enqueueCheckOut(syncQueue, closed, tap);
     confirmTap(occurredAt, `Checked out after ${formatDuration(closed.durationMin ?? 0)}`);
   }

@@ -4,7 +4,9 @@ import { type AgendaItem, isDue } from '@domain/checkIn/agenda';
 
 import { Button } from '@/components/Button';
 import { ErrorNotice, Notice } from '@/components/Notice';
+import { useDevice } from '@/contexts/DeviceContext';
 import { useAction } from '@/hooks/useAction';
+import { usePermission } from '@/hooks/usePermission';
 import { useAppNavigation } from '@/navigation/params';
 
 import { getCheckInParams } from '../checkIn/getCheckInParams';
@@ -16,7 +18,7 @@ import {
 import { OpenCheckInCard } from '../checkIn/OpenCheckInCard';
 import { formatSwitchLabel } from '../checkIn/sessionText';
 import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
-import { useLocationPermission } from '../checkIn/useLocation';
+import { useCurrentErrorText } from '../checkIn/useCurrentErrorText';
 import { useTaps } from '../checkIn/useTaps';
 import { SessionCard } from './SessionCard';
 
@@ -28,7 +30,7 @@ export function findFeaturedItem(schedule: CheckInSchedule): AgendaItem | undefi
 }
 
 function LocationBlockerNotice(): ReactElement | null {
-  const { permission } = useLocationPermission();
+  const { permission } = usePermission(useDevice().location);
   if (!isLocationBlocker(permission)) return null;
   return (
     <Notice
@@ -60,6 +62,7 @@ export function CheckInSection({ schedule, item }: CheckInSectionProps): ReactEl
     },
     { worksOffline: true },
   );
+  const errorText = useCurrentErrorText(checkIn, item?.session, schedule.now);
 
   return (
     <>
@@ -81,7 +84,7 @@ export function CheckInSection({ schedule, item }: CheckInSectionProps): ReactEl
           onOpen={() => openCheckInScreen(item)}
         />
       )}
-      <ErrorNotice text={checkIn.errorText} />
+      <ErrorNotice text={errorText} />
       {item && <LocationBlockerNotice />}
     </>
   );

@@ -9,7 +9,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { useAppNavigation } from '@/navigation/params';
 
 import { getCheckInParams } from '../checkIn/getCheckInParams';
-import { describeUpcomingItem } from '../checkIn/sessionText';
+import { describeUpcomingSession } from '../checkIn/sessionText';
 import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
 import { NextReminderRow } from '../reminders/NextReminderRow';
 
@@ -49,7 +49,7 @@ export function ComingUp(props: ComingUpProps): ReactElement {
             key={item.session.id}
             {...SITE_TYPE_STYLES[item.rotation ? item.site.type : 'classroom']}
             title={item.session.name}
-            subtitle={describeUpcomingItem(item, today, now)}
+            subtitle={describeUpcomingSession(item.session, today, now)}
             onPress={() => openItem(item)}
           />
         ))}

@@ -5,7 +5,6 @@ import { formatDuration, formatTimeRange } from '@domain/time/format';
 
 import { getCheckInBadge } from '@/components/checkInBadges';
 import { Row, RowGroup } from '@/components/Row';
-import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
 import { SYNC_BADGES } from '@/components/syncBadges';
 import { useAppNavigation } from '@/navigation/params';
 
@@ -26,9 +25,8 @@ export function FinishedCheckIns({ schedule }: { schedule: CheckInSchedule }): R
     return (
       <Row
         key={id}
-        {...SITE_TYPE_STYLES[checkIn.siteType]}
-        title={`${formatDuration(durationMin ?? 0)} · ${checkIn.sessionName}`}
-        subtitle={formatTimeRange(inAt, outAt, timeZone)}
+        title={checkIn.sessionName}
+        subtitle={`${formatTimeRange(inAt, outAt, timeZone)} · ${formatDuration(durationMin ?? 0)}`}
         badge={
           showsSyncStatus ? SYNC_BADGES[syncStatus ?? 'synced'] : getCheckInBadge(checkIn, now)
         }

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import { Row, RowGroup } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useDevice } from '@/contexts/DeviceContext';
 import { useMember } from '@/contexts/MemberContext';
+import { usePermission } from '@/hooks/usePermission';
 import { useSkills } from '@/hooks/useProgramData';
 import { openTab, useAppNavigation } from '@/navigation/params';
 
 import { isLocationBlocker, openLocationSettings } from '../checkIn/locationBlockers';
-import { useLocationPermission } from '../checkIn/useLocation';
 
 function LocationRow(): ReactElement {
-  const { permission, requestPermission } = useLocationPermission();
+  const { permission, requestPermission } = usePermission(useDevice().location);
   const row = {
     icon: 'location',
     tone: 'success',

@@ -17,6 +17,14 @@ import type { SyncEntry } from '@/offline/syncEntry';
 import { RECORD_EDITORS } from '../logbook/recordEditors';
 import { findTapOperation, formatOriginalTime } from './entryText';
 
+/** By sync entry kind. */
+const EDITORS: typeof RECORD_EDITORS = {
+  ...RECORD_EDITORS,
+  saveCredential: (navigation, credentialId) =>
+    navigation.navigate('CredentialForm', { credentialId }),
+  saveReminder: (navigation, reminderId) => navigation.navigate('ReminderForm', { reminderId }),
+};
+
 /** A tap cannot be edited, so its times go to an evaluator as a correction request. */
 function getRepairButton(entry: SyncEntry, navigation: AppNavigation): ButtonProps | null {
   const { kind, subjectId } = entry;
@@ -27,7 +35,7 @@ function getRepairButton(entry: SyncEntry, navigation: AppNavigation): ButtonPro
       onPress: () => navigation.navigate('CorrectionForm', { refusedSubjectId: subjectId }),
     };
   }
-  const openEditor = RECORD_EDITORS[kind];
+  const openEditor = EDITORS[kind];
   if (!openEditor) return null;
   return { label: 'Edit', icon: 'create', onPress: () => openEditor(navigation, subjectId) };
 }

@@ -34,7 +34,7 @@ function Strip({ icon, text, isError, hasEntries = true }: StripProps): ReactEle
   const content = (
     <>
       <Icon name={icon} size={16} color="onSolid" />
-      <Text variant="secondary" weight="medium" color="onSolid" style={styles.text}>
+      <Text variant="secondary" color="onSolid" style={styles.text}>
         {text}
       </Text>
     </>
@@ -48,7 +48,7 @@ function Strip({ icon, text, isError, hasEntries = true }: StripProps): ReactEle
           style={[style, styles.link]}
         >
           {content}
-          <Icon name="chevron-forward" size={14} color="onSolid" />
+          {isError && <Icon name="chevron-forward" size={14} color="onSolid" />}
         </Touchable>
       ) : (
         <View style={style}>{content}</View>
@@ -97,7 +97,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 7,
     backgroundColor: colors.banner,
   },
-  link: { minHeight: MIN_TARGET_SIZE, paddingRight: SPACING.sm, outlineOffset: -3 },
+  link: { minHeight: MIN_TARGET_SIZE, outlineOffset: -3 },
   error: { backgroundColor: colors.solidDanger },
   text: { flex: 1 },
 }));
