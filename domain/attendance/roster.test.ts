@@ -15,8 +15,8 @@ import { getRotationSession } from '../schedule/sessions';
 import type { CheckIn } from '../schemas/checkIns';
 import type { User } from '../schemas/members';
 import type { Rotation } from '../schemas/rotations';
-import { buildRoster, listVerifiableCheckIns } from './roster';
-import { countOnSite, listShiftRosters } from './rotationDay';
+import { buildRoster, listVerifiableCheckIns, sortByAttention } from './roster';
+import { buildShiftRosters, countOnSite, listShifts } from './rotationDay';
 
 const [an, jon, sam] = [buildStudent('An'), buildStudent('Jon'), buildStudent('Sam')];
 const getInstantAt = (time: string) => parseLocalTime(`2027-03-09 ${time}`);
@@ -37,7 +37,7 @@ describe('a lecture roster', () => {
       checkIn(jon, { inAt: getInstantAt('16:48') }),
       checkIn(sam, { flags: ['low_accuracy'] }),
     ];
-    const entries = listEntries([an, jon, student, sam], checkIns, '17:00');
+    const entries = sortByAttention(listEntries([an, jon, student, sam], checkIns, '17:00'));
     expect(entries.map((entry) => `${entry.student.name} ${entry.status}`)).toEqual([
       'Sam pending',
       'Jon late',
@@ -65,10 +65,10 @@ describe('a lecture roster', () => {
 
 describe('the shifts of a day', () => {
   function countAt(time: string, shown: Rotation, checkIns: CheckIn[]) {
-    const rosters = listShiftRosters(
-      { program, sites: [site], rotations: [shown] },
+    const shifts = listShifts({ program, sites: [site], rotations: [shown] }, '2027-03-09', true);
+    const rosters = buildShiftRosters(
+      shifts,
       buildSources([student, jon], checkIns),
-      { date: '2027-03-09', includesLastNight: true },
       getInstantAt(time),
     );
     return countOnSite(

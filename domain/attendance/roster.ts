@@ -27,7 +27,6 @@ export interface RosterSources {
   lateThresholdMin: number;
 }
 
-/** What needs an educator's attention comes first. */
 const STATUS_ORDER: DayStatus[] = ['pending', 'late', 'missing', 'absent', 'upcoming', 'excused'];
 
 function getStatusRank({ status }: RosterEntry): number {
@@ -35,7 +34,7 @@ function getStatusRank({ status }: RosterEntry): number {
 }
 
 /** `rotation` is null for a lecture. */
-export function isOnRoster(student: User, session: Session, rotation: Rotation | null): boolean {
+function isOnRoster(student: User, session: Session, rotation: Rotation | null): boolean {
   return (
     session.state !== 'unscheduled' &&
     isCohortMemberOn(student, session.cohortId, session.date) &&
@@ -43,7 +42,7 @@ export function isOnRoster(student: User, session: Session, rotation: Rotation |
   );
 }
 
-/** The session's students, and anyone else who checked in to it. */
+/** The session's students, and anyone else who checked in to it, in the order of `members`. */
 export function buildRoster(
   session: Session,
   rotation: Rotation | null,
@@ -57,7 +56,7 @@ export function buildRoster(
   );
   const absences = sources.excusedAbsences.filter(({ sessionId }) => sessionId === session.id);
 
-  const entries = sources.members.flatMap((student) => {
+  return sources.members.flatMap((student) => {
     const isListed = isOnRoster(student, session, rotation);
     if (!isListed && !checkInsByStudentId.has(student.id)) return [];
     const checkIns = (checkInsByStudentId.get(student.id) ?? []).map((checkIn) =>
@@ -69,10 +68,11 @@ export function buildRoster(
     const mainCheckIn = selectMainCheckIn(checkIns);
     return [{ student, session, status, checkIns, mainCheckIn, excusedAbsence }];
   });
-  return sortBy(
-    sortBy(entries, (entry) => entry.student.name),
-    getStatusRank,
-  );
+}
+
+/** What needs an educator's attention comes first. The order within a status is kept. */
+export function sortByAttention(entries: readonly RosterEntry[]): RosterEntry[] {
+  return sortBy(entries, getStatusRank);
 }
 
 export function isPresent({ status }: RosterEntry): boolean {

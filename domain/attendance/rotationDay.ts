@@ -3,14 +3,21 @@ import { getRotationSession, isOvernight, type Session } from '../schedule/sessi
 import type { ScheduleSetup } from '../schedule/timetable';
 import type { Rotation } from '../schemas/rotations';
 import { addDays, isWithinRange } from '../time/dates';
-import { buildRoster, isOnSite, type RosterEntry, type RosterSources } from './roster';
+import {
+  buildRoster,
+  isOnSite,
+  type RosterEntry,
+  type RosterSources,
+  sortByAttention,
+} from './roster';
 
-export interface ShiftRoster {
+export interface Shift {
   rotation: Rotation;
   session: Session;
   siteName: string;
-  entries: RosterEntry[];
 }
+
+export type ShiftRoster = Shift & { entries: RosterEntry[] };
 
 export interface OnSiteCounts {
   onSiteCount: number;
@@ -22,28 +29,39 @@ export interface OnSiteCounts {
 }
 
 /** The shifts that start on `date`. With `includesLastNight`, also those that end on it. */
-export function listShiftRosters(
+export function listShifts(
   setup: Omit<ScheduleSetup, 'lectures'>,
-  sources: RosterSources,
-  { date, includesLastNight }: { date: string; includesLastNight: boolean },
-  now: number,
-): ShiftRoster[] {
+  date: string,
+  includesLastNight: boolean,
+): Shift[] {
   const sitesById = indexById(setup.sites);
-  const rosters = setup.rotations.flatMap((rotation) => {
+  const shifts = setup.rotations.flatMap((rotation) => {
     const site = sitesById.get(rotation.siteId);
     const dates = includesLastNight && isOvernight(rotation) ? [addDays(date, -1), date] : [date];
     return dates
       .filter((shiftDate) => isWithinRange(shiftDate, rotation))
-      .map((shiftDate) => {
-        const session = getRotationSession(rotation, shiftDate, site, setup.program);
-        const entries = buildRoster(session, rotation, sources, now);
-        return { rotation, session, siteName: site?.name ?? '', entries };
-      });
+      .map((shiftDate) => ({
+        rotation,
+        session: getRotationSession(rotation, shiftDate, site, setup.program),
+        siteName: site?.name ?? '',
+      }));
   });
   return sortBy(
-    rosters.filter(({ entries }) => entries.length > 0),
+    sortBy(shifts, ({ session }) => session.name),
     ({ session }) => session.startsAt,
   );
+}
+
+/** Omits the shifts that nobody is on. */
+export function buildShiftRosters(
+  shifts: readonly Shift[],
+  sources: RosterSources,
+  now: number,
+): ShiftRoster[] {
+  return shifts.flatMap((shift) => {
+    const entries = sortByAttention(buildRoster(shift.session, shift.rotation, sources, now));
+    return entries.length > 0 ? [{ ...shift, entries }] : [];
+  });
 }
 
 export function countOnSite(entries: readonly RosterEntry[], now: number): OnSiteCounts {

@@ -1,5 +1,6 @@
 import { calculateElapsedMin } from '@domain/attendance/expiry';
 import { isOnSite, type RosterEntry } from '@domain/attendance/roster';
+import type { DayStatus } from '@domain/attendance/studentDays';
 import { FLAG_LABELS } from '@domain/checkIn/flagText';
 import { hasPendingCorrection } from '@domain/checkIn/record';
 import { listBulkWarnings } from '@domain/review/bulkWarnings';
@@ -12,6 +13,12 @@ import { DAY_BADGES } from './dayBadges';
 import type { DayTarget } from './useDayActions';
 
 const ON_SITE_BADGE: BadgeProps = { label: 'On site', tone: 'success', icon: 'location' };
+
+const NO_CHECK_IN_TEXTS: Partial<Record<DayStatus, string>> = {
+  upcoming: 'Expected',
+  missing: 'Not checked in',
+  absent: 'Didn’t check in',
+};
 
 export function getDayTarget({ student, session, status, mainCheckIn }: RosterEntry): DayTarget {
   return { student, session, status, checkInId: mainCheckIn?.id ?? null };
@@ -44,7 +51,7 @@ function getCheckInNote({ status, session }: RosterEntry, checkIn: CheckIn): str
 export function describeRosterEntry(entry: RosterEntry): string {
   const { status, session, mainCheckIn, checkIns, excusedAbsence } = entry;
   if (status === 'excused' && excusedAbsence) return excusedAbsence.reason;
-  if (!mainCheckIn) return session.state === 'scheduled' ? 'Not checked in' : 'Not expected';
+  if (!mainCheckIn) return NO_CHECK_IN_TEXTS[status] ?? 'Not expected';
   const outAt = session.kind === 'rotation' ? checkIns.at(-1)?.outAt : null;
   const times = [mainCheckIn.inAt, outAt]
     .flatMap((instant) => (instant ? [formatTime(instant, session.timeZone)] : []))

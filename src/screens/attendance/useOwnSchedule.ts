@@ -18,6 +18,8 @@ import {
 
 import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable } from '@/hooks/loadable';
+import { useCachedFallback } from '@/hooks/useCachedFallback';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useLiveQueries } from '@/hooks/useLiveData';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useMonthlySummaries, useRotations, useSitesById } from '@/hooks/useProgramData';
@@ -29,6 +31,7 @@ export interface OwnSchedule {
   sites: Site[];
 }
 
+const NO_LECTURES: Lecture[] = [];
 const NO_STORED_CHECK_INS: Loadable<CheckIn[]> = { data: [], error: null, retry: () => undefined };
 
 /** This month in whole weeks, and the two weeks after it. */
@@ -39,15 +42,19 @@ function getOfflineRange(today: string): DateRange {
 
 function useOwnLectures(range: DateRange): Loadable<Lecture[]> {
   const { user } = useMember();
+  const isConnected = useIsConnected();
   const offlineRange = getOfflineRange(useToday());
   const isStored = [range.startDate, range.endDate].every((date) =>
     isWithinRange(date, offlineRange),
   );
   const cohortIds = removeDuplicates(user.cohortMemberships.map(({ cohortId }) => cohortId));
-  return useLiveQueries(
+  const live = useLiveQueries(
     buildLectureRangeQueries(user, cohortIds, isStored ? offlineRange : range),
     isStored ? { isAvailableOffline: true, resultName: 'schedule' } : {},
   );
+  // Offline before a first visit, the lectures that Home has stored are the best there is.
+  const cached = useCachedFallback(live, 'lectures', () => true);
+  return isConnected || !isStored ? live : { ...cached, data: cached.data ?? NO_LECTURES };
 }
 
 /** The signed-in student's sessions, computed on the phone so that they open with no network. */

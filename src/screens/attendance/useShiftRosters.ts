@@ -1,46 +1,59 @@
+import { useMemo } from 'react';
+
 import {
+  buildShiftRosters,
   countOnSite,
-  listShiftRosters,
+  listShifts,
   type OnSiteCounts,
+  type Shift,
   type ShiftRoster,
 } from '@domain/attendance/rotationDay';
-import { isOvernight } from '@domain/schedule/sessions';
+import { removeDuplicates } from '@domain/data/lists';
 import { addDays, intersectRanges } from '@domain/time/dates';
 
 import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveQueries } from '@/hooks/useLiveData';
 import { useNow, useToday } from '@/hooks/useNow';
-import { useMembers, useRotations, useSitesById } from '@/hooks/useProgramData';
+import { useRotations, useSitesById } from '@/hooks/useProgramData';
 import { buildExcusedAbsenceQueries, buildShiftCheckInQueries } from '@/services/attendance';
 
-/** The educator's shifts on `date`, live. Today includes the shifts that began last night. */
+import { useMembersByName } from './useMembersByName';
+
+/** Today includes the shifts that began last night. */
+function useShifts(date: string): Loadable<Shift[]> {
+  const { program } = useMember();
+  const isToday = useToday() === date;
+  const rotationsResult = useRotations();
+  const range = { startDate: addDays(date, -1), endDate: date };
+  const siteIds = rotationsResult.data
+    ?.filter((rotation) => intersectRanges(rotation, range))
+    .map((rotation) => rotation.siteId);
+  const sources = combineLoadables({ rotations: rotationsResult, sites: useSitesById(siteIds) });
+  const { rotations, sites } = sources.data ?? {};
+  // Zoned dates are slow on a phone, so an arriving check-in must not compute them again.
+  const data = useMemo(
+    () => rotations && sites && listShifts({ program, rotations, sites }, date, isToday),
+    [program, rotations, sites, date, isToday],
+  );
+  return { ...sources, data };
+}
+
+/** The educator's shifts on `date`, each with its live roster. */
 export function useShiftRosters(date: string): Loadable<ShiftRoster[]> {
   const { user, program } = useMember();
+  const { lateThresholdMin } = program;
   const now = useNow();
-  const isToday = useToday() === date;
-  const previousDate = addDays(date, -1);
-  const currentRotations = mapLoadable(useRotations(), (rotations) =>
-    rotations.filter((rotation) =>
-      intersectRanges(rotation, { startDate: previousDate, endDate: date }),
-    ),
-  );
-  const includesLastNight = isToday && (currentRotations.data?.some(isOvernight) ?? false);
-  const dates = includesLastNight ? [previousDate, date] : [date];
+  const shifts = useShifts(date);
+  const dates = removeDuplicates([date, ...(shifts.data ?? []).map(({ session }) => session.date)]);
   const sources = combineLoadables({
-    rotations: currentRotations,
-    sites: useSitesById(currentRotations.data?.map((rotation) => rotation.siteId)),
-    members: useMembers(),
+    shifts,
+    members: useMembersByName(),
     checkIns: useLiveQueries(buildShiftCheckInQueries(user, dates)),
     excusedAbsences: useLiveQueries(buildExcusedAbsenceQueries(user, dates)),
   });
-  return mapLoadable(sources, ({ rotations, sites, ...records }) =>
-    listShiftRosters(
-      { program, rotations, sites },
-      { ...records, lateThresholdMin: program.lateThresholdMin },
-      { date, includesLastNight },
-      now,
-    ),
+  return mapLoadable(sources, (data) =>
+    buildShiftRosters(data.shifts, { ...data, lateThresholdMin }, now),
   );
 }
 

@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { isPresent, needsIndividualReview, type RosterEntry } from '@domain/attendance/roster';
+import {
+  isPresent,
+  needsIndividualReview,
+  type RosterEntry,
+  sortByAttention,
+} from '@domain/attendance/roster';
 import { getOpensAt } from '@domain/checkIn/sessionRules';
-import { sortBy } from '@domain/data/lists';
 import { filterBySearch, formatCount } from '@domain/text';
 
 import { ChipGroup } from '@/components/Chip';
@@ -65,13 +69,12 @@ export function RosterList({ roster, actions }: RosterListProps): ReactElement {
   const filter = hasFilters ? chosenFilter : 'all';
 
   const reviewEntries = now >= session.endsAt ? entries.filter(needsIndividualReview) : [];
-  const entriesByName = sortBy(entries, ({ student }) => student.name);
   const entriesByFilter: Record<RosterFilter, RosterEntry[]> = {
-    attention: entries.filter(
-      (entry) => entry.status !== 'present' || reviewEntries.includes(entry),
+    attention: sortByAttention(
+      entries.filter((entry) => entry.status !== 'present' || reviewEntries.includes(entry)),
     ),
-    present: entriesByName.filter(isPresent),
-    all: entriesByName,
+    present: entries.filter(isPresent),
+    all: entries,
   };
   const { attention, present, all } = entriesByFilter;
   const showAll = { label: 'Show all students', onPress: () => setFilter('all') };

@@ -6,13 +6,15 @@ import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveDocument, useLiveQueries } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
-import { useMembers } from '@/hooks/useProgramData';
 import { buildSessionQueries } from '@/services/attendance';
+
+import { useMembersByName } from '../attendance/useMembersByName';
 
 export interface LectureRosterData {
   lecture: Lecture;
   session: Session;
   siteName: string;
+  /** In name order. */
   entries: RosterEntry[];
 }
 
@@ -24,7 +26,7 @@ export function useLectureRoster(lectureId: string): Loadable<LectureRosterData 
   const sources = combineLoadables({
     lecture: storedLecture,
     site: useLiveDocument('sites', storedLecture.data?.siteId),
-    members: useMembers(),
+    members: useMembersByName(),
     checkIns: useLiveQueries(buildSessionQueries(user, 'checkins', lectureId)),
     excusedAbsences: useLiveQueries(buildSessionQueries(user, 'excusedAbsences', lectureId)),
   });

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { listVerifiableCheckIns, type RosterEntry } from '@domain/attendance/roster';
 import { canRecordAttendance } from '@domain/attendance/sessionTimes';
 import { hasValidCheckIn } from '@domain/attendance/studentDays';
-import { sortBy } from '@domain/data/lists';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import { formatCount } from '@domain/text';
@@ -85,7 +84,7 @@ export function useRosterFooter(
       {isPicking && (
         <PickerSheet
           title="Who was there?"
-          options={sortBy(recordable, ({ student }) => student.name).map((entry) => ({
+          options={recordable.map((entry) => ({
             value: entry.student.id,
             label: entry.student.name,
             avatarName: entry.student.name,

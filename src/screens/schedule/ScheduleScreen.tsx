@@ -10,10 +10,12 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Stack } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
+import { Hint } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/params';
 import { SPACING } from '@/theme/metrics';
@@ -110,6 +112,7 @@ export function ScheduleScreen(): ReactElement {
   const [weekOffset, setWeekOffset] = useState(0);
   const startDate = addDays(getWeekStart(useToday()), 7 * weekOffset);
   const range = { startDate, endDate: addDays(startDate, 6) };
+  const isConnected = useIsConnected();
   const schedule = useOwnSchedule(range);
   const stepWeek = (stepCount: number): void => setWeekOffset(weekOffset + stepCount);
   return (
@@ -131,6 +134,9 @@ export function ScheduleScreen(): ReactElement {
           />
         )}
       </Loaded>
+      {schedule.data && !isConnected && (
+        <Hint icon="cloud-offline" text="You’re offline, so this schedule may be incomplete." />
+      )}
     </Screen>
   );
 }
