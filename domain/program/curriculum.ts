@@ -38,6 +38,7 @@ export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: num
 export function formatSkillCounts(skills: readonly SkillRules[]): string {
   if (skills.length === 0) return 'No skills yet';
   const requiredCount = skills.filter(({ required }) => required).length;
+  if (requiredCount === 0) return formatCount(skills.length, 'elective skill');
   return `${formatCount(skills.length, 'skill')} · ${requiredCount} required`;
 }
 

@@ -49,7 +49,9 @@ export function getTemplate(discipline: Discipline, trackId?: string | null): Te
 }
 
 /** "9 competencies · 54 skills". */
-export function formatTemplateSize({ competencies }: Template): string {
+export function formatTemplateSize({ competencies }: Template, separator = ' · '): string {
   const skillCount = sumBy(competencies, ({ skills }) => skills.length);
-  return `${formatCount(competencies.length, 'competency')} · ${formatCount(skillCount, 'skill')}`;
+  return [formatCount(competencies.length, 'competency'), formatCount(skillCount, 'skill')].join(
+    separator,
+  );
 }

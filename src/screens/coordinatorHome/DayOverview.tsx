@@ -14,6 +14,7 @@ import { NeedsAttention } from '../reports/NeedsAttention';
 import { ReviewQueueSummary } from '../review/ReviewQueueSummary';
 import { CurrentCohorts } from './CurrentCohorts';
 import { getStepContents } from './stepContent';
+import { TermFigures } from './TermFigures';
 
 function RemainingSteps({ progress }: { progress: SetupProgress }): ReactElement | null {
   const contents = getStepContents(useMember().program.terms);
@@ -65,15 +66,18 @@ export function DayOverview({ progress }: { progress: SetupProgress }): ReactEle
     );
   }
   return (
-    <Inline gap="xl" align="flex-start">
-      <Stack grow style={{ flex: 3 }}>
-        <TodaySummary />
-        <NeedsAttention />
-      </Stack>
-      <Stack grow style={{ flex: 2 }}>
-        {review}
-        {cohortsAndSteps}
-      </Stack>
-    </Inline>
+    <Stack gap="lg">
+      <TermFigures />
+      <Inline gap="xl" align="flex-start">
+        <Stack grow style={{ flex: 3 }}>
+          <TodaySummary />
+          <NeedsAttention />
+        </Stack>
+        <Stack grow style={{ flex: 2 }}>
+          {review}
+          {cohortsAndSteps}
+        </Stack>
+      </Inline>
+    </Stack>
   );
 }

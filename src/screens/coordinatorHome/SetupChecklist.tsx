@@ -47,7 +47,7 @@ function NextStepCard({ progress, nextStep }: SetupChecklistProps): ReactElement
         <Text variant="heading" color="onSolid" role="heading" aria-level={2}>
           {headline}
         </Text>
-        <Text variant="secondary" color="onSolid" style={{ fontSize: 14, lineHeight: 20 }}>
+        <Text variant="secondary" color="onSolid">
           {reason}
         </Text>
       </Stack>

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { formatSkillCounts, formatSkillRules } from '@domain/program/curriculum';
 import type { TemplateCompetency } from '@domain/templates/templateSchema';
 
+import { Stack } from '@/components/Layout';
 import { Row, RowDivider } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { Stack } from '@/components/Layout';
 
 import { CompetencyCode } from '../competencies/CompetencyCode';
 

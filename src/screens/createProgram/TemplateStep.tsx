@@ -32,7 +32,7 @@ export function TemplateStep({ form }: { form: CreateProgramForm }): ReactElemen
             icon="sparkles"
             tone="primary"
             title="Starter set"
-            description={formatTemplateSize(template)}
+            description={formatTemplateSize(template, '\n')}
             isSelected={shouldApplyTemplate === true}
             onPress={() => form.setValue('shouldApplyTemplate', true)}
           />

@@ -4,11 +4,14 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/ConfirmProvider';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Stack } from '@/components/Layout';
+import { Inline, Stack } from '@/components/Layout';
 import { ErrorNotice, Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { Screen, type ScreenProps } from '@/components/Screen';
 import { useShowToast } from '@/components/ToastProvider';
 import { useAction } from '@/hooks/useAction';
+import { useIsWide } from '@/hooks/useIsWide';
+
+const WIDE_SAVE_BUTTON_WIDTH = 200;
 
 interface Archival {
   isArchived: boolean;
@@ -17,8 +20,10 @@ interface Archival {
   setArchived: (archived: boolean) => Promise<unknown>;
 }
 
-interface SetupFormProps<Values extends FieldValues, Output> {
-  title: string;
+interface SetupFormProps<Values extends FieldValues, Output> extends Pick<
+  ScreenProps,
+  'title' | 'contentWidth' | 'actions'
+> {
   /** Completes "Save …" and "Archive …". */
   noun: string;
   savedMessage: string;
@@ -26,6 +31,8 @@ interface SetupFormProps<Values extends FieldValues, Output> {
   onSave: (values: Output) => Promise<unknown>;
   /** Runs after validation. False keeps the form open without saving. */
   confirmSave?: (values: Output) => Promise<boolean>;
+  /** A second button that saves, and then calls `onSaved` in place of closing the form. */
+  saveAndContinue?: { label: string; onSaved: (values: Output) => void };
   /** Absent for a new item. */
   archival?: Archival;
   children: ReactNode;
@@ -35,7 +42,8 @@ interface SetupFormProps<Values extends FieldValues, Output> {
 export function SetupForm<Values extends FieldValues, Output>(
   props: SetupFormProps<Values, Output>,
 ): ReactElement {
-  const { title, noun, form, confirmSave, archival } = props;
+  const { noun, form, confirmSave, saveAndContinue, archival } = props;
+  const isWide = useIsWide();
   const { isDirty } = useFormState({ control: form.control });
   const { closeForm } = useDiscardGuard(isDirty);
   const confirm = useConfirm();
@@ -43,12 +51,14 @@ export function SetupForm<Values extends FieldValues, Output>(
   const save = useAction(props.onSave);
   const archive = useAction(async (archived: boolean) => archival?.setArchived(archived));
 
-  const submitForm = form.handleSubmit(async (values) => {
-    if (confirmSave && !(await confirmSave(values))) return;
-    if (!(await save.run(values))) return;
-    showToast({ message: props.savedMessage });
-    closeForm();
-  });
+  function submitForm(onSaved: (values: Output) => void): Promise<unknown> {
+    return form.handleSubmit(async (values) => {
+      if (confirmSave && !(await confirmSave(values))) return;
+      if (!(await save.run(values))) return;
+      showToast({ message: props.savedMessage });
+      onSaved(values);
+    })();
+  }
 
   async function archiveItem({ effectText }: Archival): Promise<void> {
     const isConfirmed = await confirm({
@@ -66,13 +76,32 @@ export function SetupForm<Values extends FieldValues, Output>(
     if (await archive.run(false)) showToast({ message: `Restored the ${noun}` });
   }
 
+  const ButtonGroup = isWide ? Inline : Stack;
   return (
     <Screen
-      title={title}
+      title={props.title}
+      contentWidth={props.contentWidth}
+      actions={props.actions}
       footer={
         <>
           <ErrorNotice text={save.errorText ?? archive.errorText} />
-          <Button label={`Save ${noun}`} isLoading={save.isPending} onPress={submitForm} />
+          <ButtonGroup gap={isWide ? 'md' : 'xs'} justify="flex-end">
+            {saveAndContinue && (
+              <Button
+                label={saveAndContinue.label}
+                variant={isWide ? 'secondary' : 'plain'}
+                size={isWide ? 'large' : 'small'}
+                onPress={() => submitForm(saveAndContinue.onSaved)}
+              />
+            )}
+            <Stack style={isWide && { minWidth: WIDE_SAVE_BUTTON_WIDTH }}>
+              <Button
+                label={`Save ${noun}`}
+                isLoading={save.isPending}
+                onPress={() => submitForm(() => closeForm())}
+              />
+            </Stack>
+          </ButtonGroup>
         </>
       }
     >

@@ -49,7 +49,8 @@ export function SetupList<T extends { id: string; archived: boolean }>(
   const { title, noun, getRow, openForm } = props;
   const isWide = useIsWide();
   const filter = useListFilter();
-  const addAction = { label: `Add a ${noun}`, onPress: () => openForm() };
+  const article = /^[aeiou]/i.test(noun) ? 'an' : 'a';
+  const addAction = { label: `Add ${article} ${noun}`, onPress: () => openForm() };
   const nameColumn: Column<T> = {
     title: 'Name',
     flex: 2.2,

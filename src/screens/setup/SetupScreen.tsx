@@ -124,7 +124,7 @@ export function SetupScreen(): ReactElement {
     </Stack>
   ));
   return (
-    <Screen title="Setup" subtitle={program.name} contentWidth="wide">
+    <Screen title="Setup" contentWidth="wide">
       <Grid minColumnWidth={340}>
         <Stack>{sections.slice(0, 2)}</Stack>
         <Stack>{sections.slice(2)}</Stack>

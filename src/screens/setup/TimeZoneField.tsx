@@ -18,7 +18,7 @@ function listOptions(timeZone: string | null, nullLabel: string | undefined): Pi
     ...TIME_ZONES.map(({ id, name, city, country }) => ({
       value: id,
       label: name,
-      subtitle: `${city}, ${country}`,
+      subtitle: city === country ? city : `${city}, ${country}`,
     })),
   ];
   return options.map((option) =>

@@ -1,0 +1,30 @@
+import { createCohortFormSchema, getCohortPhase, getWeekNumber } from './cohorts';
+
+const COHORT = { name: 'Spring', startDate: '2027-01-11', endDate: '2027-05-02', targetHours: 135 };
+
+test.each([
+  ['2027-01-10', 'upcoming'],
+  ['2027-01-11', 'current'],
+  ['2027-05-02', 'current'],
+  ['2027-05-03', 'ended'],
+])('the phase on %s is %s', (today, expectedPhase) => {
+  expect(getCohortPhase(COHORT, today)).toBe(expectedPhase);
+});
+
+test.each([
+  ['2027-01-17', 1],
+  ['2027-01-18', 2],
+  ['2027-05-02', 16],
+])('%s is in week %i', (date, expectedWeekNumber) => {
+  expect(getWeekNumber(COHORT, date)).toBe(expectedWeekNumber);
+});
+
+test('rejects an endDate before startDate', () => {
+  const { error } = createCohortFormSchema([]).safeParse({ ...COHORT, endDate: '2027-01-10' });
+  expect(error?.issues).toMatchObject([{ path: ['endDate'] }]);
+});
+
+test('rejects a name that differs from a taken one only in letter case', () => {
+  const { error } = createCohortFormSchema(['SPRING']).safeParse(COHORT);
+  expect(error?.issues).toMatchObject([{ message: 'Another cohort has this name' }]);
+});
