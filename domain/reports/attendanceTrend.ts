@@ -6,7 +6,7 @@ import type { Report } from './reportSchema';
 /** The most bars whose figures stay readable on a 320 pt screen. */
 const MAX_PERIOD_COUNT = 8;
 
-/** Splits the ended sessions into equal periods of whole weeks, each starting on a Monday. */
+/** Splits the ended sessions into equal periods of whole weeks, from Monday to Sunday. */
 export function buildAttendanceTrend(
   attendance: readonly SessionAttendance[],
   now: number,
@@ -26,7 +26,7 @@ export function buildAttendanceTrend(
     const periodDates = datesByPeriod.get(index) ?? [];
     const periodAttendance = periodDates.flatMap((date) => attendanceByDate.get(date) ?? []);
     return {
-      startDate: addDays(firstMonday, 7 * weeksPerPeriod * index),
+      startDate: index === 0 ? firstDate : addDays(firstMonday, 7 * weeksPerPeriod * index),
       attendanceRate: calculateAttendanceTotals(periodAttendance, now).attendanceRate,
     };
   });

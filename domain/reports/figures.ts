@@ -37,8 +37,8 @@ export function listHeadlineFigures({ totals, students }: Report): HeadlineFigur
   return [
     {
       title: 'Verified hours',
-      value: `${formatHours(totals.verifiedMinutes)} h`,
-      caption: `Plus ${classroomHours}\u00A0h classroom · ${pendingHours}\u00A0h pending`,
+      value: formatHours(totals.verifiedMinutes),
+      caption: `Plus ${classroomHours}\u00A0h classroom, ${pendingHours}\u00A0h\u00A0pending`,
     },
     {
       title: 'Attendance',
@@ -46,9 +46,9 @@ export function listHeadlineFigures({ totals, students }: Report): HeadlineFigur
       caption: `${formatNumber(totals.presentCount)} of ${formatCount(sessionCount, 'session')}`,
     },
     {
-      title: 'Required skills complete',
+      title: 'Skills complete',
       value: formatPercent(calculateCompletionRate(totals)),
-      caption: formatSkillCounts(totals),
+      caption: `${formatSkillCounts(totals)} required`,
     },
     {
       title: 'Students behind pace',

@@ -11,8 +11,9 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
 
-const COLLAPSED_BAR_COUNT = 5;
-const MAX_BAR_HEIGHT = 88;
+/** Every age group fits. A longer chart collapses to the same height, with its button. */
+const MAX_ROW_COUNT = 7;
+const MAX_BAR_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 3;
 
 function HorizontalBar({
@@ -20,11 +21,12 @@ function HorizontalBar({
   valueText,
   ratio,
   tone,
+  labelFlex,
   valueWidth,
-}: Bar & { valueWidth: number }): ReactElement {
+}: Bar & { labelFlex: number; valueWidth: number }): ReactElement {
   return (
     <Inline accessible role="img" aria-label={`${label}, ${valueText}`}>
-      <Text variant="secondary" numberOfLines={2} style={styles.rowLabel}>
+      <Text variant="secondary" numberOfLines={2} style={{ flex: labelFlex }}>
         {label}
       </Text>
       <View style={styles.track}>
@@ -96,14 +98,15 @@ function ChartBody({ chart }: { chart: Chart }): ReactElement {
       </Inline>
     );
   }
-  const isLong = bars.length > COLLAPSED_BAR_COUNT + 1;
-  const visibleBars = isLong && !isExpanded ? bars.slice(0, COLLAPSED_BAR_COUNT) : bars;
+  const isLong = bars.length > MAX_ROW_COUNT;
+  const visibleBars = isLong && !isExpanded ? bars.slice(0, MAX_ROW_COUNT - 1) : bars;
   const valueWidth = 8.5 * Math.max(4, ...bars.map(({ valueText }) => valueText.length));
+  const labelFlex = bars.some(({ label }) => label.length > 12) ? 1.25 : 0.65;
   const toggleLabel = isExpanded ? 'Show fewer' : `Show all ${bars.length}`;
   return (
-    <Stack gap="md" justify="space-around" style={styles.rows}>
+    <Stack justify="space-around" style={styles.rows}>
       {visibleBars.map((bar, index) => (
-        <HorizontalBar key={index} {...bar} valueWidth={valueWidth} />
+        <HorizontalBar key={index} {...bar} labelFlex={labelFlex} valueWidth={valueWidth} />
       ))}
       {isLong && (
         <View style={styles.toggle}>
@@ -134,9 +137,8 @@ export function ChartCard({ chart }: { chart: Chart }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   empty: { flexGrow: 1, minHeight: 64 },
-  rows: { flexGrow: 1 },
-  rowLabel: { flex: 5 },
-  track: { flex: 4 },
+  rows: { flexGrow: 1, gap: 10 },
+  track: { flex: 1 },
   toggle: { alignSelf: 'flex-start', marginVertical: -SPACING.md, marginLeft: -SPACING.xs },
   columns: { marginTop: 'auto', marginHorizontal: -SPACING.xs },
   column: { flex: 1, gap: 6 },

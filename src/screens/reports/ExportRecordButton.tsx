@@ -1,12 +1,22 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
 import { exportStudentRecord } from '@/services/reports';
 
 import { type ExportOption, ExportSheet } from './ExportSheet';
 
-export function ExportRecordButton({ studentId }: { studentId: string }): ReactElement {
+interface ExportRecordButtonProps {
+  studentId: string;
+  /** On a phone, a header has room for only the icon. */
+  isInHeader?: boolean;
+}
+
+export function ExportRecordButton({
+  studentId,
+  isInHeader,
+}: ExportRecordButtonProps): ReactElement {
   const isWide = useIsWide();
   const [option, setOption] = useState<ExportOption | null>(null);
 
@@ -21,14 +31,17 @@ export function ExportRecordButton({ studentId }: { studentId: string }): ReactE
 
   return (
     <>
-      <Button
-        size="small"
-        variant="secondary"
-        icon={isWide ? 'download-outline' : 'share-outline'}
-        label={isWide ? 'Export record' : 'Export'}
-        accessibilityLabel="Export record"
-        onPress={startExport}
-      />
+      {isWide || !isInHeader ? (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="download-outline"
+          label="Export record"
+          onPress={startExport}
+        />
+      ) : (
+        <IconButton icon="share-outline" label="Export record" onPress={startExport} />
+      )}
       {option && (
         <ExportSheet title="Export record" option={option} onClose={() => setOption(null)} />
       )}

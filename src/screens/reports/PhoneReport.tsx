@@ -1,16 +1,25 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { sortBy } from '@domain/data/lists';
+import { formatHours } from '@domain/time/format';
 
+import { Badge } from '@/components/Badge';
 import { ChipGroup, type Option } from '@/components/Chip';
+import { Stack } from '@/components/Layout';
 import { Row } from '@/components/Row';
 import { RowList } from '@/components/RowList';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/params';
 
 import { HeadlineFigures, ReportCharts } from './ReportSections';
 import { ReportTools, type ReportViewProps } from './ReportTools';
-import { describeFigures, getStatusBadge, SORT_KEYS } from './studentRows';
+import {
+  describeAttendanceAndSkills,
+  describeHoursAndStatus,
+  getStatusBadge,
+  SORT_KEYS,
+} from './studentRows';
 
 type Section = 'charts' | 'students';
 type SortName = keyof typeof SORT_KEYS;
@@ -61,8 +70,16 @@ export function PhoneReport({
         <Row
           avatarName={row.name}
           title={row.name}
-          subtitle={describeFigures(row)}
-          badge={row.status === 'on_track' ? undefined : getStatusBadge(row)}
+          subtitle={describeAttendanceAndSkills(row)}
+          trailing={
+            <Stack gap="xs" align="flex-end">
+              <Text tabular variant="row">
+                {formatHours(row.verifiedMinutes)} h
+              </Text>
+              <Badge {...getStatusBadge(row)} />
+            </Stack>
+          }
+          trailingLabel={describeHoursAndStatus(row)}
           onPress={() => navigation.navigate('StudentDetail', { studentId: row.studentId })}
         />
       )}

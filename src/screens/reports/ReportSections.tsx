@@ -11,9 +11,12 @@ import { useMember } from '@/contexts/MemberContext';
 import { ChartCard } from './ChartCard';
 
 export function HeadlineFigures({ report }: { report: Report }): ReactElement {
+  const figures = listHeadlineFigures(report);
+  // A figure must stay on one line, so a long one gets fewer columns.
+  const valueLength = Math.max(...figures.map(({ value }) => value.length));
   return (
-    <Grid minColumnWidth={135}>
-      {listHeadlineFigures(report).map((figure) => (
+    <Grid minColumnWidth={Math.max(135, 30 + 15 * valueLength)}>
+      {figures.map((figure) => (
         <StatCard key={figure.title} {...figure} />
       ))}
     </Grid>

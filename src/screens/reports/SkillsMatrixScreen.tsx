@@ -41,7 +41,7 @@ function CohortMatrix({ selection }: { selection: ReportSelection }): ReactEleme
 
   return (
     <>
-      <FilterBar selection={selection} />
+      <FilterBar selection={selection} showsDates={false} />
       <StaleNotice loadable={matrix} />
       <Loaded loadable={matrix}>{renderMatrix}</Loaded>
     </>

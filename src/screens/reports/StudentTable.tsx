@@ -14,7 +14,12 @@ import { ProgressBar } from '@/components/Progress';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/params';
 
-import { describeFigures, getStatusBadge, SORT_KEYS } from './studentRows';
+import {
+  describeAttendanceAndSkills,
+  describeHoursAndStatus,
+  getStatusBadge,
+  SORT_KEYS,
+} from './studentRows';
 import { useCredentialBadges } from './useCredentialBadges';
 
 export function StudentTable({ report }: { report: Report }): ReactElement {
@@ -75,7 +80,7 @@ export function StudentTable({ report }: { report: Report }): ReactElement {
 
   function getRowLabel(row: StudentRow): string {
     const credentials = credentialBadges.get(row.studentId);
-    const parts = [row.name, describeFigures(row), getStatusBadge(row).label];
+    const parts = [row.name, describeAttendanceAndSkills(row), describeHoursAndStatus(row)];
     return [...parts, ...(credentials ? [`credentials: ${credentials.label}`] : [])].join(', ');
   }
 

@@ -29,8 +29,14 @@ export function getStatusBadge({ status }: StudentRow): BadgeProps {
   return { label: STUDENT_STATUS_LABELS[status], tone: STATUS_TONES[status] };
 }
 
-export function describeFigures(row: StudentRow): string {
-  const hours = `${formatHours(row.verifiedMinutes)} h`;
-  const attendance = `${formatPercent(row.attendanceRate)} attendance`;
-  return `${hours} · ${attendance} · ${formatSkillCounts(row)} skills`;
+export function describeAttendanceAndSkills(row: StudentRow): string {
+  const attendance =
+    row.attendanceRate === null
+      ? 'No sessions yet'
+      : `${formatPercent(row.attendanceRate)} attendance`;
+  return `${attendance}\n${formatSkillCounts(row)} skills`;
+}
+
+export function describeHoursAndStatus(row: StudentRow): string {
+  return `${formatHours(row.verifiedMinutes)} h, ${STUDENT_STATUS_LABELS[row.status]}`;
 }

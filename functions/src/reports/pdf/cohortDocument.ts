@@ -16,7 +16,7 @@ import type {
 } from '@domain/reports/reportSchema';
 import type { ReportSource } from '@domain/reports/studentRecords';
 import { formatCount, formatNumber, formatPercent } from '@domain/text';
-import { formatDateRange, formatHours } from '@domain/time/format';
+import { formatDate, formatDateRange, formatHours } from '@domain/time/format';
 
 import { buildChartGrid } from './charts';
 import { buildDefinitions, buildDocument, buildFigureCards, buildSectionTitle } from './page';
@@ -24,13 +24,13 @@ import { buildEmptyText, buildTable, buildTotalRow, type TableColumn } from './t
 import { COLORS } from './theme';
 
 const STUDENT_COLUMNS: TableColumn[] = [
-  { title: 'Student', width: 142 },
-  { title: 'Verified hours', width: 48, isNumeric: true },
+  { title: 'Student', width: 158 },
+  { title: 'Verified hours', width: 46, isNumeric: true },
   { title: 'Pending hours', width: 42, isNumeric: true },
   { title: 'Classroom hours', width: 46, isNumeric: true },
   { title: 'Attendance', width: 50, isNumeric: true },
-  { title: 'Skills completed', width: 78, isNumeric: true },
-  { title: 'Status', width: 62, isNumeric: true },
+  { title: 'Skills completed', width: 68, isNumeric: true },
+  { title: 'Status', width: 58, isNumeric: true },
 ];
 
 const COMPETENCY_COLUMNS: TableColumn[] = [
@@ -93,13 +93,15 @@ export function buildCohortDocument(
 ): TDocumentDefinitions {
   const competency = competencies.find(({ id }) => id === filters.competencyId);
   const target = report.targetHours ? `\nTarget: ${formatNumber(report.targetHours)} h each` : '';
+  const startDate = formatDate(filters.startDate, 'full');
+  const endDate = formatDate(filters.endDate, 'full');
   const heading = {
     program,
     title: 'Clinical evidence report',
     subject: `${cohort.name} · ${formatDateRange(filters)}`,
     details: [
       { label: 'Cohort', value: `${cohort.name}${target}` },
-      { label: 'Dates', value: formatDateRange(filters) },
+      { label: 'Dates', value: `${startDate} to\n${endDate}` },
       { label: 'Competency', value: competency?.title ?? 'All competencies' },
     ],
     exporterName,

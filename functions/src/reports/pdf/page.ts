@@ -69,7 +69,7 @@ export function buildSectionTitle(text: string): Content {
 }
 
 const CARD_GAP = 8;
-const CARD_HEIGHT = 70;
+const CARD_HEIGHT = 72;
 const CARD_PADDING = 10;
 
 export function buildFigureCards(figures: readonly HeadlineFigure[]): Content {
@@ -85,8 +85,8 @@ export function buildFigureCards(figures: readonly HeadlineFigure[]): Content {
           ],
         },
         {
-          relativePosition: { x: 0, y: -CARD_HEIGHT },
-          margin: [CARD_PADDING, 8, CARD_PADDING, 0],
+          relativePosition: { x: 0, y: CARD_PADDING - CARD_HEIGHT },
+          margin: [CARD_PADDING, 0, CARD_PADDING, 0],
           stack: [
             { text: title, style: 'caption' },
             { text: value, fontSize: 17, bold: true, color: COLORS.title },

@@ -119,12 +119,12 @@ function listFigures(
   return [
     {
       title: 'Verified hours',
-      value: `${formatHours(hours.verifiedMinutes)} h`,
+      value: formatHours(hours.verifiedMinutes),
       caption: `${formatHours(clinical)} clinical · ${formatHours(lab)} lab · ${formatHours(simulation)} simulation`,
     },
     {
       title: 'Classroom hours',
-      value: `${formatHours(classroom)} h`,
+      value: formatHours(classroom),
       caption: 'Not part of verified hours',
     },
     {
