@@ -8,7 +8,7 @@ import { defineCallable, emptyResponseSchema } from './definition';
 const pathSchema = idSchema.max(100);
 
 /** Stores one chunk. Chunk 0 comes first and creates the file. Repeating a chunk does nothing. */
-export const UPLOAD_MEDIA = defineCallable(
+export const uploadMediaCallable = defineCallable(
   'uploadMedia',
   z.object({
     path: pathSchema,
@@ -21,13 +21,13 @@ export const UPLOAD_MEDIA = defineCallable(
   emptyResponseSchema,
 );
 
-export const DOWNLOAD_MEDIA = defineCallable(
+export const downloadMediaCallable = defineCallable(
   'downloadMedia',
   z.object({ path: pathSchema }),
   z.object({ contentBase64: z.string() }),
 );
 
-export const DELETE_MEDIA = defineCallable(
+export const deleteMediaCallable = defineCallable(
   'deleteMedia',
   z.object({ path: pathSchema }),
   emptyResponseSchema,

@@ -8,11 +8,11 @@ import { readBase64 } from './localFiles';
 import type { MediaDirectory, OpenMediaDirectory } from './MediaDirectory';
 import type { MediaStore } from './MediaStore';
 
-async function removeFilesExcept(
+async function pruneDirectory(
   directory: MediaDirectory,
-  keptPaths: readonly string[],
+  isNeeded: (path: string) => boolean,
 ): Promise<void> {
-  const paths = (await directory.listPaths()).filter((path) => !keptPaths.includes(path));
+  const paths = (await directory.listPaths()).filter((path) => !isNeeded(path));
   await Promise.all(paths.map((path) => directory.remove(path)));
 }
 
@@ -90,7 +90,7 @@ export class CachingMediaStore implements MediaStore {
 
   /** A file that fails does not stop the others. The next call tries it again. */
   async keepOffline(paths: readonly string[]): Promise<void> {
-    await removeFilesExcept(this.offlineFiles, paths);
+    await pruneDirectory(this.offlineFiles, (path) => paths.includes(path));
     await Promise.allSettled(
       paths.map(async (path) => {
         if ((await this.offlineFiles.findUrl(path)) !== null) return;
@@ -102,8 +102,12 @@ export class CachingMediaStore implements MediaStore {
   async clearCache(): Promise<void> {
     this.clearCount += 1;
     this.downloads.clear();
-    await removeFilesExcept(this.offlineFiles, []);
-    await removeFilesExcept(this.cachedFiles, []);
+    await pruneDirectory(this.offlineFiles, () => false);
+    await pruneDirectory(this.cachedFiles, () => false);
+  }
+
+  pruneStagedFiles(isNeeded: (path: string) => boolean): Promise<void> {
+    return pruneDirectory(this.stagedFiles, isNeeded);
   }
 
   private async download(path: string): Promise<string> {

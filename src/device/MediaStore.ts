@@ -18,6 +18,8 @@ export interface MediaStore {
 
   /** Keeps durable copies of exactly these files, downloading the missing ones. */
   keepOffline(paths: readonly string[]): Promise<void>;
-  /** For sign-out. Staged files stay, because unsent entries wait for their user. */
+  /** Removes the local copies of uploaded files. Staged files stay. */
   clearCache(): Promise<void>;
+  /** Removes the staged files for which `isNeeded` is false. */
+  pruneStagedFiles(isNeeded: (path: string) => boolean): Promise<void>;
 }

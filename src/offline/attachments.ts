@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import { RefusalError } from '@domain/refusals/refusal';
@@ -35,4 +36,14 @@ export async function removeAttachments(
       if (!(error instanceof RefusalError)) throw error;
     });
   }
+}
+
+/**
+ * For sign-out. A staged file stays only while a stored entry names its path, because unsent
+ * entries wait for their user. The others belong to entries that were discarded.
+ */
+export async function clearLocalMedia(media: MediaStore): Promise<void> {
+  await media.clearCache();
+  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await media.pruneStagedFiles((path) => storedItems.some(([, value]) => value?.includes(path)));
 }

@@ -1,4 +1,8 @@
-import { DELETE_MEDIA, DOWNLOAD_MEDIA, UPLOAD_MEDIA } from '@domain/callables/media';
+import {
+  deleteMediaCallable,
+  downloadMediaCallable,
+  uploadMediaCallable,
+} from '@domain/callables/media';
 import { countBase64Bytes, splitBase64 } from '@domain/media/chunks';
 
 import { callFunction } from './functions';
@@ -28,14 +32,14 @@ export const callableMediaServer: MediaServer = {
     const chunks = splitBase64(contentBase64);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       const request = { path, threadId, byteCount, chunkIndex, contentBase64: chunk };
-      await callFunction(UPLOAD_MEDIA, request, TRANSFER_TIMEOUT_MS);
+      await callFunction(uploadMediaCallable, request, TRANSFER_TIMEOUT_MS);
       onProgress((chunkIndex + 1) / chunks.length);
     }
   },
   async download(path) {
-    return (await callFunction(DOWNLOAD_MEDIA, { path }, TRANSFER_TIMEOUT_MS)).contentBase64;
+    return (await callFunction(downloadMediaCallable, { path }, TRANSFER_TIMEOUT_MS)).contentBase64;
   },
   async remove(path) {
-    await callFunction(DELETE_MEDIA, { path });
+    await callFunction(deleteMediaCallable, { path });
   },
 };

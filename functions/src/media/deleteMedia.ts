@@ -1,4 +1,4 @@
-import { DELETE_MEDIA } from '@domain/callables/media';
+import { deleteMediaCallable } from '@domain/callables/media';
 import { RefusalError } from '@domain/refusals/refusal';
 import { ALL_ROLES } from '@domain/schemas/members';
 
@@ -8,7 +8,7 @@ import { deleteMediaDocuments } from './mediaDocuments';
 
 /** Succeeds for a missing file, so that the sync queue can repeat the request. */
 export const deleteMediaHandler = defineHandler(
-  DELETE_MEDIA,
+  deleteMediaCallable,
   ALL_ROLES,
   async ({ database, caller }, { path }) => {
     await database.runTransaction(async (transaction) => {

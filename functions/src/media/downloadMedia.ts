@@ -1,4 +1,4 @@
-import { DOWNLOAD_MEDIA } from '@domain/callables/media';
+import { downloadMediaCallable } from '@domain/callables/media';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { Media } from '@domain/schemas/media';
 import { ALL_ROLES, type User } from '@domain/schemas/members';
@@ -23,7 +23,7 @@ async function requireReadAccess(reader: Reader, caller: User, media: Media): Pr
 }
 
 export const downloadMediaHandler = defineHandler(
-  DOWNLOAD_MEDIA,
+  downloadMediaCallable,
   ALL_ROLES,
   async (context, { path }) => {
     const { database, caller } = context;

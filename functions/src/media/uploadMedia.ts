@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { UPLOAD_MEDIA } from '@domain/callables/media';
+import { uploadMediaCallable } from '@domain/callables/media';
 import { countBase64Bytes, countChunkBytes, countChunks } from '@domain/media/chunks';
 import { getPathContentType, isPdfPath } from '@domain/media/files';
 import { requireAllowedSize, requireSignature } from '@domain/media/validation';
@@ -15,7 +15,7 @@ import { defineHandler } from '../core/handler';
 import { consumeRateLimit } from '../core/rateLimit';
 import { getChunkId } from './mediaDocuments';
 
-type Upload = z.output<typeof UPLOAD_MEDIA.request>;
+type Upload = z.output<typeof uploadMediaCallable.request>;
 
 /** Counts new files, so a retry and a file's later chunks are free. */
 const UPLOAD_RATE_LIMIT = { operation: 'uploadMedia', maxCount: 40, windowMs: 10 * MINUTE_MS };
@@ -54,33 +54,37 @@ async function findStartedUpload(
   throw new RefusalError('file_unavailable', `${caller.id} has no upload at media/${path}`);
 }
 
-export const uploadMediaHandler = defineHandler(UPLOAD_MEDIA, ALL_ROLES, async (context, input) => {
-  const { database, caller, now } = context;
-  const { path, threadId, byteCount, chunkIndex, contentBase64 } = input;
-  const { programId } = caller;
-  requireValidChunk(input);
-  if (threadId) requireChatImage(caller, path, threadId);
-  if (!(await findStartedUpload(database, caller, input))) {
-    await consumeRateLimit(context, UPLOAD_RATE_LIMIT);
-  }
+export const uploadMediaHandler = defineHandler(
+  uploadMediaCallable,
+  ALL_ROLES,
+  async (context, input) => {
+    const { database, caller, now } = context;
+    const { path, threadId, byteCount, chunkIndex, contentBase64 } = input;
+    const { programId } = caller;
+    requireValidChunk(input);
+    if (threadId) requireChatImage(caller, path, threadId);
+    if (!(await findStartedUpload(database, caller, input))) {
+      await consumeRateLimit(context, UPLOAD_RATE_LIMIT);
+    }
 
-  await database.runTransaction(async (transaction) => {
-    const chunkId = getChunkId(path, chunkIndex);
-    const media = await findStartedUpload(transaction, caller, input);
-    // A stored chunk never changes, so evidence stays what the evaluator saw.
-    if (media && (await transaction.get('mediaChunks', chunkId))) return;
-    transaction.set('mediaChunks', { id: chunkId, programId, contentBase64 });
-    if (media) return;
-    transaction.set('media', {
-      id: path,
-      programId,
-      uploaderId: caller.id,
-      threadId: threadId ?? null,
-      contentType: getPathContentType(path),
-      byteCount,
-      chunkCount: countChunks(byteCount),
-      createdAt: now,
+    await database.runTransaction(async (transaction) => {
+      const chunkId = getChunkId(path, chunkIndex);
+      const media = await findStartedUpload(transaction, caller, input);
+      // A stored chunk never changes, so evidence stays what the evaluator saw.
+      if (media && (await transaction.get('mediaChunks', chunkId))) return;
+      transaction.set('mediaChunks', { id: chunkId, programId, contentBase64 });
+      if (media) return;
+      transaction.set('media', {
+        id: path,
+        programId,
+        uploaderId: caller.id,
+        threadId: threadId ?? null,
+        contentType: getPathContentType(path),
+        byteCount,
+        chunkCount: countChunks(byteCount),
+        createdAt: now,
+      });
     });
-  });
-  return {};
-});
+    return {};
+  },
+);

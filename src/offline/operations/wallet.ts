@@ -15,7 +15,7 @@ const saveCredentialSchema = z.object({
 });
 export type SaveCredentialPayload = z.infer<typeof saveCredentialSchema>;
 
-export const SAVE_CREDENTIAL = defineSyncOperation({
+export const saveCredentialOperation = defineSyncOperation({
   kind: 'saveCredential',
   payloadSchema: saveCredentialSchema,
   async send({ credential, removedPaths }, { entryId, device }) {
@@ -25,7 +25,7 @@ export const SAVE_CREDENTIAL = defineSyncOperation({
   },
 });
 
-export const DELETE_CREDENTIAL = defineSyncOperation({
+export const deleteCredentialOperation = defineSyncOperation({
   kind: 'deleteCredential',
   payloadSchema: z.object({ id: idSchema, removedPaths: z.array(idSchema) }),
   async send({ id, removedPaths }, { device }) {
@@ -37,22 +37,22 @@ export const DELETE_CREDENTIAL = defineSyncOperation({
 const saveReminderSchema = reminderSchema.omit({ mutationId: true });
 export type SaveReminderPayload = z.infer<typeof saveReminderSchema>;
 
-export const SAVE_REMINDER = defineSyncOperation({
+export const saveReminderOperation = defineSyncOperation({
   kind: 'saveReminder',
   payloadSchema: saveReminderSchema,
   send: (reminder, { entryId }) =>
     setDocumentOnce('reminders', { ...reminder, mutationId: entryId }),
 });
 
-export const DELETE_REMINDER = defineSyncOperation({
+export const deleteReminderOperation = defineSyncOperation({
   kind: 'deleteReminder',
   payloadSchema: z.object({ id: idSchema }),
   send: ({ id }) => deleteDocumentOnce('reminders', id),
 });
 
 export const WALLET_OPERATIONS: SyncOperation[] = [
-  SAVE_CREDENTIAL,
-  DELETE_CREDENTIAL,
-  SAVE_REMINDER,
-  DELETE_REMINDER,
+  saveCredentialOperation,
+  deleteCredentialOperation,
+  saveReminderOperation,
+  deleteReminderOperation,
 ];

@@ -28,7 +28,7 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { usePermission } from '@/hooks/usePermission';
 import { useRouteParams } from '@/navigation/params';
-import { DELETE_REMINDER } from '@/offline/operations/wallet';
+import { deleteReminderOperation } from '@/offline/operations/wallet';
 
 import { NoRotationState } from './NoRotationState';
 import { ReminderFields } from './ReminderFields';
@@ -64,7 +64,7 @@ function ReminderForm(props: ReminderFormProps): ReactElement {
       const identity = { id, programId: user.programId, userId: user.id };
       const settings = getReminderSettings(values, rotation);
       await saveReminder({ ...identity, ...settings, enabled: true }, rotation.name);
-      if (permission === 'undetermined') await requestPermission();
+      if (permission !== 'granted') await requestPermission();
       closeForm();
       showToast({ message: 'Reminder saved' });
     },
@@ -80,7 +80,9 @@ function ReminderForm(props: ReminderFormProps): ReactElement {
       });
       if (!isConfirmed) return;
       const description = { subjectId: id, title: `Delete reminder · ${initialRotation.name}` };
-      await syncQueue.enqueue(DELETE_REMINDER, { id }, description, { replacesRefused: true });
+      await syncQueue.enqueue(deleteReminderOperation, { id }, description, {
+        replacesRefused: true,
+      });
       closeForm();
       showToast({ message: 'Reminder deleted' });
     },

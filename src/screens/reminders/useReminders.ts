@@ -10,8 +10,8 @@ import { useLiveQuery } from '@/hooks/useLiveData';
 import { useRotations, useSitesById } from '@/hooks/useProgramData';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import {
-  DELETE_REMINDER,
-  SAVE_REMINDER,
+  deleteReminderOperation,
+  saveReminderOperation,
   type SaveReminderPayload,
 } from '@/offline/operations/wallet';
 import type { QueuedChanges, WithSync } from '@/offline/queuedDocuments';
@@ -24,9 +24,9 @@ export interface ReminderData extends ReminderContext {
 }
 
 const REMINDER_CHANGES: QueuedChanges<Reminder, SaveReminderPayload> = {
-  save: SAVE_REMINDER,
+  save: saveReminderOperation,
   getDocument: (payload) => payload,
-  remove: DELETE_REMINDER,
+  remove: deleteReminderOperation,
 };
 
 /** The student's reminders, unsent ones included, with what their firing times depend on. */
@@ -61,7 +61,7 @@ export function useSaveReminder(): (
   const { syncQueue } = useSession();
   return (reminder, rotationName) =>
     syncQueue.enqueue(
-      SAVE_REMINDER,
+      saveReminderOperation,
       reminder,
       { subjectId: reminder.id, title: `Reminder · ${rotationName}` },
       { replacesRefused: true },

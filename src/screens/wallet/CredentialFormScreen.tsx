@@ -19,7 +19,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useRouteParams } from '@/navigation/params';
 import { stageAttachment } from '@/offline/attachments';
-import { SAVE_CREDENTIAL } from '@/offline/operations/wallet';
+import { saveCredentialOperation } from '@/offline/operations/wallet';
 
 import { FileFields, IdentityFields, ValidityFields } from './CredentialFields';
 import {
@@ -56,7 +56,7 @@ function useSaveCredential(
     const identity = { id, programId: user.programId, studentId: user.id };
     const details = { type, issuer, number, issuedOn, expiresOn };
     await syncQueue.enqueue(
-      SAVE_CREDENTIAL,
+      saveCredentialOperation,
       {
         credential: { ...identity, ...details, filePaths, updatedAt: clock.now() },
         removedPaths: listKnownPaths(previous).filter((path) => !filePaths.includes(path)),
@@ -64,7 +64,7 @@ function useSaveCredential(
       { subjectId: id, title: `Credential · ${type}` },
       { replacesRefused: true },
     );
-    if (expiresOn !== null && permission === 'undetermined') void requestPermission();
+    if (expiresOn !== null && permission !== 'granted') void requestPermission();
   };
 }
 

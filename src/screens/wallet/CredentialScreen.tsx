@@ -17,7 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
-import { DELETE_CREDENTIAL } from '@/offline/operations/wallet';
+import { deleteCredentialOperation } from '@/offline/operations/wallet';
 
 import { CredentialDetails } from './CredentialDetails';
 import { listKnownPaths, useCredentials, type WalletCredential } from './useCredentials';
@@ -61,7 +61,7 @@ function OwnCredential({ credential }: { credential: WalletCredential }): ReactE
       });
       if (!isConfirmed) return;
       await syncQueue.enqueue(
-        DELETE_CREDENTIAL,
+        deleteCredentialOperation,
         { id, removedPaths: listKnownPaths(credential) },
         { subjectId: id, title: `Delete credential · ${type}` },
         { replacesRefused: true },

@@ -5,8 +5,8 @@ import type { Loadable } from '@/hooks/loadable';
 import { useLiveQuery } from '@/hooks/useLiveData';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import {
-  DELETE_CREDENTIAL,
-  SAVE_CREDENTIAL,
+  deleteCredentialOperation,
+  saveCredentialOperation,
   type SaveCredentialPayload,
 } from '@/offline/operations/wallet';
 import type { QueuedChanges, WithSync } from '@/offline/queuedDocuments';
@@ -15,9 +15,9 @@ import { buildStudentQuery } from '@/services/queries';
 export type WalletCredential = WithSync<Credential, SaveCredentialPayload>;
 
 const CREDENTIAL_CHANGES: QueuedChanges<Credential, SaveCredentialPayload> = {
-  save: SAVE_CREDENTIAL,
+  save: saveCredentialOperation,
   getDocument: (payload) => payload.credential,
-  remove: DELETE_CREDENTIAL,
+  remove: deleteCredentialOperation,
 };
 
 /** A student's own wallet opens offline and includes their unsent changes. */
