@@ -174,6 +174,21 @@ describe('bulk verification', () => {
   });
 });
 
+test('an evaluator with 75 students sees every item and verifies every shift', async () => {
+  const names = Array.from({ length: 74 }, (_, index) => `Student ${index + 1}`);
+  const students = [testProgram.student, ...(await addStudents(database, testProgram, names))];
+  await saveDocuments(database, 'sbar', ...students.map((student) => buildSbar(student)));
+  await saveCheckIns(
+    database,
+    ...students.map((student) => buildShift({ ...testProgram, student }, '2027-03-09')),
+  );
+  await openApp();
+  expect(await screen.findByText('75 items to review')).toBeVisible();
+  await pressControl('Review and verify');
+  await pressControl('Verify 75 shifts');
+  expect(await screen.findByText('75 shifts verified')).toBeVisible();
+});
+
 describe('with nothing submitted', () => {
   test('signs off one skill for two students', async () => {
     await addStudents(database, testProgram, ['Lena Kim']);

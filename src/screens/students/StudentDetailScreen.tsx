@@ -93,7 +93,7 @@ export function StudentDetail(props: StudentDetailProps): ReactElement {
               onPress={() => navigation.navigate('Thread', { userId: studentId })}
             />
           )}
-          <ExportRecordButton studentId={studentId} />
+          <ExportRecordButton isInHeader studentId={studentId} />
         </>
       }
       footer={isActive && <EvaluationActions studentId={studentId} />}

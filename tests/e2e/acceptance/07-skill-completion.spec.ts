@@ -25,6 +25,7 @@ test('verifying the second attempt completes the skill, and the feedback is unre
   const studentPage = await openApp({ user: student, path: 'skills' });
   await getButton(studentPage, /^IV insertion, Required · 1 of 2 verified/).click();
   await getButton(studentPage, 'Log attempt').click();
+  await studentPage.getByRole('radio', { name: 'Clinical' }).click();
   await getButton(studentPage, /^Submit/).click();
 
   const evaluatorPage = await openApp({ user: evaluator });
