@@ -22,6 +22,6 @@ export const MEMBER_REFUSALS = {
     'This file isn’t a roster that can be read. Save it as CSV or XLSX, and try again.',
   roster_unclosed_quote: 'Row {rowNumber} has a quotation mark out of place. Fix it and try again.',
   roster_columns_not_found:
-    'This doesn’t look like a roster. It needs a column headed Name or Email.',
+    'This doesn’t look like a roster. It needs full names or emails, under headings such as Name and Email.',
   roster_empty: 'There is nobody in this roster.',
 } as const;

@@ -17,7 +17,9 @@ const HEADING_PATTERNS = {
     ),
   ],
   fullName: [
-    new RegExp(`^${OWNER}s?(?:full|display|legal|sortable)?names?(?:lastfirst(?:mi?|middle)?)?$`),
+    new RegExp(
+      `^(?!username)${OWNER}s?(?:full|display|legal|sortable)?names?(?:lastfirst(?:mi?|middle)?)?$`,
+    ),
     /^(?:student|learner|participant|preceptor|instructor)s?$/,
     /^(?:last(?:name)?first(?:name)?|firstandlastname|preferredname|nombres?(?:completo)?|nom)$/,
   ],

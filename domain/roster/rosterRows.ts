@@ -22,6 +22,7 @@ export function cleanCell(cell: string): string {
     .slice(0, MAX_CELL_LENGTH)
     .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[\u2018\u2019]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1');

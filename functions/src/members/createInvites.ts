@@ -17,6 +17,11 @@ const MAX_INVITES_PER_TRANSACTION = 450;
 
 type SharedFields = Omit<Invite, 'id' | 'name' | 'email'>;
 
+interface InviteResult {
+  code: string;
+  isNew: boolean;
+}
+
 function generateInviteCode(): string {
   const getCharacter = (): string =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
@@ -28,9 +33,9 @@ async function inviteUnknownPeople(
   transaction: Transaction,
   invitees: Invitee[],
   fields: SharedFields,
-): Promise<{ code: string; isNew: boolean }[]> {
+): Promise<InviteResult[]> {
   const index = await indexKnownPeople(transaction, fields.programId);
-  return invitees.flatMap((invitee) => {
+  return invitees.flatMap((invitee): InviteResult[] => {
     const match = index.match(invitee);
     if (!match) {
       const invite = { ...fields, ...invitee, id: generateInviteCode() };

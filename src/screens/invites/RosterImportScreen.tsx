@@ -32,7 +32,7 @@ function RosterImport({ cohorts }: { cohorts: Cohort[] }): ReactElement {
   const form = useForm({
     resolver: zodResolver(rosterFormSchema),
     defaultValues: {
-      role: 'student',
+      role: 'student' as const,
       cohortId: findOnlyCohort(cohorts)?.id ?? null,
       pastedText: '',
     },

@@ -7,7 +7,7 @@ import type { RowProps } from '@/components/Row';
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   duplicate: 'Same email or name as an earlier row',
   invalid_email: 'The email address isn’t valid',
-  invalid_name: 'The name is too long or has no letters',
+  invalid_name: 'The name is too long or can’t be read',
   no_name_or_email: 'No name or email',
   not_a_person: 'Not a real person',
   not_enrolled: 'Dropped, waitlisted or unavailable',

@@ -122,7 +122,7 @@ export function CohortSheet(props: MemberSheetProps): ReactElement {
 export function StartDateSheet(props: MemberSheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ membershipStartDate: dateSchema })),
-    defaultValues: { membershipStartDate: getCurrentMembership(props.member)?.startDate },
+    defaultValues: { membershipStartDate: getCurrentMembership(props.member)?.startDate ?? '' },
   });
   return (
     <ChangeSheet

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@tests/phone/renderApp';
+import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
+import { createTestProgram, parseLocalTime } from '@tests/support/testProgram';
+
+async function renderForm(query = '') {
+  const database = new InMemoryDatabase();
+  const setup = await createTestProgram(database);
+  const path = `rotation-form?rotationId=${setup.rotation.id}${query}`;
+  const now = parseLocalTime('2027-03-09 12:00');
+  await renderApp({ database, user: setup.coordinator, path, now });
+  return { database, ...setup };
+}
+
+async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('says that a change of days applies from the start', async () => {
+  await renderForm();
+  await pressControl('checkbox', 'Sun');
+  expect(await screen.findByText('This change applies from its start, Jan 1')).toBeVisible();
+});
+
+test('warns when a copy double-books a student', async () => {
+  await renderForm('&copyFor=group');
+  await pressControl('tab', 'Whole cohort');
+  expect(await screen.findByText(/^Maya Reyes is in Medical-Surgical I at/)).toBeVisible();
+});
+
+test('saves a copy with only the unplaced students', async () => {
+  const { database, otherStudent } = await renderForm('&copyFor=group');
+  await pressControl('button', /^Choose students/);
+  await pressControl('button', 'Select all shown');
+  await pressControl('button', 'Done (1)');
+  await pressControl('button', 'Save and add the next group');
+  await screen.findByDisplayValue('Medical-Surgical I 3');
+  expect(database.find({ collection: 'rotations', where: [] })[1]).toMatchObject({
+    name: 'Medical-Surgical I 2',
+    studentIds: [otherStudent.id],
+  });
+});
+
+test('restores an archived rotation', async () => {
+  const { database, rotation } = await renderForm();
+  await database.runBatch((writer) => writer.update('rotations', rotation.id, { archived: true }));
+  await pressControl('button', 'Restore rotation');
+  await screen.findByRole('button', { name: 'Archive rotation' });
+  expect(await database.get('rotations', rotation.id)).toMatchObject({ archived: false });
+});
