@@ -7,6 +7,12 @@ import { COLLECTION_SCHEMAS, type CollectionName, type DocumentOf } from './coll
 
 type Fields = Record<string, unknown>;
 
+/**
+ * Each entry in these maps of a monthly summary is stored as one JSON string. As a nested map it
+ * takes about three times as long to read, and Firestore would index every one of its fields.
+ */
+const ENTRY_MAP_NAMES = new Set(['checkIns', 'excusedAbsences', 'evaluations']);
+
 function isPlainObject(value: unknown): value is Fields {
   return (
     Object.prototype.toString.call(value) === '[object Object]' &&
@@ -27,7 +33,10 @@ function mapValues(fields: object, transform: (name: string, value: unknown) => 
 export function serializeValue(fieldName: string, value: unknown): unknown {
   if (typeof value === 'number' && fieldName.endsWith('At')) return new Date(value);
   if (Array.isArray(value)) return value.map((item) => serializeValue(fieldName, item));
-  return isPlainObject(value) ? mapValues(value, serializeValue) : value;
+  if (!isPlainObject(value)) return value;
+  // JSON.stringify keeps `undefined`, which deletes the entry in a merge.
+  if (ENTRY_MAP_NAMES.has(fieldName)) return mapValues(value, (_, entry) => JSON.stringify(entry));
+  return mapValues(value, serializeValue);
 }
 
 /** Returns the fields to store: without `id`, and with instants as Dates. */
@@ -44,10 +53,11 @@ export function serializeDocument<C extends CollectionName>(
   return serializeFields(COLLECTION_SCHEMAS[collection].parse(document));
 }
 
-function deserializeValue(_fieldName: string, value: unknown): unknown {
+function deserializeValue(fieldName: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (isTimestamp(value)) return Math.floor(value.toMillis());
   if (Array.isArray(value)) return value.map((item) => deserializeValue('', item));
+  if (ENTRY_MAP_NAMES.has(fieldName)) return mapValues(value, (_, json) => JSON.parse(`${json}`));
   return mapValues(value, deserializeValue);
 }
 

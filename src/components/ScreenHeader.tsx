@@ -54,6 +54,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
             <Text
               variant={onBack && !isWide ? 'section' : 'title'}
               role="heading"
+              aria-level={1}
               numberOfLines={2}
             >
               {title}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
+import { clearLocalMedia } from '@/offline/attachments';
 import { loadCachedAccount, saveCachedAccount } from '@/offline/cachedAccount';
 import { cancelNotifications } from '@/offline/notificationSchedule';
 import { clearResults } from '@/offline/storedResults';
@@ -28,7 +29,7 @@ export function useAccount(): Account | null | undefined {
   useEffect(() => {
     if (account !== null) return;
     void clearResults();
-    void device.media.clearCache();
+    void clearLocalMedia(device.media);
     void cancelNotifications(device);
   }, [account, device]);
 

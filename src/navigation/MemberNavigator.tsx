@@ -15,8 +15,10 @@ import { useMember } from '@/contexts/MemberContext';
 import { FeedbackAnnouncer } from '@/screens/feedback/FeedbackAnnouncer';
 import { NotificationSync } from '@/screens/reminders/NotificationSync';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { WalletPrefetch } from '@/screens/wallet/WalletPrefetch';
 
 import { AppNavigationContainer } from './AppNavigationContainer';
+import { IsReleasedContext } from './IsReleasedContext';
 import type { RouteDefinition } from './routeTable';
 import { Sidebar } from './Sidebar';
 import { getSidebarItems } from './sidebarItems';
@@ -56,7 +58,9 @@ function StackFrame({ route, onBack, children }: StackFrameProps): ReactElement 
     ({ index, routes }) =>
       index - routes.findIndex(({ key }) => key === route.key) >= MAX_MOUNTED_DEPTH,
   );
-  if (hasSidebar && isTooDeep) return null;
+  const isReleased = hasSidebar && isTooDeep;
+  // The tab navigator stays mounted, because unmounting it would discard its history.
+  if (isReleased && route.name !== 'Tabs') return null;
   const isDestination =
     hasSidebar && getSidebarItems(member).some(({ name }) => name === route.name);
   return (
@@ -69,7 +73,7 @@ function StackFrame({ route, onBack, children }: StackFrameProps): ReactElement 
         banner: <SyncBanner />,
       }}
     >
-      {children}
+      <IsReleasedContext value={isReleased}>{children}</IsReleasedContext>
     </ScreenFrameContext>
   );
 }
@@ -107,6 +111,7 @@ export function MemberNavigator(): ReactElement {
             {children}
             {role === 'student' && <FeedbackAnnouncer />}
             {role === 'student' && <NotificationSync />}
+            {role === 'student' && <WalletPrefetch />}
           </Shell>
         )}
         screenLayout={({ route, navigation, children }) => (

@@ -1,4 +1,5 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { lazy, type ReactElement, Suspense, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useAccount } from '@/hooks/useAccount';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
@@ -17,8 +18,19 @@ const AUTH_ROUTES = {
   ResetPassword: { title: 'Reset password', component: ResetPasswordScreen },
 };
 
+/** After a sign-out, the next user of the browser starts at Home. */
+function useUrlReset(isSignedIn: boolean): void {
+  const wasSignedInRef = useRef(false);
+  useEffect(() => {
+    const hasSignedOut = wasSignedInRef.current && !isSignedIn;
+    if (hasSignedOut && Platform.OS === 'web') window.history.replaceState(null, '', '/');
+    wasSignedInRef.current = isSignedIn;
+  }, [isSignedIn]);
+}
+
 export function RootNavigator(): ReactElement {
   const account = useAccount();
+  useUrlReset(Boolean(account));
   if (account === undefined) return <LaunchScreen />;
   if (account === null) return <SimpleStack routes={AUTH_ROUTES} />;
   return (

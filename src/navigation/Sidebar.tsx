@@ -16,7 +16,12 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { getSidebarItems, type SidebarItem } from './sidebarItems';
-import { STACK_ROUTES } from './stackRoutes';
+import { isStackRoute, STACK_ROUTES } from './stackRoutes';
+import { getTabPath } from './tabRoutes';
+
+function getPath(name: SidebarItem['name']): string {
+  return isStackRoute(name) ? STACK_ROUTES[name].path : getTabPath(name);
+}
 
 interface SidebarProps {
   /** The open routes, oldest first. The last one that the sidebar lists is selected. */
@@ -36,7 +41,7 @@ export function Sidebar({ routeNames, dispatch }: SidebarProps): ReactElement {
   // Each destination is pushed, so that the browser's Back button returns to the previous one.
   function openRoute(name: SidebarItem['name']): void {
     dispatch(
-      name in STACK_ROUTES
+      isStackRoute(name)
         ? CommonActions.navigate(name)
         : CommonActions.navigate('Tabs', { screen: name }),
     );
@@ -55,6 +60,7 @@ export function Sidebar({ routeNames, dispatch }: SidebarProps): ReactElement {
             <Touchable
               key={name}
               role="link"
+              href={`/${getPath(name)}`}
               label={label}
               aria-current={isSelected ? 'page' : undefined}
               onPress={() => openRoute(name)}

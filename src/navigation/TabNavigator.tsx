@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { CountBadge } from '@/components/Badge';
@@ -12,6 +12,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { useUnreadMessageCount } from '@/screens/chat/useUnreadMessageCount';
 import { createStylesHook } from '@/theme/useTheme';
 
+import { IsReleasedContext } from './IsReleasedContext';
 import type { TabParams } from './params';
 import { TAB_ROUTES } from './tabRoutes';
 import { useHasSidebar } from './useHasSidebar';
@@ -53,12 +54,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
 function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const frame = useScreenFrame();
+  const isReleased = useContext(IsReleasedContext);
   const hasTabBar = !useHasSidebar();
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
   return (
     <ScreenFrameContext value={{ ...frame, onBack: undefined, hasTabBar }}>
       {/* In a browser, an unselected tab would otherwise stay in the keyboard's tab order. */}
-      <View style={{ flex: 1, display: isSelected ? 'flex' : 'none' }}>{children}</View>
+      <View style={{ flex: 1, display: isSelected ? 'flex' : 'none' }}>
+        {isReleased ? null : children}
+      </View>
     </ScreenFrameContext>
   );
 }

@@ -15,7 +15,7 @@ export type TabParams = {
   Wallet: undefined;
   Students: { studentId?: string; section?: string } | undefined;
   Chat: { userId?: string } | undefined;
-  People: { userId?: string; filter?: string; cohortId?: string } | undefined;
+  People: { role?: string; status?: string; cohortId?: string } | undefined;
   Setup: undefined;
   Reports:
     { cohortId?: string; startDate?: string; endDate?: string; competencyId?: string } | undefined;

@@ -43,6 +43,7 @@ export function getSidebarItems({ user, program }: Member): SidebarItem[] {
     { name: 'Rotations', label: rotationsLabel, icon: 'repeat' },
     LECTURES,
     { name: 'Competencies', label: 'Competencies', icon: 'ribbon' },
+    { name: 'CredentialGrid', label: 'Credentials', icon: 'shield-checkmark' },
     { name: 'Reports', label: 'Reports', icon: 'bar-chart' },
     ...(user.studentIds.length > 0 ? [chat] : []),
     { name: 'Setup', label: 'Setup', icon: 'construct' },

@@ -31,3 +31,7 @@ export const STACK_ROUTES: Record<keyof StackParams, RouteDefinition> = {
   ...REVIEW_ROUTES,
   ...WALLET_ROUTES,
 };
+
+export function isStackRoute(name: string): name is keyof StackParams {
+  return name in STACK_ROUTES;
+}

@@ -3,8 +3,11 @@ import { type BrowserContext, expect, type Page, test as base } from '@playwrigh
 import { createLogin, getEmulatorDatabase } from '@dev/adminClient';
 import '@dev/controls';
 import { type Settings, SETTINGS_STORAGE_KEY } from '@dev/settings';
+import type { QuerySpec } from '@domain/data/query';
 
+import { requireIndex } from '../support/indexes';
 import { createTestProgram, getDateFromToday, TEST_TIME_ZONE } from '../support/testProgram';
+import { listRequestedQueries } from './firestoreRequests';
 
 export { expect };
 
@@ -32,10 +35,19 @@ export interface OpenOptions {
   /** Starts the phone app's clock at this instant. */
   now?: number;
   settings?: Partial<Settings>;
+  /** Runs before the app loads. */
+  preparePage?: (page: Page) => Promise<unknown>;
 }
 
 export async function updateSettings(page: Page, changes: Partial<Settings>) {
   await page.evaluate((value) => globalThis.wardmarkControls?.updateSettings(value), changes);
+}
+
+/** Loads a URL in a page that is signed in, and waits for the screen's frame. */
+export async function openPath(page: Page, path: string) {
+  await page.goto(`/${path}`);
+  await page.getByRole('main').getByRole('button').first().waitFor();
+  await getText(page, 'Opening your program').waitFor({ state: 'hidden' });
 }
 
 export function setClock(page: Page, instant: number) {
@@ -57,35 +69,52 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Unloads each page first, which ends its listeners in the emulator. */
+async function closeContext(context: BrowserContext) {
+  await context.setOffline(false);
+  for (const page of context.pages()) {
+    page.removeAllListeners('pageerror');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.goto('about:blank');
+  }
+  await context.close();
+}
+
 export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Page> }>({
   /** Each call opens the dev entry in a new browser context, as on a separate device. */
   openApp: async ({ browser }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
-    await provide(async ({ user, path = '', surface = 'phone', now, settings } = {}) => {
-      const viewport = surface === 'phone' ? VIEWPORTS.phone : VIEWPORTS.desktop;
-      const context = await browser.newContext({ viewport, timezoneId: TEST_TIME_ZONE });
-      contexts.push(context);
-      const clockOffsetMs = now === undefined ? 0 : now - Date.now();
-      await context.addInitScript(
-        ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
-        [
-          SETTINGS_STORAGE_KEY,
-          JSON.stringify({ surface, clockOffsetMs, showsHandle: false, ...settings }),
-        ],
-      );
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto(`/${path}`);
-      await getButton(page, 'Sign in').waitFor();
-      if (user) {
-        await createLogin(user);
-        await page.evaluate((email) => globalThis.wardmarkControls?.signIn(email), user.email);
-        await getButton(page, 'Sign in').waitFor({ state: 'detached' });
-      }
-      return page;
-    });
-    await Promise.all(contexts.map((context) => context.close()));
+    const queries: QuerySpec[] = [];
+    await provide(
+      async ({ user, path = '', surface = 'phone', now, settings, preparePage } = {}) => {
+        const viewport = surface === 'phone' ? VIEWPORTS.phone : VIEWPORTS.desktop;
+        const context = await browser.newContext({ viewport, timezoneId: TEST_TIME_ZONE });
+        contexts.push(context);
+        const clockOffsetMs = now === undefined ? 0 : now - Date.now();
+        await context.addInitScript(
+          ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+          [
+            SETTINGS_STORAGE_KEY,
+            JSON.stringify({ surface, clockOffsetMs, showsHandle: false, ...settings }),
+          ],
+        );
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error));
+        page.on('request', (request) => queries.push(...listRequestedQueries(request)));
+        await preparePage?.(page);
+        await page.goto(`/${path}`);
+        await getButton(page, 'Sign in').waitFor();
+        if (user) {
+          await createLogin(user);
+          await page.evaluate((email) => globalThis.wardmarkControls?.signIn(email), user.email);
+          await getButton(page, 'Sign in').waitFor({ state: 'detached' });
+        }
+        return page;
+      },
+    );
+    await Promise.all(contexts.map(closeContext));
     expect(pageErrors).toEqual([]);
+    queries.forEach(requireIndex);
   },
 });

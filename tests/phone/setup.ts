@@ -20,6 +20,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('./expoNotificationsMock'));
 
 jest.mock('@/services/firebase', () => ({ initializeFirebase: jest.fn() }));

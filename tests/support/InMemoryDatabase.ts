@@ -3,6 +3,8 @@ import { COLLECTION_SCHEMAS, type CollectionName, type DocumentOf } from '@domai
 import type { FilterOperator, QuerySpec } from '@domain/data/query';
 import type { Database, Transaction, Writer } from '@functions/core/database';
 
+import { requireIndex } from './indexes';
+
 type Fields = Record<string, unknown>;
 
 function matchesFilter(actual: never, operator: FilterOperator, expected: never): boolean {
@@ -25,6 +27,15 @@ function mergeFields(stored: Fields, changes: Fields): Fields {
   return merged;
 }
 
+function appendMissingValues(stored: Fields, additions: Record<string, unknown[]>): Fields {
+  const result = { ...stored };
+  for (const [name, values] of Object.entries(additions)) {
+    const items = [...(stored[name] as unknown[]), ...values];
+    result[name] = [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
+  }
+  return result;
+}
+
 /** A Database without rules or an emulator, for screen tests and property tests. */
 export class InMemoryDatabase implements Database {
   private readonly collections = new Map<CollectionName, Map<string, Fields>>();
@@ -38,7 +49,9 @@ export class InMemoryDatabase implements Database {
     return () => void this.listeners.delete(listener);
   }
 
-  find<C extends CollectionName>({ collection, threadId, where, orderBy, limit }: QuerySpec<C>) {
+  find<C extends CollectionName>(query: QuerySpec<C>) {
+    requireIndex(query as QuerySpec);
+    const { collection, threadId, where, orderBy, limit } = query;
     const matches = [...this.getCollection(collection).values()].filter(
       (fields) =>
         (!threadId || fields.threadId === threadId) &&
@@ -103,6 +116,8 @@ export class InMemoryDatabase implements Database {
       update: (name, id, fields) => addWrite(name, id, (stored) => ({ ...stored, ...fields })),
       merge: (name, id, fields) =>
         addWrite(name, id, (stored) => mergeFields(stored ?? {}, fields)),
+      addToArrays: (name, id, fields) =>
+        addWrite(name, id, (stored) => appendMissingValues(stored ?? {}, fields)),
       delete: (name, id) => writes.push(() => this.getCollection(name).delete(id)),
     });
     writes.forEach((write) => write());

@@ -1,16 +1,18 @@
 import type { QuerySpec } from '@domain/data/query';
 import type { Database, Reader, Writer } from '@functions/core/database';
 
+import { requireIndex } from './indexes';
+
 export interface Usage {
   /** Billed reads: one per document, and one for an empty result. */
   readCount: number;
   writeCount: number;
-  queries: QuerySpec[];
+  writtenCollections: Set<string>;
 }
 
 /** Wraps `database`, and counts what passes through it. */
 export function createMeteredDatabase(database: Database): Database & { usage: Usage } {
-  const usage: Usage = { readCount: 0, writeCount: 0, queries: [] };
+  const usage: Usage = { readCount: 0, writeCount: 0, writtenCollections: new Set() };
 
   const meterReader = (reader: Reader): Reader => ({
     get(collection, id) {
@@ -22,7 +24,7 @@ export function createMeteredDatabase(database: Database): Database & { usage: U
       return reader.getAll(collection, ids);
     },
     async list(query) {
-      usage.queries.push(query as QuerySpec);
+      requireIndex(query as QuerySpec);
       const documents = await reader.list(query);
       usage.readCount += Math.max(1, documents.length);
       return documents;
@@ -34,12 +36,14 @@ export function createMeteredDatabase(database: Database): Database & { usage: U
       <Arguments extends unknown[]>(write: (...args: Arguments) => void) =>
       (...args: Arguments) => {
         usage.writeCount += 1;
+        usage.writtenCollections.add(args[0] as string);
         write(...args);
       };
     return {
       set: countWrite(writer.set),
       update: countWrite(writer.update),
       merge: countWrite(writer.merge),
+      addToArrays: countWrite(writer.addToArrays),
       delete: countWrite(writer.delete),
     };
   };

@@ -15,6 +15,8 @@ export interface Writer {
   update<C extends CollectionName>(collection: C, id: string, fields: Partial<DocumentOf<C>>): void;
   /** Creates the document or merges nested maps into it. An `undefined` map value deletes its key. */
   merge(collection: CollectionName, id: string, fields: Record<string, unknown>): void;
+  /** Appends the values that each array lacks, without reading the document. No list is empty. */
+  addToArrays(collection: CollectionName, id: string, fields: Record<string, unknown[]>): void;
   delete(collection: CollectionName, id: string, threadId?: string): void;
 }
 

@@ -101,6 +101,14 @@ function createWriter(firestore: Firestore, addWrite: (write: Write) => void): W
       const storedFields = replaceUndefinedWithDelete(serializeFields(fields));
       addWrite((target) => target.set(reference, storedFields, { merge: true }));
     },
+    addToArrays(collection, id, fields) {
+      const reference = firestore.collection(collection).doc(id);
+      const unions = Object.entries(fields).map(([name, values]) => [
+        name,
+        FieldValue.arrayUnion(...values),
+      ]);
+      addWrite((target) => target.update(reference, Object.fromEntries(unions)));
+    },
     delete(collection, id, threadId) {
       const reference = firestore.collection(getCollectionPath(collection, threadId)).doc(id);
       addWrite((target) => target.delete(reference));

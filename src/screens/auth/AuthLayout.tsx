@@ -63,7 +63,7 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps): R
             <Wordmark />
           </Inline>
           <Stack gap="xs" style={styles.heading}>
-            <Text variant="figure" role="heading" tabular={false}>
+            <Text variant="figure" role="heading" aria-level={1} tabular={false}>
               {title}
             </Text>
             <Text color="secondary">{description}</Text>

@@ -60,7 +60,7 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
       <ErrorNotice text={error?.issues[0]?.message ?? picker.errorText ?? send.errorText} />
       {image && (
         <Inline gap="none">
-          <Image source={image.uri} alt="Attached photo" style={styles.thumbnail} />
+          <Image source={image.uri} accessibilityLabel="Attached photo" style={styles.thumbnail} />
           <IconButton
             icon="close-circle"
             label="Remove photo"
