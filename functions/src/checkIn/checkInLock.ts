@@ -11,7 +11,9 @@ import { writeCheckIn } from '../core/summarizedWrites';
 
 /*
  * Every transaction that sets a student's times reads and writes openCheckIns/{studentId}, so
- * those transactions run one after another.
+ * those transactions run one after another. That lock is what keeps `listNeighbors` valid until
+ * the commit, so its queries run outside the transaction. Inside one they would lock index
+ * ranges, and a class that checks in at once would contend for them.
  */
 
 export interface CheckInLock {
@@ -62,9 +64,10 @@ export async function lockCheckInTimes(
   transaction: Transaction,
   checkIn: CheckIn,
   now: number,
+  database: Reader = transaction,
 ): Promise<CheckInLock> {
   const lock = await acquireCheckInLock(transaction, checkIn.studentId);
-  const neighbors = await listNeighbors(transaction, checkIn);
+  const neighbors = await listNeighbors(database, checkIn);
   requireSingleLectureCheckIn(checkIn, neighbors);
   requireNoOverlap(checkIn, neighbors, now);
   return lock;

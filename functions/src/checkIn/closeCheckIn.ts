@@ -18,7 +18,7 @@ export const closeCheckInHandler = defineHandler(
       const closed = applyCheckOutTap(stored, site, tap);
       if (closed === stored) return {};
 
-      const lock = await lockCheckInTimes(transaction, closed, now);
+      const lock = await lockCheckInTimes(transaction, closed, now, database);
       writeLockedCheckIn(transaction, lock, closed);
       return {};
     }),

@@ -56,7 +56,7 @@ export const createCheckInHandler = defineHandler(
       const previous = lock.openCheckInId
         ? await transaction.get('checkins', lock.openCheckInId)
         : null;
-      const neighbors = await listNeighbors(transaction, checkIn);
+      const neighbors = await listNeighbors(database, checkIn);
       requireNoConflict(checkIn, previous ? [previous, ...neighbors] : neighbors);
 
       if (previous?.status === 'open') {
