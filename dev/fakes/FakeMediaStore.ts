@@ -17,7 +17,7 @@ const SLOW_STEP_MS = 500;
 function createFakeMediaServer(settings: SettingsStore, directory: MediaDirectory): MediaServer {
   async function simulateTransfer(onProgress?: (ratio: number) => void): Promise<void> {
     if (settings.get().media === 'failing') {
-      throw new UserFacingError('The file couldn’t be transferred. Try again.');
+      throw new UserFacingError('The file couldn’t be transferred.');
     }
     for (let step = 1; step <= SLOW_STEP_COUNT && settings.get().media === 'slow'; step += 1) {
       await new Promise((resolve) => setTimeout(resolve, SLOW_STEP_MS));

@@ -46,5 +46,5 @@ export function formatWalletProblems({ requirements }: WalletSummary): string {
       ? `${names.length} ${status}`
       : `${capitalizeFirst(status)}: ${names.join(', ')}`;
   });
-  return problems.join(' · ') || 'All required credentials are current';
+  return problems.join(' · ') || `${requirements.length} of ${requirements.length} current`;
 }

@@ -7,8 +7,9 @@ import { countBase64Bytes, splitBase64 } from '@domain/media/chunks';
 
 import { callFunction } from './functions';
 
-/** Long enough for a 10 MB PDF on a weak mobile connection. */
-const TRANSFER_TIMEOUT_MS = 120_000;
+/* Long enough on a weak mobile connection: an upload sends one chunk, a download up to 10 MB. */
+const UPLOAD_TIMEOUT_MS = 60_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export interface UploadRequest {
   path: string;
@@ -32,12 +33,12 @@ export const callableMediaServer: MediaServer = {
     const chunks = splitBase64(contentBase64);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       const request = { path, threadId, byteCount, chunkIndex, contentBase64: chunk };
-      await callFunction(uploadMediaCallable, request, TRANSFER_TIMEOUT_MS);
+      await callFunction(uploadMediaCallable, request, UPLOAD_TIMEOUT_MS);
       onProgress((chunkIndex + 1) / chunks.length);
     }
   },
   async download(path) {
-    return (await callFunction(downloadMediaCallable, { path }, TRANSFER_TIMEOUT_MS)).contentBase64;
+    return (await callFunction(downloadMediaCallable, { path }, DOWNLOAD_TIMEOUT_MS)).contentBase64;
   },
   async remove(path) {
     await callFunction(deleteMediaCallable, { path });

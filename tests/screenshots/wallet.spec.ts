@@ -64,12 +64,31 @@ test('wallet and credential screens', async ({ openApp }) => {
   await getText(page, 'Changes saved').waitFor({ state: 'hidden' });
   await captureScreen(page, 'wallet/credential');
   await getButton(page, /^Front of/).click();
-  await getButton(page, 'Zoom in').click();
   await captureScreen(page, 'wallet/viewer');
   await getButton(page, 'Close').click();
   await getButton(page, 'Renew').click();
   await getField(page, 'Issue date').fill(getDateFromToday(0));
   await captureScreen(page, 'wallet/renew');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'wallet/discard');
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Delete credential').click();
+  await captureScreen(page, 'wallet/delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'wallet/photo-cover');
+});
+
+test('files that do not load', async ({ openApp }) => {
+  const { student } = await createWalletProgram();
+  const credential = buildCredential(student, { filePaths: ['missing-jpg'] });
+  await saveDocuments(database, 'credentials', credential);
+  const path = `credentials/${student.id}/${credential.id}`;
+  const page = await openApp({ user: student, path, settings: { media: 'fake' } });
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'wallet/photo-error');
+  await updateSettings(page, { isOffline: true });
+  await captureScreen(page, 'wallet/photo-offline');
 });
 
 test('credential form states', async ({ openApp }) => {
@@ -92,6 +111,7 @@ test('credential form states', async ({ openApp }) => {
   await updateSettings(page, { isOffline: true });
   await getButton(page, 'Add to wallet').click();
   await getButton(page, /^Background check.*Pending/).waitFor();
+  await getText(page, 'Added to your wallet').waitFor({ state: 'hidden' });
   await captureScreen(page, 'wallet/offline');
   await updateSettings(page, { isOffline: false });
   await getButton(page, /^Background check.*Not saved/).click();

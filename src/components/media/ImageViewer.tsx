@@ -61,7 +61,7 @@ export function ImageViewer({ url, label, onClose }: ImageViewerProps): ReactEle
             <Animated.View style={[styles.fill, { transform }]}>
               <Image
                 source={{ uri: url }}
-                alt={label}
+                accessibilityLabel={label}
                 contentFit="contain"
                 cachePolicy="none"
                 allowDownscaling={false}

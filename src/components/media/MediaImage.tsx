@@ -40,7 +40,7 @@ export function LocalImage(props: ImageProps & { url: string }): ReactElement {
         {/* MediaStore owns the copies on disk, and removes them at sign-out. */}
         <Image
           source={{ uri: url }}
-          alt={label}
+          accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

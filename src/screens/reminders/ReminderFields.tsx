@@ -26,7 +26,7 @@ import { Notice } from '@/components/Notice';
 import { useMember } from '@/contexts/MemberContext';
 import { useNow } from '@/hooks/useNow';
 
-const LEAD_OPTIONS = [5, 15, 30, 60, 120].map((minutes) => ({
+const LEAD_OPTIONS = [15, 30, 60, 120].map((minutes) => ({
   value: String(minutes),
   label: formatDuration(minutes),
 }));

@@ -26,8 +26,8 @@ import { STATUS_BADGES } from './credentialStyles';
 
 const STAT_TITLES = {
   expired: 'With an expired credential',
-  missing: 'With one missing',
-  expiring: 'With one expiring in 30 days',
+  missing: 'Missing a credential',
+  expiring: 'With an expiry in 30 days',
   current: 'Fully current',
 };
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isPdfPath } from '@domain/media/files';
 
@@ -19,6 +19,8 @@ import { getExpiryBadge, getTypeStyle } from './credentialStyles';
 import type { WalletCredential } from './useCredentials';
 
 export const COVER_HEIGHT = 88;
+/** In a narrower window, "Expires in 20 days" fits one line of a card only without its icon. */
+const MIN_WIDTH_FOR_BADGE_ICON = 390;
 
 /** The front photo over the type's icon, which shows until the photo loads or if it cannot. */
 function CredentialCover({ credential }: { credential: WalletCredential }): ReactElement {
@@ -31,7 +33,7 @@ function CredentialCover({ credential }: { credential: WalletCredential }): Reac
       {photoUrl && (
         <Image
           source={{ uri: photoUrl }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
@@ -53,14 +55,14 @@ export function CredentialCard({ credential, today, onPress }: CredentialCardPro
   const { type, issuer, expiresOn, filePaths, sync } = credential;
   const expiryBadge = getExpiryBadge(expiresOn, today);
   const syncBadge = sync && sync.status !== 'synced' ? SYNC_BADGES[sync.status] : null;
-  const cornerBadge = syncBadge ?? (filePaths.some(isPdfPath) ? { label: 'PDF' } : null);
+  const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_BADGE_ICON;
   const label = [type, issuer, expiryBadge.label, syncBadge?.label].filter(Boolean).join(', ');
   return (
     <Card flush label={label} onPress={onPress} style={styles.card}>
       <CredentialCover credential={credential} />
-      {cornerBadge && (
+      {filePaths.some(isPdfPath) && (
         <View style={styles.corner}>
-          <Badge {...cornerBadge} />
+          <Badge label="PDF" />
         </View>
       )}
       <Stack gap="sm" justify="space-between" style={styles.body}>
@@ -74,7 +76,10 @@ export function CredentialCard({ credential, today, onPress }: CredentialCardPro
             </Text>
           ) : null}
         </Stack>
-        <Badge {...expiryBadge} />
+        <Stack gap="xs">
+          {syncBadge && <Badge {...syncBadge} />}
+          <Badge {...expiryBadge} icon={isCompact ? undefined : expiryBadge.icon} />
+        </Stack>
       </Stack>
     </Card>
   );
@@ -84,6 +89,11 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   cover: { height: COVER_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   corner: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-  body: { flexGrow: 1, padding: SPACING.md },
+  body: {
+    flexGrow: 1,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
   names: { gap: 2 },
 });

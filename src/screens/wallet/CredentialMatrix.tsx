@@ -38,7 +38,7 @@ function StatusCell({ status, credential }: Requirement): ReactElement {
           <Text variant="caption">{expiresOn ? formatDate(expiresOn, 'shortMonth') : label}</Text>
         ) : (
           <Text variant="badge" color={tone}>
-            {status === 'expiring' && expiresOn ? `By ${formatDate(expiresOn, 'short')}` : label}
+            {status === 'expiring' && expiresOn ? `To ${formatDate(expiresOn, 'short')}` : label}
           </Text>
         )}
       </View>
@@ -121,7 +121,7 @@ const useStyles = createStylesHook(() => ({
     outlineOffset: -3,
   },
   header: { paddingVertical: SPACING.md },
-  name: { width: NAME_COLUMN_WIDTH, flexShrink: 0 },
+  name: { width: NAME_COLUMN_WIDTH, flexShrink: 0, paddingRight: SPACING.sm },
   column: { flex: 1, paddingHorizontal: 2 },
   cell: { alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: RADIUS.badge },
 }));

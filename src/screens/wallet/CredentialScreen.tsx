@@ -106,7 +106,7 @@ function OwnCredential({ credential }: { credential: WalletCredential }): ReactE
       <CredentialDetails credential={credential} />
       <Hint
         icon="lock-closed"
-        text={`Only you, your ${getPlural(terms.evaluator)} and your coordinators can see this.`}
+        text={`Visible only to you, your ${getPlural(terms.evaluator)} and coordinators.`}
       />
     </Screen>
   );
