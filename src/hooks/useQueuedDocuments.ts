@@ -34,7 +34,7 @@ export function useRecentEntryIds(): string[] {
 
 /**
  * `live` with the queued saves and deletes of its collection applied, unsorted and unfiltered.
- * Offline with nothing cached, it has the queued documents alone. `changes` must be a constant.
+ * Until `live` has loaded, it has the queued documents alone. `changes` must be a constant.
  */
 export function useQueuedDocuments<T extends QueuedDocument, Payload>(
   live: Loadable<T[]>,
@@ -42,11 +42,10 @@ export function useQueuedDocuments<T extends QueuedDocument, Payload>(
 ): Loadable<WithSync<T, Payload>[]> {
   const entries = useAllSyncEntries();
   const recentEntryIds = useRecentEntryIds();
-  const isConnected = useIsConnected();
   const documents = useMemo(
     () => applyQueuedChanges(live.data ?? [], entries, changes, recentEntryIds),
     [live.data, entries, changes, recentEntryIds],
   );
-  const isLoaded = live.data !== undefined || (!isConnected && documents.length > 0);
+  const isLoaded = live.data !== undefined || (!live.error && documents.length > 0);
   return { data: isLoaded ? documents : undefined, error: live.error, retry: live.retry };
 }

@@ -27,7 +27,10 @@ export function ActivityEditor({ record, previous }: RecordState<Activity>): Rea
   const { checkIn, latestDate } = useDayCheckIn();
   const siteOptions = useSiteOptions(record?.siteId ?? checkIn?.siteId ?? null);
   const onlySiteId = siteOptions.length === 1 ? siteOptions[0]?.value : undefined;
-  const { identity, enqueueSave } = useRecordWriter(ACTIVITY_CHANGES.save, record?.id);
+  const { identity, enqueueSave, showConfirmation } = useRecordWriter(
+    ACTIVITY_CHANGES.save,
+    record?.id,
+  );
   const { control, handleSubmit, setValue, formState } = useForm<ActivityValues>({
     resolver: zodResolver(createActivityFormSchema(latestDate)),
     // The check-in can load after the form opens. It fills only the fields that are untouched.
@@ -47,7 +50,8 @@ export function ActivityEditor({ record, previous }: RecordState<Activity>): Rea
   async function saveActivity({ isSubmission, ...fields }: ActivityValues): Promise<void> {
     const state = getSavedState(previous, isSubmission, clock.now());
     const title = fields.type ? `Activity · ${fields.type}` : 'Activity';
-    await enqueueSave({ ...identity, ...fields, ...state }, title, state.status);
+    await enqueueSave({ ...identity, ...fields, ...state }, title);
+    showConfirmation(state.status);
     closeForm();
   }
 
@@ -67,7 +71,7 @@ export function ActivityEditor({ record, previous }: RecordState<Activity>): Rea
           <DeleteDraftButton
             operation={deleteActivityOperation}
             draftId={previous.id}
-            onDeleted={closeForm}
+            closeForm={closeForm}
           />
         )
       }
@@ -79,7 +83,7 @@ export function ActivityEditor({ record, previous }: RecordState<Activity>): Rea
         />
       }
     >
-      <RecordNotice record={record} onDiscarded={closeForm} />
+      <RecordNotice record={record} closeForm={closeForm} />
       <ActivityFields
         control={control}
         siteOptions={siteOptions}

@@ -10,13 +10,14 @@ import type { SyncOperation } from '@/offline/syncEntry';
 interface DeleteDraftButtonProps {
   operation: SyncOperation<DeletePayload>;
   draftId: string;
-  onDeleted: () => unknown;
+  /** Called before the delete, so that the screen never shows a missing record. */
+  closeForm: () => unknown;
 }
 
 export function DeleteDraftButton({
   operation,
   draftId,
-  onDeleted,
+  closeForm,
 }: DeleteDraftButtonProps): ReactElement {
   const { syncQueue } = useSession();
   const confirm = useConfirm();
@@ -30,6 +31,7 @@ export function DeleteDraftButton({
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    await closeForm();
     await syncQueue.enqueue(
       operation,
       { id: draftId },
@@ -37,7 +39,6 @@ export function DeleteDraftButton({
       { replacesRefused: true },
     );
     showToast({ message: 'Draft deleted' });
-    onDeleted();
   }
 
   return <IconButton icon="trash-outline" label="Delete draft" size={22} onPress={deleteDraft} />;

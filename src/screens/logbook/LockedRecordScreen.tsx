@@ -39,7 +39,7 @@ export function LockedRecordScreen({
   const navigation = useAppNavigation();
   return (
     <Screen title={title}>
-      <RecordNotice record={record} onDiscarded={navigation.goBack} />
+      <RecordNotice record={record} closeForm={navigation.goBack} />
       <Card>
         <Inline gap="md">
           <IconTile {...RECORD_TYPE_STYLES[type]} size={44} />

@@ -11,8 +11,8 @@ import type { StudentRecord } from './useRecord';
 
 interface RecordNoticeProps {
   record: WithSync<StudentRecord> | null;
-  /** Leaves the screen after the refused version is discarded. */
-  onDiscarded: () => void;
+  /** Called before a discard, so that the screen never shows a missing record. */
+  closeForm: () => unknown;
 }
 
 function ReturnedNotice({ record }: { record: StudentRecord }): ReactElement {
@@ -28,7 +28,7 @@ function ReturnedNotice({ record }: { record: StudentRecord }): ReactElement {
 }
 
 /** What has happened to a record, and what the student can do next. A draft has no notice. */
-export function RecordNotice({ record, onDiscarded }: RecordNoticeProps): ReactElement | null {
+export function RecordNotice({ record, closeForm }: RecordNoticeProps): ReactElement | null {
   const { terms } = useMember().program;
   const { syncQueue } = useSession();
   const confirm = useConfirm();
@@ -41,8 +41,8 @@ export function RecordNotice({ record, onDiscarded }: RecordNoticeProps): ReactE
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    await closeForm();
     await syncQueue.discardRefused(recordId);
-    onDiscarded();
   }
 
   if (!record) return null;

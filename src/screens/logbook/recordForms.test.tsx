@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildActivity, buildCheckIn, buildEvaluation, buildSbar } from '@dev/seed/factories';
 import { RefusalError } from '@domain/refusals/refusal';
 import { getRotationSession } from '@domain/schedule/sessions';
+import { backend } from '@tests/phone/backend';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -81,6 +82,18 @@ describe('activity form', () => {
       { notes: 'Edited' },
     ]);
   });
+});
+
+test('the Logbook lists a queued form while the server does not respond', async () => {
+  const { openPath } = await createFixture();
+  await openPath('');
+  await screen.findByRole('tab', { name: 'Logbook' });
+  backend.isReachable = () => false;
+  fireEvent.press(screen.getByRole('tab', { name: 'Logbook' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Activities' }));
+  await pressButton('Log activity');
+  await pressButton('Save draft');
+  expect(await screen.findByRole('button', { name: /^Activity, .*Pending$/ })).toBeVisible();
 });
 
 describe('SBAR form', () => {

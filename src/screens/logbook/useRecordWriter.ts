@@ -13,8 +13,9 @@ import type { StudentRecord } from './useRecord';
 
 interface RecordWriter<Payload> {
   identity: Pick<StudentRecord, 'id' | 'programId' | 'studentId'>;
-  /** Replaces the record's refused entry, if it has one, and confirms with a toast. */
-  enqueueSave: (payload: Payload, title: string, status: RecordStatus) => Promise<void>;
+  /** Replaces the record's refused entry, if it has one. */
+  enqueueSave: (payload: Payload, title: string) => Promise<void>;
+  showConfirmation: (status: RecordStatus) => void;
 }
 
 /** `recordId` is undefined for a new record, whose id is fixed when the form opens. */
@@ -30,21 +31,15 @@ export function useRecordWriter<Payload>(
   const id = recordId ?? newId;
 
   function getConfirmation(status: RecordStatus): string {
-    if (!network.isConnected()) return 'Saved. It will sync when you reconnect.';
+    if (!network.isConnected()) return 'Saved on this phone';
     if (status === 'submitted') return 'Submitted for review';
     return status === 'draft' ? 'Draft saved' : 'Changes saved';
   }
 
   return {
     identity: { id, programId: user.programId, studentId: user.id },
-    async enqueueSave(payload, title, status) {
-      await syncQueue.enqueue(
-        operation,
-        payload,
-        { subjectId: id, title },
-        { replacesRefused: true },
-      );
-      showToast({ message: getConfirmation(status) });
-    },
+    enqueueSave: (payload, title) =>
+      syncQueue.enqueue(operation, payload, { subjectId: id, title }, { replacesRefused: true }),
+    showConfirmation: (status) => showToast({ message: getConfirmation(status) }),
   };
 }

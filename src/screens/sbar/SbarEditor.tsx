@@ -44,7 +44,10 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
   const [params] = useRouteParams<'SbarForm'>();
   const assignments = useOpenAssignments();
   const assignmentOptions = listAssignmentOptions(assignments, record);
-  const { identity, enqueueSave } = useRecordWriter(SBAR_CHANGES.save, record?.id);
+  const { identity, enqueueSave, showConfirmation } = useRecordWriter(
+    SBAR_CHANGES.save,
+    record?.id,
+  );
   const form = useForm<SbarValues>({
     resolver: zodResolver(sbarFormSchema),
     defaultValues: {
@@ -73,7 +76,8 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
     const date = previous?.status === 'returned' ? previous.date : today;
     const fields = { ...sections, date, assignmentId: option?.value ?? null, assignmentTitle };
     const title = option ? `SBAR · ${assignmentTitle}` : assignmentTitle;
-    await enqueueSave({ ...identity, ...fields, ...state }, title, state.status);
+    await enqueueSave({ ...identity, ...fields, ...state }, title);
+    showConfirmation(state.status);
     await closeForm();
   }
 
@@ -104,7 +108,7 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
           <DeleteDraftButton
             operation={deleteSbarOperation}
             draftId={previous.id}
-            onDeleted={closeForm}
+            closeForm={closeForm}
           />
         )
       }
@@ -116,7 +120,7 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
         />
       }
     >
-      <RecordNotice record={record} onDiscarded={closeForm} />
+      <RecordNotice record={record} closeForm={closeForm} />
       {typing.isRestored && (
         <Notice
           icon="refresh-circle"

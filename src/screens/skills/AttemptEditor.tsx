@@ -31,7 +31,10 @@ export function AttemptEditor({ record, previous }: RecordState<Attempt>): React
   const [params, setParams] = useRouteParams<'AttemptForm'>();
   const { checkIn, latestDate } = useDayCheckIn();
   const skillItems = useSkillItems({ includesArchived: true });
-  const { identity, enqueueSave } = useRecordWriter(ATTEMPT_CHANGES.save, record?.id);
+  const { identity, enqueueSave, showConfirmation } = useRecordWriter(
+    ATTEMPT_CHANGES.save,
+    record?.id,
+  );
   const { control, handleSubmit, formState } = useForm<AttemptInput, unknown, AttemptValues>({
     resolver: zodResolver(
       createAttemptFieldsSchema(latestDate).extend({ photo: attachmentSchema.nullable() }),
@@ -60,13 +63,13 @@ export function AttemptEditor({ record, previous }: RecordState<Attempt>): React
     await enqueueSave(
       { attempt: { ...identity, ...fields, ...state, evidencePath }, replacedPaths },
       skill ? `Attempt · ${skill.title}` : 'Attempt',
-      state.status,
     );
     // The saved attempt shows the upload's progress, and reopens this form if the upload fails.
     const isUploading =
       evidencePath !== null && evidencePath !== previous?.evidencePath && network.isConnected();
-    if (isUploading) setParams({ attemptId: identity.id });
-    else closeForm();
+    if (isUploading) return setParams({ attemptId: identity.id });
+    showConfirmation(state.status);
+    closeForm();
   }
 
   const save = useAction(() => handleSubmit(submitAttempt)(), { worksOffline: true });
@@ -85,7 +88,7 @@ export function AttemptEditor({ record, previous }: RecordState<Attempt>): React
         )
       }
     >
-      <RecordNotice record={record} onDiscarded={closeForm} />
+      <RecordNotice record={record} closeForm={closeForm} />
       <Loaded loadable={skillItems}>
         {(items) => <AttemptFields control={control} skillItems={items} />}
       </Loaded>

@@ -22,7 +22,7 @@ export function RequiredSkillsCard(): ReactElement {
       title="Required skills"
       value={progress ? String(progress.completedCount) : '–'}
       suffix={progress && `of ${progress.requiredCount}`}
-      caption={progress && getCaption(progress)}
+      caption={progress ? getCaption(progress) : 'Not loaded yet'}
       ratio={progress ? progress.completedCount / progress.requiredCount : 0}
       tone="success"
       onPress={() => openTab(navigation, 'Skills')}

@@ -16,7 +16,6 @@ import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useMember } from '@/contexts/MemberContext';
-import { mapLoadable } from '@/hooks/loadable';
 import { useCachedFallback } from '@/hooks/useCachedFallback';
 import { useLiveQuery } from '@/hooks/useLiveData';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
@@ -68,10 +67,10 @@ export function SkillAttempts({ skill }: { skill: Skill }): ReactElement {
   const { user, program } = useMember();
   const isAttemptAtSkill = ({ skillId }: Attempt): boolean => skillId === skill.id;
   const live = useLiveQuery(buildSkillAttemptsQuery(user, skill.id));
-  const queued = useQueuedDocuments(
-    useCachedFallback(live, 'attempts', isAttemptAtSkill),
-    ATTEMPT_CHANGES,
-  );
+  const stored = useCachedFallback(live, 'attempts', isAttemptAtSkill);
+  const { data: queued = [] } = useQueuedDocuments(stored, ATTEMPT_CHANGES);
+  const skillAttempts = sortRecords(queued.filter(isAttemptAtSkill));
+  const isLoaded = stored.data !== undefined || skillAttempts.length > 0;
   const { data: evaluations = [] } = useCachedFallback(
     useLiveQuery(buildSkillEvaluationsQuery(user, skill.id)),
     'evaluations',
@@ -81,7 +80,7 @@ export function SkillAttempts({ skill }: { skill: Skill }): ReactElement {
 
   return (
     <Loaded
-      loadable={mapLoadable(queued, (attempts) => sortRecords(attempts.filter(isAttemptAtSkill)))}
+      loadable={{ ...stored, data: isLoaded ? skillAttempts : undefined }}
       skeleton={<Skeleton rowCount={2} />}
     >
       {(attempts) =>
