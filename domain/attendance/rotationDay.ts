@@ -52,13 +52,13 @@ export function listShifts(
   );
 }
 
-/** Omits the shifts that nobody is on. */
+/** Omits the shifts that nobody is on. Those that have ended come last. */
 export function buildShiftRosters(
   shifts: readonly Shift[],
   sources: RosterSources,
   now: number,
 ): ShiftRoster[] {
-  return shifts.flatMap((shift) => {
+  return sortBy(shifts, ({ session }) => Number(session.endsAt <= now)).flatMap((shift) => {
     const entries = sortByAttention(buildRoster(shift.session, shift.rotation, sources, now));
     return entries.length > 0 ? [{ ...shift, entries }] : [];
   });

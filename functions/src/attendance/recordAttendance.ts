@@ -57,7 +57,7 @@ export const recordAttendanceHandler = defineHandler(
       );
       // An open check-in occupies the time up to `closesAt`, so no later one may exist.
       const occupied = { ...checkIn, outAt: checkIn.outAt ?? checkIn.closesAt };
-      const lock = await lockCheckInTimes(transaction, occupied, now);
+      const lock = await lockCheckInTimes(transaction, occupied, now, context.database);
       const previous = lock.openCheckInId
         ? await transaction.get('checkins', lock.openCheckInId)
         : null;

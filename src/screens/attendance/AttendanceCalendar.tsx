@@ -1,8 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import type { AttendanceTotals } from '@domain/attendance/attendanceStatus';
 import { getMonthRange } from '@domain/attendance/months';
 import { DAY_STATUSES, type StudentDay } from '@domain/attendance/studentDays';
+import { formatCount, formatPercent } from '@domain/text';
 import { isWithinRange } from '@domain/time/dates';
 
 import { Card } from '@/components/Card';
@@ -14,11 +16,10 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { combineLoadables } from '@/hooks/loadable';
 import { useToday } from '@/hooks/useNow';
-import { useStudentAttendance, useTermAttendance } from '@/hooks/useStudentAttendance';
+import { useStudentAttendance } from '@/hooks/useStudentAttendance';
 import { useStudent } from '@/hooks/useStudentHours';
 import { SPACING } from '@/theme/metrics';
 
-import { AttendanceRateCard } from './AttendanceRateCard';
 import { CalendarGrid } from './CalendarGrid';
 import { DAY_BADGES } from './dayBadges';
 import { PeriodStepper } from './PeriodStepper';
@@ -29,6 +30,12 @@ interface AttendanceCalendarProps {
   studentId: string;
   /** Rendered at the top of the scrolling content. */
   header?: ReactNode;
+}
+
+function describeRate({ attendanceRate, presentCount, absentCount }: AttendanceTotals): string {
+  if (attendanceRate === null) return 'No sessions to count yet';
+  const sessionText = formatCount(presentCount + absentCount, 'session');
+  return `${formatPercent(attendanceRate)} · ${presentCount} of ${sessionText}`;
 }
 
 /** Names each icon in the month, with its count. */
@@ -53,31 +60,41 @@ function Legend({ days }: { days: StudentDay[] }): ReactElement {
 /** A student's attendance for an educator, a month at a time. It scrolls by itself. */
 export function AttendanceCalendar({ studentId, header }: AttendanceCalendarProps): ReactElement {
   const contentStyle = useContentStyle();
+  const scrollRef = useRef<ScrollView>(null);
   const today = useToday();
   const { month, stepperProps } = useMonthStepper();
   const [chosenDate, setChosenDate] = useState(today);
   const range = getMonthRange(month);
   const selectedDate =
     [chosenDate, today].find((date) => isWithinRange(date, range)) ?? range.startDate;
-  const termTotals = useTermAttendance(studentId);
   const sources = combineLoadables({
     student: useStudent(studentId),
     attendance: useStudentAttendance(studentId, range),
   });
 
+  function selectDate(date: string): void {
+    setChosenDate(date);
+    // On a phone the date's sessions are below the calendar.
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    >
       <Stack>
         {header}
-        <Loaded loadable={termTotals} skeleton={<Skeleton rowCount={1} />}>
-          {(totals) => <AttendanceRateCard totals={totals} />}
-        </Loaded>
-        <PeriodStepper {...stepperProps} />
+        <PeriodStepper
+          {...stepperProps}
+          caption={sources.data ? describeRate(sources.data.attendance.totals) : ' '}
+        />
         <Loaded loadable={sources} skeleton={<Skeleton rowCount={5} />}>
           {({ student, attendance: { days } }) => (
-            <Grid minColumnWidth={340}>
+            <Grid minColumnWidth={310}>
               <Card style={{ paddingHorizontal: SPACING.sm }}>
-                <CalendarGrid {...{ range, days, selectedDate }} onSelect={setChosenDate} />
+                <CalendarGrid {...{ range, days, selectedDate }} onSelect={selectDate} />
                 <Divider />
                 <Legend days={days} />
               </Card>

@@ -9,6 +9,7 @@ import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useStudent } from '@/hooks/useStudentHours';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
@@ -26,6 +27,7 @@ function CheckInDetail({ checkIn }: { checkIn: LocalCheckIn }): ReactElement {
   const { id, studentId, status } = checkIn;
   const navigation = useAppNavigation();
   const { user } = useMember();
+  const isWide = useIsWide();
   const isOwn = user.id === studentId;
   const student = useStudent(studentId).data;
   const correction = useCorrectionState(checkIn);
@@ -69,12 +71,13 @@ function CheckInDetail({ checkIn }: { checkIn: LocalCheckIn }): ReactElement {
       title="Check-in"
       subtitle={isOwn ? undefined : student?.name}
       contentWidth="wide"
-      footer={renderMainAction()}
+      footer={!isWide && renderMainAction()}
     >
       <Grid minColumnWidth={380}>
         <Stack>
           <CheckInTimesCard checkIn={checkIn} />
           <CheckInNotice {...{ checkIn, correction, isOwn, isCancelled }} />
+          {isWide && renderMainAction()}
           <CheckInFlags checkIn={checkIn} />
           <CheckInFacts checkIn={checkIn} />
         </Stack>

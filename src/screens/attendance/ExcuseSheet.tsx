@@ -15,7 +15,7 @@ import { ReasonField } from './ReasonField';
 import { SessionFormSheet, type StudentSessionProps } from './SessionFormSheet';
 
 const excuseFormSchema = excuseAbsenceCallable.request.pick({ reason: true });
-const COMMON_REASONS = ['Illness', 'Family emergency', 'Approved leave', 'Weather'];
+const COMMON_REASONS = ['Illness', 'Family emergency', 'Approved leave'];
 
 export function ExcuseSheet(props: StudentSessionProps): ReactElement {
   const { student, session, onClose } = props;

@@ -125,5 +125,5 @@ test('recording a missed day from the calendar updates the rate', async () => {
   await pressButton(/^Record attendance/);
   await chooseOption('Forgot to check in');
   await pressButton('Save attendance');
-  expect(await screen.findByText('1 of 1 session')).toBeVisible();
+  expect(await screen.findByText('100% · 1 of 1 session')).toBeVisible();
 });

@@ -101,6 +101,7 @@ export function LectureForm(props: LectureFormProps): ReactElement {
   const { scope: _scope, ...dirtyFields } = formState.dirtyFields;
   const { closeForm } = useDiscardGuard(Object.keys(dirtyFields).length > 0);
   const [scope, repeatsWeekly] = useWatch({ control, name: ['scope', 'repeatsWeekly'] });
+  const hasStarted = lecture !== null && hasLectureStarted(lecture, now);
   const selectedLectures = lecture ? [lecture, ...(scope === 'rest' ? laterLectures : [])] : [];
 
   const save = useAction(async (values: LectureFormValues) => {
@@ -141,11 +142,15 @@ export function LectureForm(props: LectureFormProps): ReactElement {
             { value: 'single', label: 'Only this lecture' },
             { value: 'rest', label: `This and ${laterLectures.length} later` },
           ]}
-          hint={scope === 'rest' ? 'A new date moves each one by the same number of days.' : ''}
+          hint={
+            scope === 'rest' && !hasStarted
+              ? 'A new date moves each one by the same number of days.'
+              : ''
+          }
         />
       )}
       <TextField control={control} name="title" label="Title" placeholder="Pharmacology" />
-      {lecture && hasLectureStarted(lecture, now) ? (
+      {hasStarted ? (
         <Notice
           icon="lock-closed"
           title={`Started ${formatDateTime(lecture.startsAt, getTimeZone(lecture.siteId))}`}
