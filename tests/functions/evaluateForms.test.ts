@@ -56,9 +56,10 @@ describe('deciding a form', () => {
 
   test('completes the skill when two attempts are verified at once', async () => {
     const attempts = [await saveAttempt(), await saveAttempt()];
-    await submitAs(
-      testProgram.evaluator,
-      ...attempts.map((attempt) => buildDecision('attempt', attempt, COMPETENT)),
+    await Promise.all(
+      attempts.map((attempt) =>
+        submitAs(testProgram.evaluator, buildDecision('attempt', attempt, COMPETENT)),
+      ),
     );
     expect(await getStudentSkill(testProgram)).toMatchObject({
       verifiedCount: 2,

@@ -21,6 +21,7 @@ import { decideCheckIn } from './decideCheckIn';
 import { decideCorrection } from './decideCorrection';
 import { decideForm } from './decideForm';
 import type { EvaluationSubject } from './evaluationSubject';
+import { groupByStudent } from './groupByStudent';
 import { loadGeneralSubject, signOffSkill } from './onDemand';
 
 const MAX_CONCURRENT_TRANSACTIONS = 10;
@@ -122,8 +123,14 @@ export const submitEvaluationsHandler = defineHandler(
   EDUCATOR_ROLES,
   async (context, { evaluations }) => {
     const results: EvaluationResult[] = [];
-    for (const chunk of splitIntoChunks(evaluations, MAX_CONCURRENT_TRANSACTIONS)) {
-      results.push(...(await Promise.all(chunk.map((input) => submitEvaluation(context, input)))));
+    async function submitInOrder(inputs: EvaluationInput[]): Promise<void> {
+      for (const input of inputs) {
+        results[evaluations.indexOf(input)] = await submitEvaluation(context, input);
+      }
+    }
+    const groups = await groupByStudent(context.database, evaluations);
+    for (const chunk of splitIntoChunks(groups, MAX_CONCURRENT_TRANSACTIONS)) {
+      await Promise.all(chunk.map(submitInOrder));
     }
     return { results };
   },
