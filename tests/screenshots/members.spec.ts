@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { buildUser } from '@dev/seed/factories';
+import { buildUser, createRandomId } from '@dev/seed/factories';
 import { DAY_MS } from '@domain/time/dates';
-import { createInvitesHandler } from '@functions/members/handlers';
+import { saveRotationHandler } from '@functions/members/handlers';
 
 import {
   createCurrentProgram,
@@ -22,31 +22,62 @@ import {
   openRedeemForm,
   submitInviteCode,
 } from '../e2e/members/steps';
-import { createDemoProgram } from '../support/demoProgram';
 import { callHandler } from '../support/handlers';
-import { invitePeople } from '../support/invites';
-import { saveDocuments } from '../support/testProgram';
+import { getRotationRequest, invitePeople } from '../support/invites';
+import { getDateFromToday, saveDocuments } from '../support/testProgram';
 import { captureScreen } from './capture';
 
 const LONG_NAME = 'Alexandria Wilhelmina Montgomery-Featherstonehaugh Oyelaran';
 const USERNAME_ROSTER = readFileSync('tests/fixtures/rosters/usernames.tsv', 'utf8');
 
+const STUDENT_NAMES = [
+  'Amara Diallo',
+  'An Nguyễn',
+  'Lena Kim',
+  'Priya Iyer',
+  'Sam Bell',
+  'Theo Ward',
+];
+
 async function createBusyProgram() {
-  const demo = await createDemoProgram(database);
-  const { programId, id: cohortId } = demo.cohort;
-  await invitePeople(database, demo, { count: 14 });
-  await callHandler(
-    createInvitesHandler,
-    { database, caller: demo.coordinator, now: Date.now() - 20 * DAY_MS },
-    { role: 'evaluator', invitees: [{ name: 'Nora Quinn', email: 'nquinn@riverside.example' }] },
-  );
-  const fields = { programId, cohortId, name: LONG_NAME, email: 'aoyelaran@lakeview.example' };
-  await saveDocuments(
-    database,
-    'users',
-    buildUser({ ...fields, role: 'student', status: 'deactivated' }),
-  );
-  return demo;
+  const setup = await createCurrentProgram();
+  const { programId, id: cohortId, startDate, endDate } = setup.cohort;
+  const students = [...STUDENT_NAMES, LONG_NAME].map((name) => {
+    const email = `${name.slice(0, 2).toLowerCase()}.student@lakeview.example`;
+    const status = name === LONG_NAME ? 'deactivated' : 'active';
+    return buildUser({ programId, cohortId, name, email, status, role: 'student' });
+  });
+  await saveDocuments(database, 'users', ...students);
+  const codes = await invitePeople(database, setup, { count: 12 });
+  await invitePeople(database, setup, { role: 'evaluator', now: Date.now() - 20 * DAY_MS });
+
+  const rotationChanges = [
+    {
+      weekdays: [2, 4],
+      inviteCodes: codes.slice(0, 1),
+      placements: [setup.student, ...students.slice(0, 3)].map(({ id }) => ({
+        studentId: id,
+        startDate,
+        endDate,
+      })),
+    },
+    {
+      id: createRandomId(),
+      name: 'Older adult, nights',
+      weekdays: [5],
+      dailyStart: '19:00',
+      dailyEnd: '07:00',
+      startDate: getDateFromToday(14),
+      evaluatorIds: [setup.unassignedEvaluator.id],
+      placements: students.slice(3, 6).map(({ id }) => ({ studentId: id, startDate, endDate })),
+    },
+    { id: createRandomId(), name: 'Open lab', weekdays: [], placements: null, evaluatorIds: [] },
+  ];
+  for (const changes of rotationChanges) {
+    const request = { ...getRotationRequest(setup.rotation), ...changes };
+    await callHandler(saveRotationHandler, { database, caller: setup.coordinator }, request);
+  }
+  return setup;
 }
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {

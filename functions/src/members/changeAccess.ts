@@ -1,51 +1,44 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { DocumentOf } from '@domain/data/collections';
 import { indexById, sortBy } from '@domain/data/lists';
 import { type AccessState, computeAccess } from '@domain/members/access';
 import type { Invite, User } from '@domain/schemas/members';
 import type { Program } from '@domain/schemas/program';
 import type { Rotation } from '@domain/schemas/rotations';
 
-import type { Database, Transaction } from '../core/database';
+import type { Database, Transaction, Writer } from '../core/database';
+import { lockCohorts, lockProgram, writeLockDocument } from './programLock';
 
 const MAX_WRITES_PER_TRANSACTION = 450;
+
+type Write = (writer: Writer) => void;
 
 export interface ProgramState extends AccessState {
   program: Program;
 }
 
-/** The documents to create or replace. */
+/** The documents as they must be afterward. */
 export interface AccessChange {
   users?: User[];
   rotations?: Rotation[];
-  invites?: Invite[];
+  invites?: Pick<Invite, 'id' | 'rotationIds'>[];
 }
 
 /** It can run again on its own result, and must then change nothing more. */
 type GetChange = (transaction: Transaction, state: ProgramState) => Promise<AccessChange>;
 
-/**
- * The program document is the lock on access. `changeAccess` writes it and so runs alone.
- * Redemptions by students only read it, so they run together but never during a change.
- */
-export async function readLockedProgram(
-  transaction: Transaction,
-  programId: string,
-): Promise<Program> {
-  const program = await transaction.get('programs', programId);
-  if (!program) throw new Error(`programs/${programId} does not exist`);
-  return program;
-}
-
 async function readProgramState(
+  database: Database,
   transaction: Transaction,
   programId: string,
 ): Promise<ProgramState> {
-  const program = await readLockedProgram(transaction, programId);
+  const program = await lockProgram(transaction, programId);
+  await lockCohorts(database, transaction, programId);
   const where = [['programId', '==', programId]] as const;
   const [users, rotations] = await Promise.all([
-    transaction.list({ collection: 'users', where }),
-    transaction.list({ collection: 'rotations', where }),
+    database.list({ collection: 'users', where }),
+    database.list({ collection: 'rotations', where }),
   ]);
   return { program, users, rotations };
 }
@@ -54,18 +47,32 @@ function replaceById<T extends { id: string }>(stored: T[], replacements: T[] = 
   return [...indexById([...stored, ...replacements]).values()];
 }
 
-function listChanged<T extends { id: string }>(stored: T[], computed: T[]): T[] {
+/** Writes only the fields that differ, because names and cancelled days have other writers. */
+function listWrites<C extends 'users' | 'rotations'>(
+  collection: C,
+  stored: DocumentOf<C>[],
+  computed: DocumentOf<C>[],
+): Write[] {
   const storedById = indexById(stored);
-  return computed.filter((item) => !isDeepStrictEqual(item, storedById.get(item.id)));
+  return computed.flatMap((document): Write[] => {
+    const before: Record<string, unknown> | undefined = storedById.get(document.id);
+    if (!before) return [(writer) => writer.set(collection, document)];
+    const changes = Object.entries(document).filter(
+      ([name, value]) => !isDeepStrictEqual(value, before[name]),
+    );
+    const fields = Object.fromEntries(changes) as Partial<DocumentOf<C>>;
+    return changes.length > 0 ? [(writer) => writer.update(collection, document.id, fields)] : [];
+  });
 }
 
 /** Returns the number of writes that did not fit in this transaction. */
 async function writeAccessChange(
+  database: Database,
   transaction: Transaction,
   programId: string,
   getChange: GetChange,
 ): Promise<number> {
-  const stored = await readProgramState(transaction, programId);
+  const stored = await readProgramState(database, transaction, programId);
   const change = await getChange(transaction, stored);
   const computed = computeAccess({
     users: replaceById(stored.users, change.users),
@@ -73,18 +80,20 @@ async function writeAccessChange(
   });
   // Rules grant records from an educator's document, so those commit with the change itself.
   const changedUserIds = new Set(change.users?.map(({ id }) => id));
-  const users = sortBy(listChanged(stored.users, computed.users), ({ id, role }) =>
+  const users = sortBy(computed.users, ({ id, role }) =>
     changedUserIds.has(id) || role !== 'student' ? 0 : 1,
   );
-  const writes = [
-    () => transaction.update('programs', programId, { programId }),
-    ...listChanged(stored.rotations, computed.rotations).map(
-      (rotation) => () => transaction.set('rotations', rotation),
+  const writes: Write[] = [
+    ...listWrites('rotations', stored.rotations, computed.rotations),
+    ...listWrites('users', stored.users, users),
+    ...(change.invites ?? []).map(
+      ({ id, rotationIds }): Write =>
+        (writer) =>
+          writer.update('invites', id, { rotationIds }),
     ),
-    ...users.map((user) => () => transaction.set('users', user)),
-    ...(change.invites ?? []).map((invite) => () => transaction.set('invites', invite)),
   ];
-  writes.slice(0, MAX_WRITES_PER_TRANSACTION).forEach((write) => write());
+  writeLockDocument(transaction, 'programs', stored.program);
+  writes.slice(0, MAX_WRITES_PER_TRANSACTION).forEach((write) => write(transaction));
   return Math.max(0, writes.length - MAX_WRITES_PER_TRANSACTION);
 }
 
@@ -101,7 +110,7 @@ export async function changeAccess(
   let remainingCount: number;
   do {
     remainingCount = await database.runTransaction((transaction) =>
-      writeAccessChange(transaction, programId, getChange),
+      writeAccessChange(database, transaction, programId, getChange),
     );
   } while (remainingCount > 0);
 }

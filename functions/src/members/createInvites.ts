@@ -9,9 +9,10 @@ import { RefusalError } from '@domain/refusals/refusal';
 import type { Invite } from '@domain/schemas/members';
 
 import { requireProgramDocument } from '../core/authorization';
-import type { Transaction } from '../core/database';
+import type { Reader, Transaction } from '../core/database';
 import { defineHandler } from '../core/handler';
 import { indexKnownPeople } from './indexKnownPeople';
+import { lockProgram, writeLockDocument } from './programLock';
 
 const MAX_INVITES_PER_TRANSACTION = 450;
 
@@ -28,13 +29,16 @@ function generateInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, getCharacter).join('');
 }
 
-/** Reading and writing in one transaction keeps two simultaneous imports from both adding. */
+/** The program lock keeps two simultaneous imports from both adding. */
 async function inviteUnknownPeople(
+  database: Reader,
   transaction: Transaction,
   invitees: Invitee[],
   fields: SharedFields,
 ): Promise<InviteResult[]> {
-  const index = await indexKnownPeople(transaction, fields.programId);
+  const program = await lockProgram(transaction, fields.programId);
+  const index = await indexKnownPeople(database, fields.programId);
+  writeLockDocument(transaction, 'programs', program);
   return invitees.flatMap((invitee): InviteResult[] => {
     const match = index.match(invitee);
     if (!match) {
@@ -77,7 +81,7 @@ export const createInvitesHandler = defineHandler(
     const invites = [];
     for (const chunk of splitIntoChunks(people, MAX_INVITES_PER_TRANSACTION)) {
       const results = await database.runTransaction((transaction) =>
-        inviteUnknownPeople(transaction, chunk, fields),
+        inviteUnknownPeople(database, transaction, chunk, fields),
       );
       invites.push(...results);
     }

@@ -8,9 +8,8 @@ export async function indexKnownPeople(
   programId: string,
 ): Promise<PersonIndex<KnownPerson>> {
   const where = [['programId', '==', programId]] as const;
-  const [users, invites] = await Promise.all([
-    reader.list({ collection: 'users', where }),
-    reader.list({ collection: 'invites', where }),
-  ]);
+  // In this order, an invite that is redeemed between the two reads still has its member listed.
+  const invites = await reader.list({ collection: 'invites', where });
+  const users = await reader.list({ collection: 'users', where });
   return new PersonIndex(listKnownPeople(users, invites));
 }

@@ -13,7 +13,8 @@ import { getLocalDate } from '@domain/time/zonedTime';
 import type { Reader, Transaction } from '../core/database';
 import { type AccountContext, defineAccountHandler } from '../core/handler';
 import { consumeRateLimit } from '../core/rateLimit';
-import { changeAccess, readLockedProgram } from './changeAccess';
+import { changeAccess } from './changeAccess';
+import { lockProgram, writeLockDocument } from './programLock';
 
 const RATE_LIMIT = { operation: 'redeemInvite', maxCount: 10, windowMs: 15 * MINUTE_MS };
 
@@ -68,7 +69,7 @@ function markInviteUsed(transaction: Transaction, { code, account }: Redemption)
 function addStudent(redemption: Redemption, programId: string): Promise<void> {
   const { database } = redemption;
   return database.runTransaction(async (transaction) => {
-    const program = await readLockedProgram(transaction, programId);
+    const program = await lockProgram(transaction, programId);
     const invite = await findRedeemableInvite(transaction, redemption);
     if (!invite) return;
     const where = [['cohortId', '==', invite.cohortId]] as const;
@@ -86,6 +87,8 @@ function addStudent(redemption: Redemption, programId: string): Promise<void> {
     const supervisedRanges = listSupervisedRanges(rotations, student);
     transaction.set('users', { ...student, evaluatorIds, supervisedRanges });
     markInviteUsed(transaction, redemption);
+    if (invite.cohortId)
+      writeLockDocument(transaction, 'cohorts', { id: invite.cohortId, programId });
     for (const { id, placements } of rotations) {
       transaction.addToArrays('rotations', id, { studentIds, ...(placements && { placements }) });
     }

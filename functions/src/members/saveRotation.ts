@@ -75,17 +75,16 @@ export const saveRotationHandler = defineHandler(
       requireProgramDocument(database, caller, 'cohorts', request.cohortId),
     ]);
 
-    await changeAccess(database, caller.programId, async (transaction, { program, users }) => {
-      const stored = await findProgramDocument(transaction, caller, 'rotations', request.id);
+    await changeAccess(database, caller.programId, async (_transaction, { program, users }) => {
+      const stored = await findProgramDocument(database, caller, 'rotations', request.id);
       const today = getLocalDate(now, getSiteTimeZone(site, program));
-      // Check-ins are read outside the transaction, so that a save never delays a student's tap.
       if (stored && stored.cohortId !== request.cohortId) {
         await requireNoCheckIns(database, stored.id);
       }
       const checkedInIds = stored ? await listCheckedInIds(database, stored.id, today) : [];
-      const placedInvites = stored ? await listPlacedInvites(transaction, stored.id) : [];
+      const placedInvites = stored ? await listPlacedInvites(database, stored.id) : [];
       const invites = request.inviteCodes
-        ? await requireInvites(transaction, caller, request.inviteCodes)
+        ? await requireInvites(database, caller, request.inviteCodes)
         : placedInvites;
 
       const rotation = buildSavedRotation(request, {
