@@ -5,9 +5,10 @@ import { formatDateRange } from '@domain/time/format';
 import { useInputStyles } from '@/components/form/FieldFrame';
 import { Select } from '@/components/form/Select';
 import { Icon } from '@/components/Icon';
-import { Inline } from '@/components/Layout';
+import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsWide } from '@/hooks/useIsWide';
 import { MIN_TARGET_SIZE, RADIUS } from '@/theme/metrics';
 
 import { DateRangeSheet } from './DateRangeSheet';
@@ -34,7 +35,7 @@ function DateFilter({ selection: { cohort, filters, setFilters } }: FilterBarPro
           { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', borderRadius: RADIUS.pill },
         ]}
       >
-        <Text variant="secondary" weight="medium" color="text">
+        <Text variant="secondary" weight="medium" color="text" style={{ flexGrow: 1 }}>
           {dates}
         </Text>
         <Icon name="chevron-down" size={16} color="secondary" />
@@ -53,26 +54,46 @@ function DateFilter({ selection: { cohort, filters, setFilters } }: FilterBarPro
 
 export function FilterBar({ selection, showsDates = true }: FilterBarProps): ReactElement {
   const { filters, cohorts, competencies, setFilters } = selection;
+  const isWide = useIsWide();
+  const cohortFilter = (
+    <Select
+      shape="pill"
+      label="Cohort"
+      options={cohorts.map(({ id, name }) => ({ value: id, label: name }))}
+      value={filters.cohortId}
+      onChange={(cohortId) => setFilters({ cohortId, startDate: undefined, endDate: undefined })}
+    />
+  );
+  const competencyFilter = (
+    <Select
+      shape="pill"
+      label="Competency"
+      options={[
+        { value: ALL_COMPETENCIES, label: 'All competencies' },
+        ...competencies.map(({ id, title }) => ({ value: id, label: title })),
+      ]}
+      value={filters.competencyId ?? ALL_COMPETENCIES}
+      onChange={(id) => setFilters({ competencyId: id === ALL_COMPETENCIES ? undefined : id })}
+    />
+  );
+  const dateFilter = showsDates && <DateFilter selection={selection} />;
+
+  if (isWide) {
+    return (
+      <Inline wrap>
+        {cohortFilter}
+        {dateFilter}
+        {competencyFilter}
+      </Inline>
+    );
+  }
   return (
-    <Inline wrap>
-      <Select
-        shape="pill"
-        label="Cohort"
-        options={cohorts.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filters.cohortId}
-        onChange={(cohortId) => setFilters({ cohortId, startDate: undefined, endDate: undefined })}
-      />
-      <Select
-        shape="pill"
-        label="Competency"
-        options={[
-          { value: ALL_COMPETENCIES, label: 'All competencies' },
-          ...competencies.map(({ id, title }) => ({ value: id, label: title })),
-        ]}
-        value={filters.competencyId ?? ALL_COMPETENCIES}
-        onChange={(id) => setFilters({ competencyId: id === ALL_COMPETENCIES ? undefined : id })}
-      />
-      {showsDates && <DateFilter selection={selection} />}
-    </Inline>
+    <Stack gap="sm">
+      <Inline>
+        <Stack style={{ flex: 6, minWidth: 0 }}>{cohortFilter}</Stack>
+        <Stack style={{ flex: 7, minWidth: 0 }}>{competencyFilter}</Stack>
+      </Inline>
+      {dateFilter}
+    </Stack>
   );
 }

@@ -51,7 +51,7 @@ function MatrixCell({ verifiedCount, minAttempts }: CellProps): ReactElement {
 export function MatrixLegend(): ReactElement {
   const entries = [
     { verifiedCount: 2, label: 'Complete' },
-    { verifiedCount: 1, label: 'Verified of needed' },
+    { verifiedCount: 1, label: 'In progress' },
     { verifiedCount: 0, label: 'Not started' },
   ];
   return (
@@ -62,6 +62,7 @@ export function MatrixLegend(): ReactElement {
           <Text variant="caption">{label}</Text>
         </Inline>
       ))}
+      <Text variant="caption">* Optional</Text>
     </Inline>
   );
 }
@@ -71,14 +72,14 @@ export function MatrixHeader({ columns }: { columns: readonly MatrixColumn[] }):
   return (
     <View style={[styles.row, styles.header, { backgroundColor: card, borderColor: border }]}>
       <Text variant="badge" color="secondary" style={styles.name}>
-        Cohort complete
+        Completed by
       </Text>
       {columns.map(({ skillId, title, competencyCode, required, completionRate }) => (
         <View key={skillId} style={styles.headerColumn}>
           <View style={styles.titleBox}>
             <View style={styles.title}>
               <Text variant="caption" color="text" numberOfLines={2} maxFontSizeMultiplier={1.15}>
-                {required ? title : `${title} (optional)`}
+                {required ? title : `* ${title}`}
               </Text>
             </View>
           </View>

@@ -37,32 +37,39 @@ const SORT_OPTIONS: Option<SortName>[] = [
   { value: 'status', label: 'Behind pace first' },
 ];
 
-export function PhoneReport({
-  header,
-  ...props
-}: ReportViewProps & { header: ReactNode }): ReactElement {
-  const { report } = props;
+interface PhoneReportProps {
+  /** Null while there are no figures. The list stays mounted, so that an open picker stays open. */
+  view: ReportViewProps | null;
+  header: ReactNode;
+}
+
+export function PhoneReport({ view, header }: PhoneReportProps): ReactElement {
   const navigation = useAppNavigation();
   const [section, setSection] = useState<Section>('charts');
   const [sortName, setSortName] = useState<SortName>('name');
+  const students = view && section === 'students' ? view.report.students : [];
   return (
     <RowList
-      items={section === 'students' ? sortBy(report.students, SORT_KEYS[sortName]) : []}
+      items={sortBy(students, SORT_KEYS[sortName])}
       getKey={({ studentId }) => studentId}
       header={
         <>
           {header}
-          <HeadlineFigures report={report} />
-          <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
-          {section === 'charts' ? (
-            <ReportCharts report={report} />
-          ) : (
-            <ChipGroup
-              label="Sort students"
-              options={SORT_OPTIONS}
-              value={sortName}
-              onChange={setSortName}
-            />
+          {view && (
+            <>
+              <HeadlineFigures report={view.report} />
+              <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+              {section === 'charts' ? (
+                <ReportCharts report={view.report} />
+              ) : (
+                <ChipGroup
+                  label="Sort students"
+                  options={SORT_OPTIONS}
+                  value={sortName}
+                  onChange={setSortName}
+                />
+              )}
+            </>
           )}
         </>
       }
@@ -83,7 +90,7 @@ export function PhoneReport({
           onPress={() => navigation.navigate('StudentDetail', { studentId: row.studentId })}
         />
       )}
-      footer={<ReportTools {...props} />}
+      footer={view && <ReportTools {...view} />}
     />
   );
 }

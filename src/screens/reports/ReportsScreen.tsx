@@ -26,43 +26,35 @@ export function ReportsScreen(): ReactElement {
       ? { report: report.data, filters, onRefresh: report.retry }
       : null;
 
-  const header = selection.data && (
+  const header = selection.data ? (
     <>
       <FilterBar selection={selection.data} />
       <StaleNotice loadable={report} />
+      <Loaded loadable={report} skeleton={<ReportSkeleton />}>
+        {() => !view && <NoStudentsState />}
+      </Loaded>
     </>
+  ) : (
+    <Loaded loadable={selection} skeleton={<ReportSkeleton />}>
+      {() => <NoCohortState />}
+    </Loaded>
   );
 
-  function renderContent(): ReactElement {
-    if (view) return <WideReport {...view} />;
-    if (!filters) {
-      return (
-        <Loaded loadable={selection} skeleton={<ReportSkeleton />}>
-          {() => <NoCohortState />}
-        </Loaded>
-      );
-    }
-    return (
-      <Loaded loadable={report} skeleton={<ReportSkeleton />}>
-        {() => <NoStudentsState />}
-      </Loaded>
-    );
-  }
-
-  const phoneReport = view && !isWide ? <PhoneReport {...view} header={header} /> : null;
   return (
     <Screen
       title="Reports"
       subtitle={isWide ? `${program.name} · verified records only` : undefined}
       contentWidth="wide"
-      scroll={!phoneReport}
+      scroll={isWide}
       actions={view && <ExportActions filters={view.filters} />}
     >
-      {phoneReport ?? (
+      {isWide ? (
         <>
           {header}
-          {renderContent()}
+          {view && <WideReport {...view} />}
         </>
+      ) : (
+        <PhoneReport view={view} header={header} />
       )}
     </Screen>
   );
