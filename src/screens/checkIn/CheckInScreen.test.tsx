@@ -177,6 +177,21 @@ describe('Home', () => {
     expect(screen.getByLabelText('Check in')).toBeOnTheScreen();
   });
 
+  test('stops prompting once a correction is queued offline', async () => {
+    const app = await renderStudentApp();
+    await pressButton('Check in');
+    await screen.findByText('Synced');
+    await app.updateSettings({ isOffline: true });
+    await app.setTime('10 07:30');
+
+    await pressButton('Request a correction');
+    await pressButton('Forgot to check out');
+    await pressButton('Send request');
+
+    await screen.findByText('Good morning, Maya');
+    expect(screen.queryByText(/You didn’t check out/)).toBeNull();
+  });
+
   test('offers an unscheduled day as an extra day', async () => {
     const app = await renderStudentApp({ rotation: { weekdays: [1] } });
     expect(await screen.findByText('Extra day')).toBeOnTheScreen();
@@ -285,6 +300,20 @@ describe('the Sync screen', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
     expect(screen.getByText('Tue, Mar 9, 7:52 AM')).toBeOnTheScreen();
+  });
+
+  test('sends a refused tap as a correction with its time', async () => {
+    const app = await renderRefusedTap();
+    await app.setTime('09 16:00');
+
+    await pressButton('Send as a correction');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'My placement was changed');
+    await pressButton('Send request');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+    expect(app.database.find({ collection: 'corrections', where: [] })).toMatchObject([
+      { checkInId: null, proposedInAt: getInstant('09 07:52') },
+    ]);
   });
 
   test('discards a refused tap after a confirmation', async () => {

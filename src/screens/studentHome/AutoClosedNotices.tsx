@@ -7,17 +7,21 @@ import { Notice } from '@/components/Notice';
 import { useAllSyncEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation } from '@/navigation/params';
 
+import { getCorrectionSubjectId } from '../attendance/useCorrectionState';
 import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
 
 /** Prompts for a correction of each recent check-in that has no check-out. */
 export function AutoClosedNotices({ schedule }: { schedule: CheckInSchedule }): ReactElement {
   const navigation = useAppNavigation();
-  const unsentEntries = useAllSyncEntries().filter(({ status }) => status !== 'synced');
+  const unsentSubjectIds = useAllSyncEntries()
+    .filter(({ status }) => status !== 'synced')
+    .map(({ subjectId }) => subjectId);
   const checkIns = schedule.checkIns.filter(
     (checkIn) =>
       checkIn.status === 'auto_closed' &&
       !hasPendingCorrection(checkIn) &&
-      !unsentEntries.some(({ subjectId }) => subjectId === checkIn.id),
+      !unsentSubjectIds.includes(checkIn.id) &&
+      !unsentSubjectIds.includes(getCorrectionSubjectId(checkIn.id)),
   );
   return (
     <>

@@ -12,10 +12,13 @@ import { useMember } from '@/contexts/MemberContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { type AppNavigation, useAppNavigation } from '@/navigation/params';
+import { requestCorrectionOperation } from '@/offline/operations/attendance';
 import type { SyncEntry } from '@/offline/syncEntry';
 
 import { RECORD_EDITORS } from '../logbook/recordEditors';
 import { findTapOperation, formatOriginalTime } from './entryText';
+
+const EDIT_BUTTON = { label: 'Edit', icon: 'create' } as const;
 
 /** By sync entry kind. */
 const EDITORS: typeof RECORD_EDITORS = {
@@ -35,9 +38,14 @@ function getRepairButton(entry: SyncEntry, navigation: AppNavigation): ButtonPro
       onPress: () => navigation.navigate('CorrectionForm', { refusedSubjectId: subjectId }),
     };
   }
+  if (kind === requestCorrectionOperation.kind) {
+    const { target } = requestCorrectionOperation.payloadSchema.parse(entry.payload);
+    if (!('checkInId' in target)) return null;
+    return { ...EDIT_BUTTON, onPress: () => navigation.navigate('CorrectionForm', target) };
+  }
   const openEditor = EDITORS[kind];
   if (!openEditor) return null;
-  return { label: 'Edit', icon: 'create', onPress: () => openEditor(navigation, subjectId) };
+  return { ...EDIT_BUTTON, onPress: () => openEditor(navigation, subjectId) };
 }
 
 export function RefusedEntryCard({ entry }: { entry: SyncEntry }): ReactElement {
