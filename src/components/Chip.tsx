@@ -19,6 +19,8 @@ interface ChipProps {
   onPress: () => unknown;
   icon?: IconName;
   role?: 'radio' | 'checkbox' | 'button';
+  /** Narrower, so that seven fit on one line of a phone. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -27,6 +29,7 @@ export function Chip({
   onPress,
   icon,
   role = 'button',
+  isCompact,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'neutral';
@@ -38,7 +41,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="secondary" weight={isSelected ? 'semibold' : 'medium'} color={color}>
           {label}
@@ -114,6 +117,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  compact: { paddingHorizontal: 6 },
   selected: { borderColor: colors.tones.primary.text, backgroundColor: colors.tones.primary.tint },
   group: { flexDirection: 'row', columnGap: SPACING.sm },
   wrapped: { flexWrap: 'wrap', marginVertical: -SPACING.xs },

@@ -78,7 +78,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   bar: { backgroundColor: colors.card },
-  row: { minHeight: 56, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
+  row: { minHeight: 56, paddingVertical: 6, paddingRight: SPACING.sm },
   wide: { minHeight: 76, paddingTop: SPACING.xl, paddingBottom: 0 },
   back: { marginLeft: -SPACING.md },
 }));

@@ -75,6 +75,7 @@ export function WeekdayField<Values extends FieldValues, Output>({
         {weekdays.map((weekday) => (
           <Chip
             key={weekday}
+            isCompact
             role="checkbox"
             label={WEEKDAY_LABELS[weekday] ?? ''}
             isSelected={selected.includes(weekday)}
