@@ -16,6 +16,8 @@ import { createDemoProgram } from '../support/demoProgram';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
 import { captureScreen } from './capture';
 
+/* States that need interaction or particular data. everyScreen.spec.ts captures the rest. */
+
 async function createSetupProgram() {
   const demo = await createDemoProgram(database);
   const { programId } = demo.coordinator;
@@ -70,10 +72,13 @@ for (const surface of ['phone', 'website'] as const) {
     await getText(page, '54 skills added').waitFor();
     await captureScreen(page, 'program/home-checklist');
 
-    await captureRoute(page, 'sites', 'sites-empty');
-    await captureRoute(page, 'cohorts', 'cohorts-empty');
-    await captureRoute(page, 'settings/holidays', 'holidays-empty');
-    await captureRoute(page, 'site-form', 'site-form-new');
+    await getButton(page, /^Cohorts,/).click();
+    await captureScreen(page, 'program/cohorts-empty');
+    await page.goBack();
+    await getButton(page, /^Sites,/).click();
+    await captureScreen(page, 'program/sites-empty');
+    await getButton(page, 'Add a site').first().click();
+    await captureScreen(page, 'program/site-form-new');
     await getField(page, 'Coordinates or maps link').fill('https://maps.app.goo.gl/Xy12');
     await getButton(page, 'Save site').click();
     await getText(page, 'A short link').waitFor();
@@ -91,11 +96,10 @@ for (const surface of ['phone', 'website'] as const) {
   });
 
   test(`running program on the ${surface}`, async ({ openApp }) => {
-    const { coordinator, site, cohort } = await createSetupProgram();
+    const { coordinator } = await createSetupProgram();
     const page = await openApp({ surface, user: coordinator });
     await getText(page, /^Week \d+ of/).waitFor();
     await captureScreen(page, 'program/home-overview');
-    await captureRoute(page, 'setup', 'setup');
     await captureRoute(page, 'sites', 'sites');
     await getField(page, 'Search sites').fill('zzz');
     await captureScreen(page, 'program/sites-no-match');
@@ -103,12 +107,11 @@ for (const surface of ['phone', 'website'] as const) {
     await page.getByRole('radio', { name: /^Archived/ }).click();
     await getButton(page, /^Old Mill Clinic/).click();
     await captureScreen(page, 'program/site-form-archived');
-    await captureRoute(page, `site-form?siteId=${site.id}`, 'site-form');
+    await getButton(page, 'Restore site').click();
     await getButton(page, 'Archive site').click();
     await captureScreen(page, 'program/site-archive-confirmation');
     await getButton(page, 'Cancel').click();
     await captureRoute(page, 'cohorts', 'cohorts');
-    await captureRoute(page, `cohort-form?cohortId=${cohort.id}`, 'cohort-form');
 
     await captureRoute(page, 'competencies', 'competencies');
     await getField(page, 'Search competencies and skills').fill('assess');
@@ -123,14 +126,13 @@ for (const surface of ['phone', 'website'] as const) {
     await captureScreen(page, 'program/skill-form');
     await getButton(page, 'Back').click();
     await getButton(page, 'Discard').click();
-    await captureRoute(page, 'competency-form', 'competency-form');
 
     await captureRoute(page, 'settings', 'settings');
-    const sections = 'general terms holidays limits skills activities ages credentials'.split(' ');
-    for (const section of sections) {
-      await captureRoute(page, `settings/${section}`, `settings-${section}`);
-    }
-    await captureRoute(page, 'holiday-form', 'holiday-form');
-    await captureRoute(page, 'credential-type-form?typeName=BLS', 'credential-type-form');
+    await getButton(page, /^Holidays,/).click();
+    await captureScreen(page, 'program/holidays');
+    await getButton(page, 'Add a holiday').click();
+    await getButton(page, 'Save holiday').click();
+    await getText(page, 'Choose a date').waitFor();
+    await captureScreen(page, 'program/holiday-form-error');
   });
 }

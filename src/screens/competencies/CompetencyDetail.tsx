@@ -34,7 +34,7 @@ function CompetencySummary({ competency, activeSkills }: SummaryProps): ReactEle
         <Inline gap="md">
           <CompetencyCode code={code} />
           <Stack grow gap="none">
-            <Text variant="row">{archived ? 'Archived' : formatSkillCounts(activeSkills)}</Text>
+            <Text variant="label">{archived ? 'Archived' : formatSkillCounts(activeSkills)}</Text>
             <Text variant="secondary">
               {referenceCode ? `Reference ${referenceCode}` : 'No reference code'}
             </Text>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { sortBy } from '@domain/data/lists';
 import { formatSkillCounts } from '@domain/program/curriculum';
 import type { Curriculum } from '@domain/program/newProgram';
 import type { Competency, Skill } from '@domain/schemas/skills';
@@ -26,6 +27,10 @@ function isSkill(item: Competency | Skill): item is Skill {
   return 'competencyId' in item;
 }
 
+function getTitle({ title }: Skill): string {
+  return title;
+}
+
 /** Competencies, followed by the matching skills while there is a search. */
 export function CompetencyList(props: CompetencyListProps): ReactElement {
   const { curriculum, filter, selectedId, onSelect } = props;
@@ -37,7 +42,7 @@ export function CompetencyList(props: CompetencyListProps): ReactElement {
     ({ code, title, referenceCode }) => `${code} ${title} ${referenceCode}`,
   );
   const skills = isSearching
-    ? applyListFilter(curriculum.skills, filter, ({ title }) => title)
+    ? applyListFilter(sortBy(curriculum.skills, getTitle), filter, getTitle)
     : [];
   const canReorder = !isSearching && filter.status === 'active' && competencies.length > 1;
 
@@ -74,7 +79,7 @@ export function CompetencyList(props: CompetencyListProps): ReactElement {
             items={curriculum.competencies}
           />
         }
-        empty={<NoMatches noun="competency" filter={filter} />}
+        empty={<NoMatches noun={isSearching ? 'skill' : 'competency'} filter={filter} />}
         footer={
           canReorder && (
             <Button

@@ -34,7 +34,7 @@ export function LimitsSettings(): ReactElement {
         name="simulationLimitPercent"
         label="Simulation limit, in percent"
         isOptional
-        hint="The share of a student’s hours that can be simulation."
+        hint="The share of a cohort’s target hours that can be simulation. With no target, the share of the hours so far."
       />
       <NumberField
         control={form.control}

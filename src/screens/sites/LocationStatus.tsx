@@ -62,7 +62,7 @@ export function LocationStatus(props: LocationStatusProps): ReactElement {
     <Notice
       tone="success"
       icon="location"
-      title={formatCoordinates(coordinates)}
+      title={`Centered on ${formatCoordinates(coordinates)}`}
       link={{ label: 'Check it on a map', onPress: () => Linking.openURL(mapUrl) }}
     />
   );
