@@ -161,9 +161,9 @@ for (const surface of ['phone', 'website'] as const) {
     await captureScreen(page, 'members/rotation-duplicate');
     await getButton(page, /^For the next group/).click();
     await getButton(page, /^Choose students/).click();
-    await getButton(page, 'Add next 6').click();
+    await getButton(page, 'Add 6').click();
     await captureScreen(page, 'members/rotation-students');
-    await page.getByRole('checkbox', { name: /^Only unplaced/ }).click();
+    await page.getByRole('checkbox', { name: /^Unplaced/ }).click();
     await getButton(page, 'Select all shown').click();
     await getButton(page, /^Done/).click();
     await getButton(page, /^Choose students/).scrollIntoViewIfNeeded();

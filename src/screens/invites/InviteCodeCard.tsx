@@ -60,7 +60,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }): ReactElement {
         <Text selectable variant="figure" color="onSolid" style={{ letterSpacing: 2 }}>
           {code}
         </Text>
-        <Inline>
+        <Inline align="stretch">
           {renderCopyButton('Copy', code)}
           {/* Most desktop browsers have no share sheet. */}
           {Platform.OS === 'web' ? (

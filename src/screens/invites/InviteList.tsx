@@ -73,7 +73,6 @@ export function InviteList(props: InviteListProps): ReactElement {
         title: getInviteeName(invite),
         subtitle: `${formatInviteCode(invite.id)}\n${describeInvite(invite)}`,
         avatarName: getInviteeName(invite),
-        badge: getBadge(invite),
       })}
     />
   );

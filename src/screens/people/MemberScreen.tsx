@@ -29,6 +29,8 @@ function ProfileCard({ member }: { member: User }): ReactElement {
   const navigation = useAppNavigation();
   const { user, program } = useMember();
   const isWide = useIsWide();
+  const Container = isWide ? Inline : Stack;
+  const textAlign = isWide ? 'left' : 'center';
   const recordsButton = member.cohortMemberships.length > 0 && (
     <Button
       label="Hours, skills and records"
@@ -40,14 +42,14 @@ function ProfileCard({ member }: { member: User }): ReactElement {
   );
   return (
     <Card>
-      <Inline gap="lg">
+      <Container gap={isWide ? 'lg' : 'md'} align="center">
         <Avatar name={member.name} size={64} />
-        <Stack grow gap="sm">
+        <Stack grow={isWide} gap="sm" align={isWide ? 'flex-start' : 'center'}>
           <Stack gap="none">
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text variant="heading" align={textAlign} role="heading" aria-level={2}>
               {member.name}
             </Text>
-            <Text selectable variant="secondary">
+            <Text selectable variant="secondary" align={textAlign}>
               {member.email}
             </Text>
           </Stack>
@@ -58,7 +60,7 @@ function ProfileCard({ member }: { member: User }): ReactElement {
           </Inline>
         </Stack>
         {isWide && recordsButton}
-      </Inline>
+      </Container>
       {!isWide && recordsButton}
     </Card>
   );

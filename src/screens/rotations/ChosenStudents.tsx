@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { Assignee, RotationFormValues } from '@domain/rotations/rotationForm';
-import { formatCount } from '@domain/text';
 import type { DateRange } from '@domain/time/dates';
 import { formatDate, formatDateRange } from '@domain/time/format';
 
@@ -73,7 +72,7 @@ export function ChosenStudents(props: ChosenStudentsProps): ReactElement {
         <Row
           icon="person-add"
           title="Choose students"
-          subtitle={`${students.length} chosen · ${formatCount(unplacedCount, 'student')} not placed yet`}
+          subtitle={`${students.length} chosen · ${unplacedCount} not placed yet`}
           onPress={() => setIsPicking(true)}
         />
         {students.slice(0, rowCount).map(renderStudent)}

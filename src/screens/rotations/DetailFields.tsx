@@ -5,12 +5,11 @@ import { sortBy } from '@domain/data/lists';
 import { listCohortOptions } from '@domain/members/cohortChoices';
 import type { RotationFormValues } from '@domain/rotations/rotationForm';
 
-import { Card } from '@/components/Card';
 import { SelectField } from '@/components/form/ChoiceFields';
 import { TextField } from '@/components/form/TextField';
 import { Grid } from '@/components/Layout';
-import { SectionHeader } from '@/components/SectionHeader';
 
+import { FieldGroup } from './FieldGroup';
 import type { RotationSetup } from './useRotationSetup';
 
 export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement {
@@ -22,26 +21,23 @@ export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement 
     label: name,
   }));
   return (
-    <>
-      <SectionHeader title="Details" />
-      <Card>
-        <TextField
+    <FieldGroup title="Details">
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Medical-Surgical, Group 1"
+        autoCapitalize="words"
+      />
+      <Grid minColumnWidth={220}>
+        <SelectField
           control={control}
-          name="name"
-          label="Name"
-          placeholder="Medical-Surgical, Group 1"
-          autoCapitalize="words"
+          name="cohortId"
+          label="Cohort"
+          options={listCohortOptions(setup.cohorts, cohortId)}
         />
-        <Grid minColumnWidth={220}>
-          <SelectField
-            control={control}
-            name="cohortId"
-            label="Cohort"
-            options={listCohortOptions(setup.cohorts, cohortId)}
-          />
-          <SelectField control={control} name="siteId" label="Site" options={siteOptions} />
-        </Grid>
-      </Card>
-    </>
+        <SelectField control={control} name="siteId" label="Site" options={siteOptions} />
+      </Grid>
+    </FieldGroup>
   );
 }

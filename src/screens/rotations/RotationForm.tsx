@@ -12,6 +12,7 @@ import {
 import type { Rotation } from '@domain/schemas/rotations';
 
 import { Grid, Stack } from '@/components/Layout';
+import { ErrorNotice } from '@/components/Notice';
 import { useMember } from '@/contexts/MemberContext';
 import { createId } from '@/device/createId';
 import { useToday } from '@/hooks/useNow';
@@ -39,6 +40,7 @@ export function RotationForm(props: RotationFormProps): ReactElement {
   const today = useToday();
   const form = useForm({ resolver: zodResolver(rotationFormSchema), defaultValues });
   const [name, scope] = useWatch({ control: form.control, name: ['name', 'scope'] });
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
   const nextGroupAction = {
     label: 'Save and add the next group',
     onSaved: (values: RotationFormValues) => form.reset(copyForNextGroup(values, createId())),
@@ -76,6 +78,8 @@ export function RotationForm(props: RotationFormProps): ReactElement {
           </Stack>
         </Grid>
       </FormProvider>
+      {/* On a phone, the fields with errors have usually scrolled out of view. */}
+      {hasErrors && <ErrorNotice text="Some details above need your attention." />}
     </SetupForm>
   );
 }

@@ -113,10 +113,10 @@ const COLUMNS: Column<RotationItem>[] = [
   },
 ];
 
-function formatSubtitle(item: RotationItem): string {
+function formatSubtitle(item: RotationItem, showsCohort: boolean): string {
   return [
-    `${item.site?.name} · ${item.cohortName}`,
-    `${formatScheduleDays(item)} · ${formatDateRange(item)}`,
+    `${item.site?.name} · ${formatScheduleDays(item)}`,
+    showsCohort ? `${formatDateRange(item)} · ${item.cohortName}` : formatDateRange(item),
     `${formatCount(item.studentCount, 'student')} · ${item.evaluatorText}`,
   ].join('\n');
 }
@@ -125,16 +125,18 @@ export function RotationsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { terms } = useMember().program;
   const today = useToday();
+  const loadable = useRotationSetup();
+  const hasSeveralCohorts = (loadable.data?.cohorts.length ?? 0) > 1;
   return (
     <SetupList
       title={capitalizeFirst(getPlural(terms.rotation))}
       noun={terms.rotation}
-      items={mapLoadable(useRotationSetup(), (setup) => listItems(setup, today, terms))}
+      items={mapLoadable(loadable, (setup) => listItems(setup, today, terms))}
       columns={COLUMNS}
       getRow={(item) => ({
         ...SITE_TYPE_STYLES[item.site?.type ?? 'clinical'],
         title: item.name,
-        subtitle: formatSubtitle(item),
+        subtitle: formatSubtitle(item, hasSeveralCohorts),
         badge: item.phase === 'current' ? undefined : PHASE_BADGES[item.phase],
       })}
       empty={{

@@ -7,15 +7,15 @@ import { isOvernight } from '@domain/schedule/sessions';
 import type { Rotation } from '@domain/schemas/rotations';
 import { formatDate } from '@domain/time/format';
 
-import { Card } from '@/components/Card';
 import { WeekdayField } from '@/components/form/ChoiceFields';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { SwitchField } from '@/components/form/Switch';
 import { Grid } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
 import { useToday } from '@/hooks/useNow';
+
+import { FieldGroup } from './FieldGroup';
 
 export function ScheduleFields({ stored }: { stored: Rotation | undefined }): ReactElement {
   const { terms } = useMember().program;
@@ -33,40 +33,37 @@ export function ScheduleFields({ stored }: { stored: Rotation | undefined }): Re
       stored.dailyEnd !== dailyEnd);
 
   return (
-    <>
-      <SectionHeader title="Schedule" />
-      <Card>
-        <Grid minColumnWidth={155}>
-          <DateTimeField control={control} name="startDate" mode="date" label="Start date" />
-          <DateTimeField control={control} name="endDate" mode="date" label="End date" />
-        </Grid>
-        {!isFlexible && <WeekdayField control={control} name="weekdays" label="Days" />}
-        <SwitchField
-          control={control}
-          name="isFlexible"
-          label="Flexible schedule"
-          hint="Students earn hours on any day, and are never marked absent."
+    <FieldGroup title="Schedule">
+      <Grid minColumnWidth={155}>
+        <DateTimeField control={control} name="startDate" mode="date" label="Start date" />
+        <DateTimeField control={control} name="endDate" mode="date" label="End date" />
+      </Grid>
+      {!isFlexible && <WeekdayField control={control} name="weekdays" label="Days" />}
+      <SwitchField
+        control={control}
+        name="isFlexible"
+        label="Flexible schedule"
+        hint="Students earn hours on any day, and are never marked absent."
+      />
+      <Grid minColumnWidth={155}>
+        <DateTimeField control={control} name="dailyStart" mode="time" label="Shift starts" />
+        <DateTimeField control={control} name="dailyEnd" mode="time" label="Shift ends" />
+      </Grid>
+      {dailyStart && dailyEnd && isOvernight(schedule) ? (
+        <Notice
+          tone="accent"
+          icon="moon"
+          title="Overnight shift"
+          message={`${formatScheduleTimes(schedule)}. Its hours count on the day it starts.`}
         />
-        <Grid minColumnWidth={155}>
-          <DateTimeField control={control} name="dailyStart" mode="time" label="Shift starts" />
-          <DateTimeField control={control} name="dailyEnd" mode="time" label="Shift ends" />
-        </Grid>
-        {dailyStart && dailyEnd && isOvernight(schedule) ? (
-          <Notice
-            tone="accent"
-            icon="moon"
-            title="Overnight shift"
-            message={`${formatScheduleTimes(schedule)}. Its hours count on the day it starts.`}
-          />
-        ) : null}
-        {isRescheduled && stored.startDate <= today && (
-          <Notice
-            tone="warning"
-            title={`This change applies from its start, ${formatDate(stored.startDate, 'short')}`}
-            message={`Past attendance follows the new days and times. To change them from a date, end this ${terms.rotation} and duplicate it.`}
-          />
-        )}
-      </Card>
-    </>
+      ) : null}
+      {isRescheduled && stored.startDate <= today && (
+        <Notice
+          tone="warning"
+          title={`This change applies from its start, ${formatDate(stored.startDate, 'short')}`}
+          message={`Past attendance follows the new days and times. To change them from a date, end this ${terms.rotation} and duplicate it.`}
+        />
+      )}
+    </FieldGroup>
   );
 }

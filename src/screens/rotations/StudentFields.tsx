@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
+import { removeDuplicates } from '@domain/data/lists';
 import type { Assignee, RotationFormValues } from '@domain/rotations/rotationForm';
 import { formatCount } from '@domain/text';
 
@@ -27,16 +28,15 @@ function DoubleBookingNotice(props: DoubleBookingNoticeProps): ReactElement | nu
   const { students, findDoubleBooking } = props;
   const bookedStudents = students.filter(findDoubleBooking);
   if (bookedStudents.length === 0) return null;
-  const lines = bookedStudents
-    .slice(0, MAX_NAMED_STUDENTS)
-    .map((student) => `${student.name} is in ${findDoubleBooking(student)} at the same time.`);
-  const otherCount = bookedStudents.length - lines.length;
-  const otherText = otherCount > 0 ? `And ${otherCount} more. ` : '';
+  const names = bookedStudents.slice(0, MAX_NAMED_STUDENTS).map(({ name }) => name);
+  const otherCount = bookedStudents.length - names.length;
+  const nameText = names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
+  const rotationText = removeDuplicates(bookedStudents.map(findDoubleBooking)).join(', ');
   return (
     <Notice
       tone="warning"
       title={`${formatCount(bookedStudents.length, 'student')} double-booked`}
-      message={[...lines, `${otherText}You can still save.`].join('\n')}
+      message={`Shifts overlap with ${rotationText} for ${nameText}. You can still save.`}
     />
   );
 }

@@ -5,7 +5,7 @@ import { type Assignee, toggleAssignee } from '@domain/rotations/rotationForm';
 
 import { Chip } from '@/components/Chip';
 import { type PickerOption, PickerSheet } from '@/components/form/PickerSheet';
-import { Inline } from '@/components/Layout';
+import { Inline, Stack } from '@/components/Layout';
 
 import { PENDING_TEXT } from './AssigneeRow';
 import type { StudentCandidates } from './useStudentCandidates';
@@ -52,20 +52,24 @@ export function StudentPicker(props: StudentPickerProps): ReactElement {
     const addStudents = (count: number): void =>
       onChange([...students, ...available.slice(0, count)]);
     return (
-      <Inline wrap gap="none" style={{ columnGap: 6 }}>
-        <Chip
-          role="checkbox"
-          icon="funnel"
-          label={`Only unplaced (${unplaced.filter(({ id }) => !selectedIds.has(id)).length})`}
-          isSelected={showsOnlyUnplaced}
-          onPress={() => setShowsOnlyUnplaced(!showsOnlyUnplaced)}
-        />
-        <Chip label="Select all shown" onPress={() => addStudents(available.length)} />
-        <Chip label="Clear" onPress={() => onChange([])} />
-        {GROUP_SIZES.filter((size) => size < options.length).map((size) => (
-          <Chip key={size} label={`Add next ${size}`} onPress={() => addStudents(size)} />
-        ))}
-      </Inline>
+      <Stack gap="none">
+        <Inline wrap gap="xs">
+          <Chip
+            role="checkbox"
+            icon="funnel"
+            label={`Unplaced (${unplaced.filter(({ id }) => !selectedIds.has(id)).length})`}
+            isSelected={showsOnlyUnplaced}
+            onPress={() => setShowsOnlyUnplaced(!showsOnlyUnplaced)}
+          />
+          <Chip label="Select all shown" onPress={() => addStudents(available.length)} />
+        </Inline>
+        <Inline wrap gap="xs">
+          {GROUP_SIZES.filter((size) => size < options.length).map((size) => (
+            <Chip key={size} label={`Add ${size}`} onPress={() => addStudents(size)} />
+          ))}
+          <Chip label="Clear" onPress={() => onChange([])} />
+        </Inline>
+      </Stack>
     );
   }
 

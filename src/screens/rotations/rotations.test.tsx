@@ -26,7 +26,7 @@ test('says that a change of days applies from the start', async () => {
 test('warns when a copy double-books a student', async () => {
   await renderForm('&copyFor=group');
   await pressControl('tab', 'Whole cohort');
-  expect(await screen.findByText(/^Maya Reyes is in Medical-Surgical I at/)).toBeVisible();
+  expect(await screen.findByText(/overlap with Medical-Surgical I for Maya Reyes\./)).toBeVisible();
 });
 
 test('saves a copy with only the unplaced students', async () => {

@@ -30,11 +30,8 @@ async function placeStudentsInGroups(page: Page) {
   for (let groupNumber = 1; groupNumber <= GROUP_COUNT; groupNumber += 1) {
     const isLast = groupNumber === GROUP_COUNT;
     const unplacedCount = (GROUP_COUNT - groupNumber + 1) * 10;
-    await getButton(
-      page,
-      `Choose students, 0 chosen · ${unplacedCount} students not placed yet`,
-    ).click();
-    await getButton(page, isLast ? 'Select all shown' : 'Add next 10').click();
+    await getButton(page, `Choose students, 0 chosen · ${unplacedCount} not placed yet`).click();
+    await getButton(page, isLast ? 'Select all shown' : 'Add 10').click();
     await getButton(page, 'Done (10)').click();
     await getButton(page, isLast ? /^Save .*rotation$/ : 'Save and add the next group').click();
   }
