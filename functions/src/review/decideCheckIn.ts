@@ -45,7 +45,8 @@ export async function decideCheckIn(
   if (adjustedTimes) {
     const adjusted = replaceTimes(checkIn, change, 'adjusted', adjustedTimes);
     const decided = setCheckInDecision(adjusted, change, decision, comment);
-    writeLockedCheckIn(transaction, await lockCheckInTimes(transaction, decided, now), decided);
+    const lock = await lockCheckInTimes(transaction, decided, now, context.database);
+    writeLockedCheckIn(transaction, lock, decided);
   } else {
     writeCheckIn(transaction, setCheckInDecision(checkIn, change, decision, comment));
   }

@@ -66,7 +66,7 @@ async function approveCorrection(
     ? replaceTimes(corrected, change, 'adjusted', adjustedTimes)
     : corrected;
   const verified = setCheckInDecision(adjusted, change, 'verify', comment);
-  const lock = await lockCheckInTimes(transaction, verified, context.now);
+  const lock = await lockCheckInTimes(transaction, verified, context.now, context.database);
 
   writeLockedCheckIn(transaction, lock, verified);
   transaction.update('corrections', correction.id, {

@@ -25,13 +25,14 @@ async function requireSubmittedForm(reader: Reader, { record }: FormTarget): Pro
 /** Any of the student's evaluators can decide a form, whichever of them it is queued for. */
 export async function decideForm(
   transaction: Transaction,
-  { caller }: MemberContext,
+  context: MemberContext,
   type: FormTarget['type'],
   { targetId, decision }: DecisionInput,
 ): Promise<EvaluationSubject> {
+  const { caller, database } = context;
   const target = await loadForm(transaction, caller, type, targetId);
   const student = await requireStudent(transaction, caller, target.record.studentId);
-  await requireSubmittedForm(transaction, target);
+  await requireSubmittedForm(database, target);
   const status = decision === 'verify' ? 'verified' : 'returned';
-  return { student, ...(await writeFormStatus(transaction, caller, target, status)) };
+  return { student, ...(await writeFormStatus(transaction, context, target, status)) };
 }

@@ -8,6 +8,7 @@ import { getStudentSkillId, type Skill } from '@domain/schemas/skills';
 
 import { requireProgramDocument } from '../core/authorization';
 import type { Reader, Transaction } from '../core/database';
+import type { MemberContext } from '../core/handler';
 import type { TargetFields } from './evaluationSubject';
 
 type FormStatus = 'submitted' | 'verified' | 'returned';
@@ -22,6 +23,7 @@ export async function loadForm(
   return { type, record } as FormTarget;
 }
 
+/** Every evaluation writes its target, so reading the target in a transaction guards this query. */
 export function listTargetEvaluations(
   reader: Reader,
   { id, programId, studentId }: Pick<Attempt, 'id' | 'programId' | 'studentId'>,
@@ -39,6 +41,7 @@ export function listTargetEvaluations(
 /** Writes `attempt` and recounts its skill. No read can follow it in the transaction. */
 export async function writeAttempt(
   transaction: Transaction,
+  { database }: MemberContext,
   attempt: Attempt,
   skill: Skill,
 ): Promise<TargetFields> {
@@ -46,7 +49,8 @@ export async function writeAttempt(
   const storedRecords = await transaction.getAll('studentSkills', [
     getStudentSkillId(studentId, skill.id),
   ]);
-  const verifiedAttempts = await transaction.list({
+  // Every change to the count writes the record read above, so this query needs no range lock.
+  const verifiedAttempts = await database.list({
     collection: 'attempts',
     where: [
       ['studentId', '==', studentId],
@@ -67,14 +71,19 @@ export async function writeAttempt(
 /** No read can follow it in the transaction. */
 export async function writeFormStatus(
   transaction: Transaction,
-  caller: User,
+  context: MemberContext,
   { type, record }: FormTarget,
   status: FormStatus,
 ): Promise<TargetFields> {
   const { id, date } = record;
   if (type === 'attempt') {
-    const skill = await requireProgramDocument(transaction, caller, 'skills', record.skillId);
-    return writeAttempt(transaction, { ...record, status }, skill);
+    const skill = await requireProgramDocument(
+      transaction,
+      context.caller,
+      'skills',
+      record.skillId,
+    );
+    return writeAttempt(transaction, context, { ...record, status }, skill);
   }
   if (type === 'sbar') {
     transaction.update('sbar', id, { status: status === 'verified' ? 'reviewed' : status });

@@ -63,5 +63,5 @@ export async function signOffSkill(
     updatedAt: now,
     submittedAt: now,
   };
-  return { student, ...(await writeAttempt(transaction, attempt, skill)) };
+  return { student, ...(await writeAttempt(transaction, context, attempt, skill)) };
 }

@@ -39,12 +39,12 @@ async function reopenVerifiedCheckIn(
   requireVerified(checkIn);
   const student = await requireStudent(transaction, context.caller, checkIn.studentId);
   // Approving a correction verifies the check-in with an evaluation whose target is the correction.
-  const corrections = await transaction.list({
+  const corrections = await context.database.list({
     collection: 'corrections',
     where: [['checkInId', '==', checkInId]],
   });
   const evaluations = await Promise.all(
-    [checkIn, ...corrections].map((record) => listTargetEvaluations(transaction, record)),
+    [checkIn, ...corrections].map((record) => listTargetEvaluations(context.database, record)),
   );
   writeCheckIn(transaction, reopenCheckIn(checkIn, getChange(context), reason));
   return { student, targetTitle: getSessionTitle(checkIn), evaluations: evaluations.flat() };
@@ -52,15 +52,16 @@ async function reopenVerifiedCheckIn(
 
 async function reopenVerifiedForm(
   transaction: Transaction,
-  { caller }: MemberContext,
+  context: MemberContext,
   type: FormTarget['type'],
   id: string,
 ): Promise<Reopening> {
+  const { caller } = context;
   const target = await loadForm(transaction, caller, type, id);
   requireVerified(target.record);
   const student = await requireStudent(transaction, caller, target.record.studentId);
-  const evaluations = await listTargetEvaluations(transaction, target.record);
-  const { targetTitle } = await writeFormStatus(transaction, caller, target, 'submitted');
+  const evaluations = await listTargetEvaluations(context.database, target.record);
+  const { targetTitle } = await writeFormStatus(transaction, context, target, 'submitted');
   return { student, targetTitle, evaluations };
 }
 
