@@ -5,7 +5,7 @@ import { buildProgramQuery, buildStudentQuery } from './queries';
 
 /* These limits keep Home's reads constant. The lectures are also the ones available offline. */
 const RECENT_CHECK_IN_COUNT = 8;
-const UPCOMING_LECTURE_COUNT = 20;
+const UPCOMING_LECTURE_COUNT = 12;
 
 export function buildRecentCheckInsQuery(student: User): QuerySpec<'checkins'> {
   return buildStudentQuery(student, 'checkins', student.id, {

@@ -64,7 +64,7 @@ export async function lockCheckInTimes(
   transaction: Transaction,
   checkIn: CheckIn,
   now: number,
-  database: Reader = transaction,
+  database: Reader,
 ): Promise<CheckInLock> {
   const lock = await acquireCheckInLock(transaction, checkIn.studentId);
   const neighbors = await listNeighbors(database, checkIn);

@@ -250,6 +250,16 @@ describe('the Check-in screen', () => {
     expect(app.listCheckIns()).toEqual([]);
   });
 
+  test('clears the missing-reason error when a reason is chosen', async () => {
+    await renderStudentApp({ path: 'check-in', distanceM: 800 });
+    await pressButton('Check in with reason');
+    const errorText = await screen.findByText('Choose a reason, or describe what happened');
+
+    await pressButton('Weak signal');
+
+    await waitFor(() => expect(errorText).not.toBeOnTheScreen());
+  });
+
   test('checks in flagged with a reason after a timeout', async () => {
     const app = await renderStudentApp({ path: 'check-in', settings: { location: 'timeout' } });
 

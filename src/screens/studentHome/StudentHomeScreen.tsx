@@ -68,13 +68,12 @@ function HomeContent({ schedule }: { schedule: CheckInSchedule }): ReactElement 
       {!hasHeroCard && <NoSessionState hasRotation={hasRotation} />}
       <AutoClosedNotices schedule={schedule} />
       <FinishedCheckIns schedule={schedule} />
-      {checkIns.some(({ date, status }) => status === 'open' || date === schedule.today) && (
-        <FormShortcuts />
-      )}
+      {openCheckIn && <FormShortcuts />}
       <Grid minColumnWidth={130}>
         <HoursCard />
         <RequiredSkillsCard />
       </Grid>
+      {!openCheckIn && hasRotation && <FormShortcuts />}
       <LatestFeedbackCard />
       <ComingUp
         schedule={schedule}
