@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { buildCohort, buildSite } from '@dev/seed/factories';
+import { buildCurriculum } from '@domain/program/newProgram';
+import { getTemplate } from '@domain/templates/templates';
 
 import {
+  createCurrentProgram,
   database,
   getButton,
   getField,
@@ -12,15 +15,17 @@ import {
   updateSettings,
 } from '../e2e/fixtures';
 import { signUpNewUser } from '../e2e/signUp';
-import { createDemoProgram } from '../support/demoProgram';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
 import { captureScreen } from './capture';
 
 /* States that need interaction or particular data. everyScreen.spec.ts captures the rest. */
 
 async function createSetupProgram() {
-  const demo = await createDemoProgram(database);
-  const { programId } = demo.coordinator;
+  const { coordinator } = await createCurrentProgram();
+  const { programId } = coordinator;
+  const curriculum = buildCurriculum(programId, getTemplate('respiratory'), database.createId);
+  await saveDocuments(database, 'competencies', ...curriculum.competencies);
+  await saveDocuments(database, 'skills', ...curriculum.skills);
   const name = 'St. Catherine of Siena Regional Rehabilitation Center, North';
   await saveDocuments(
     database,
@@ -36,7 +41,7 @@ async function createSetupProgram() {
   );
   const holidays = [-20, 12, 40, 41, 42, 43, 44].map(getDateFromToday);
   await database.runBatch((writer) => writer.update('programs', programId, { holidays }));
-  return demo;
+  return coordinator;
 }
 
 async function captureRoute(page: Page, path: string, name: string) {
@@ -96,7 +101,7 @@ for (const surface of ['phone', 'website'] as const) {
   });
 
   test(`running program on the ${surface}`, async ({ openApp }) => {
-    const { coordinator } = await createSetupProgram();
+    const coordinator = await createSetupProgram();
     const page = await openApp({ surface, user: coordinator });
     await getText(page, /^Week \d+ of/).waitFor();
     await captureScreen(page, 'program/home-overview');
@@ -116,7 +121,7 @@ for (const surface of ['phone', 'website'] as const) {
     await captureRoute(page, 'competencies', 'competencies');
     await getField(page, 'Search competencies and skills').fill('assess');
     await captureScreen(page, 'program/competencies-search');
-    await getButton(page, /^Assessment,/).click();
+    await getButton(page, /^Patient assessment,/).click();
     await captureScreen(page, 'program/competency');
     await getButton(page, 'Reorder skills').click();
     await captureScreen(page, 'program/reorder-skills');
