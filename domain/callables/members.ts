@@ -7,6 +7,7 @@ import {
   dateSchema,
   emailSchema,
   idSchema,
+  instantSchema,
   TEXT_LIMITS,
 } from '../schemas/fields';
 import { roleSchema } from '../schemas/members';
@@ -21,6 +22,13 @@ const inviteeSchema = z.object({
   email: emailSchema.nullish(),
 });
 
+const issuedInviteSchema = z.object({
+  code: z.string(),
+  isNew: z.boolean(),
+  expiresAt: instantSchema,
+});
+export type IssuedInvite = z.infer<typeof issuedInviteSchema>;
+
 export const createInvitesCallable = defineCallable(
   'createInvites',
   z.object({
@@ -29,7 +37,7 @@ export const createInvitesCallable = defineCallable(
     invitees: z.array(inviteeSchema).min(1).max(ROSTER_LIMITS.rowCount),
   }),
   /** One for each invitee who is not a member. An earlier pending invite keeps its code. */
-  z.object({ invites: z.array(z.object({ code: z.string(), isNew: z.boolean() })) }),
+  z.object({ invites: z.array(issuedInviteSchema) }),
 );
 
 const inviteCodesSchema = z.object({ codes: z.array(idSchema).min(1).max(MAX_UPDATED_INVITES) });

@@ -1,6 +1,7 @@
 import {
   createInvitesCallable,
   exportInvitesCallable,
+  type IssuedInvite,
   MAX_UPDATED_INVITES,
   renewInvitesCallable,
 } from '@domain/callables/members';
@@ -35,7 +36,7 @@ export function buildInviteHistoryQuery(
 export async function createInvites(
   { role, cohortId }: RoleFormValues,
   invitees: Invitee[],
-): Promise<{ code: string; isNew: boolean }[]> {
+): Promise<IssuedInvite[]> {
   const request = { role, cohortId: role === 'student' ? cohortId : null, invitees };
   return (await callFunction(createInvitesCallable, request, CREATE_INVITES_TIMEOUT_MS)).invites;
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { createInvitesCallable } from '@domain/callables/members';
+import { createInvitesCallable, type IssuedInvite } from '@domain/callables/members';
 import { splitIntoChunks } from '@domain/data/query';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@domain/members/inviteCodes';
 import type { Invitee } from '@domain/members/inviteeMatching';
@@ -18,11 +18,6 @@ const MAX_INVITES_PER_TRANSACTION = 450;
 
 type SharedFields = Omit<Invite, 'id' | 'name' | 'email'>;
 
-interface InviteResult {
-  code: string;
-  isNew: boolean;
-}
-
 function generateInviteCode(): string {
   const getCharacter = (): string =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
@@ -35,23 +30,23 @@ async function inviteUnknownPeople(
   transaction: Transaction,
   invitees: Invitee[],
   fields: SharedFields,
-): Promise<InviteResult[]> {
+): Promise<IssuedInvite[]> {
   const program = await lockProgram(transaction, fields.programId);
   const index = await indexKnownPeople(database, fields.programId);
   writeLockDocument(transaction, 'programs', program);
-  return invitees.flatMap((invitee): InviteResult[] => {
+  return invitees.flatMap((invitee): IssuedInvite[] => {
     const match = index.match(invitee);
     if (!match) {
       const invite = { ...fields, ...invitee, id: generateInviteCode() };
       transaction.set('invites', invite);
       index.add({ ...invitee, invite });
-      return [{ code: invite.id, isNew: true }];
+      return [{ code: invite.id, isNew: true, expiresAt: invite.expiresAt }];
     }
     if (!match.invite) return [];
-    if (getInviteState(match.invite, fields.createdAt) === 'expired') {
-      transaction.update('invites', match.invite.id, { expiresAt: fields.expiresAt });
-    }
-    return [{ code: match.invite.id, isNew: false }];
+    const isExpired = getInviteState(match.invite, fields.createdAt) === 'expired';
+    const { expiresAt } = isExpired ? fields : match.invite;
+    if (isExpired) transaction.update('invites', match.invite.id, { expiresAt });
+    return [{ code: match.invite.id, isNew: false, expiresAt }];
   });
 }
 

@@ -17,7 +17,9 @@ import { Text } from '@/components/Text';
 import { useMember } from '@/contexts/MemberContext';
 import { useAction } from '@/hooks/useAction';
 
-function buildInvitation(invite: Invite, program: Program, expiryText: string): string {
+type SharedInvite = Pick<Invite, 'id' | 'name' | 'expiresAt'>;
+
+function buildInvitation(invite: SharedInvite, program: Program, expiryText: string): string {
   const greeting = invite.name ? `${getFirstName(invite.name)}, you’re` : 'You’re';
   return [
     `${greeting} invited to join ${program.name} on Wardmark.`,
@@ -28,7 +30,7 @@ function buildInvitation(invite: Invite, program: Program, expiryText: string): 
 }
 
 /** A pending invite's code, with the ways to pass it on. */
-export function InviteCodeCard({ invite }: { invite: Invite }): ReactElement {
+export function InviteCodeCard({ invite }: { invite: SharedInvite }): ReactElement {
   const { program } = useMember();
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const code = formatInviteCode(invite.id);

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
+import type { IssuedInvite } from '@domain/callables/members';
 import { findOnlyCohort } from '@domain/members/cohortChoices';
 import { inviteFormSchema } from '@domain/members/inviteForms';
 import type { Invite } from '@domain/schemas/members';
@@ -39,7 +40,7 @@ interface InviteFormProps {
 
 function InviteForm({ cohorts, source }: InviteFormProps): ReactElement {
   const navigation = useAppNavigation();
-  const [result, setResult] = useState<{ code: string; isNew: boolean } | null>(null);
+  const [result, setResult] = useState<(IssuedInvite & { name: string }) | null>(null);
   const form = useForm({
     resolver: zodResolver(inviteFormSchema),
     defaultValues: {
@@ -59,7 +60,7 @@ function InviteForm({ cohorts, source }: InviteFormProps): ReactElement {
       throw new UserFacingError(`${name} is already a member of your program.${advice}`);
     }
     form.reset({ ...role, name: '', email: '' });
-    setResult(created);
+    setResult({ ...created, name });
   });
   const submitForm = form.handleSubmit((values) => invite.run(values));
 

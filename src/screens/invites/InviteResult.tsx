@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { getInviteeName } from '@domain/members/invites';
+import type { IssuedInvite } from '@domain/callables/members';
 
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
-import { Loaded } from '@/components/Loaded';
 import { Hint } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { PageHeading } from '@/components/SectionHeader';
-import { useLiveDocument } from '@/hooks/useLiveData';
 import { useAppNavigation } from '@/navigation/params';
 
 import { InviteCodeCard } from './InviteCodeCard';
 
-interface InviteResultProps {
-  code: string;
-  isNew: boolean;
+interface InviteResultProps extends IssuedInvite {
+  name: string;
   onInviteAnother: () => void;
 }
 
-export function InviteResult({ code, isNew, onInviteAnother }: InviteResultProps): ReactElement {
+export function InviteResult(props: InviteResultProps): ReactElement {
+  const { code, isNew, expiresAt, name, onInviteAnother } = props;
   const navigation = useAppNavigation();
-  const loadable = useLiveDocument('invites', code);
   return (
     <Screen
       title="Invite people"
@@ -32,24 +29,18 @@ export function InviteResult({ code, isNew, onInviteAnother }: InviteResultProps
         </>
       }
     >
-      <Loaded loadable={loadable}>
-        {(invite) =>
-          invite && (
-            <Stack gap="lg">
-              <PageHeading
-                overline={isNew ? 'Invite created' : 'Already invited, with this code'}
-                title={getInviteeName(invite)}
-                description="Send them this code. They enter it after creating an account."
-              />
-              <InviteCodeCard invite={invite} />
-              <Hint
-                icon="lock-closed-outline"
-                text="The code works once, for whoever enters it, so send it privately."
-              />
-            </Stack>
-          )
-        }
-      </Loaded>
+      <Stack gap="lg">
+        <PageHeading
+          overline={isNew ? 'Invite created' : 'Already invited, with this code'}
+          title={name}
+          description="Send them this code. They enter it after creating an account."
+        />
+        <InviteCodeCard invite={{ id: code, name, expiresAt }} />
+        <Hint
+          icon="lock-closed-outline"
+          text="The code works once, for whoever enters it, so send it privately."
+        />
+      </Stack>
     </Screen>
   );
 }
