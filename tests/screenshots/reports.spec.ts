@@ -11,24 +11,17 @@ import {
   test,
   updateSettings,
 } from '../e2e/fixtures';
-import { createDemoProgram, type TestDemoProgram } from '../support/demoProgram';
+import { createDemoProgram } from '../support/demoProgram';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
 import { captureScreen } from './capture';
-
-test.describe.configure({ mode: 'default' });
-
-let demo: TestDemoProgram;
-
-test.beforeAll(async () => {
-  demo = await createDemoProgram(database);
-});
 
 function scrollToText(page: Page, text: string | RegExp) {
   return getText(page, text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
 test('reports on the phone', async ({ openApp }) => {
-  const page = await openApp({ user: demo.coordinator, path: 'reports' });
+  const { coordinator } = await createDemoProgram(database);
+  const page = await openApp({ user: coordinator, path: 'reports' });
   await getText(page, 'Hours by site type').waitFor();
   await captureScreen(page, 'reports/overview');
   await scrollToText(page, /^Skill completion$/);
@@ -68,7 +61,8 @@ test('reports on the phone', async ({ openApp }) => {
 });
 
 test('reports on the website', async ({ openApp }) => {
-  const page = await openApp({ user: demo.coordinator, path: 'reports', surface: 'website' });
+  const { coordinator } = await createDemoProgram(database);
+  const page = await openApp({ user: coordinator, path: 'reports', surface: 'website' });
   await getText(page, 'Hours by site type').waitFor();
   await captureScreen(page, 'reports/overview');
   await scrollToText(page, /^Students$/);
@@ -79,7 +73,8 @@ test('reports on the website', async ({ openApp }) => {
 
 for (const surface of ['phone', 'website'] as const) {
   test(`skills matrix and needs attention on the ${surface}`, async ({ openApp }) => {
-    const page = await openApp({ user: demo.coordinator, surface });
+    const { coordinator } = await createDemoProgram(database);
+    const page = await openApp({ user: coordinator, surface });
     await getButton(page, /^See all \d/).waitFor();
     await scrollToText(page, /^Needs attention$/);
     await captureScreen(page, 'reports/attention-preview');

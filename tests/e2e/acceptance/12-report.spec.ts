@@ -8,14 +8,14 @@ test('the exported PDF lists hours, attendance and skills per student, as the sc
   const { coordinator } = await createReportProgram();
   const page = await openApp({ user: coordinator, surface: 'website', path: 'reports' });
   await expect(
-    getButton(page, /^An Nguyễn, 80% attendance\s1 of 1 skills, 22\.5 h, On track/),
+    getButton(page, /^An Nguyễn, 80% attendance\s1 of 1 skills, 22\.5 h, Behind pace/),
   ).toBeVisible();
   await expect(
     getButton(page, /^Jon Tran, No sessions yet\s0 of 1 skills, 0\.0 h, On track/),
   ).toBeVisible();
 
   const pdfText = await extractPdfText(await downloadFile(getButton(page, 'Export PDF')));
-  expect(pdfText).toContain('An Nguyễn 22.5 7.5 0.0 80% 1 of 1 On track');
+  expect(pdfText).toContain('An Nguyễn 22.5 7.5 0.0 80% 1 of 1 Behind pace');
   expect(pdfText).toContain('Jon Tran 0.0 0.0 0.0 – 0 of 1 On track');
   expect(pdfText).toContain('Total, 2 students 22.5 7.5 0.0 80% 1 of 2');
   expect(pdfText).toContain('MED · Medication safety – 1 of 2 50% 2 0 3.0');
@@ -44,7 +44,7 @@ test('the exported PDF lists hours, attendance and skills per student, as the sc
       Attendance: '80%',
       'Skills complete': '1',
       'Skills required': '1',
-      Status: 'On track',
+      Status: 'Behind pace',
     },
     { Student: 'Jon Tran', 'Verified hours': '0', Attendance: '', 'Skills complete': '0' },
   ]);
