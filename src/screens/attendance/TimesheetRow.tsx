@@ -24,15 +24,15 @@ export function TimesheetRow({ item }: { item: TimesheetItem }): ReactElement {
     <>
       <DateTile date={date} tone={item.tone} />
       <Stack grow gap="none">
-        <Inline justify="space-between" align="flex-start">
-          <Text variant="row">{title}</Text>
+        <Text variant="row">{title}</Text>
+        <Inline wrap justify="space-between" style={styles.times}>
+          <Text variant="secondary">{subtitle}</Text>
           {duration && (
-            <Text variant="label" style={styles.duration}>
+            <Text variant="secondary" weight="semibold" color="text">
               {duration}
             </Text>
           )}
         </Inline>
-        <Text variant="secondary">{subtitle}</Text>
         <Inline wrap gap="xs" style={styles.badges}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     outlineOffset: -3,
   },
-  duration: { flexShrink: 0 },
+  times: { rowGap: 0 },
   badges: { marginTop: 6 },
 });
