@@ -113,6 +113,7 @@ for (const surface of ['phone', 'website'] as const) {
     await getButton(page, /^Old Mill Clinic/).click();
     await captureScreen(page, 'program/site-form-archived');
     await getButton(page, 'Restore site').click();
+    await getText(page, 'Restored the site').waitFor();
     await getButton(page, 'Archive site').click();
     await captureScreen(page, 'program/site-archive-confirmation');
     await getButton(page, 'Cancel').click();
