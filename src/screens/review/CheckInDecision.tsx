@@ -19,7 +19,7 @@ import { CheckInFlags } from '@/screens/attendance/CheckInOverview';
 import { StudentReason, TimeColumn } from './AttendanceFacts';
 import { DecisionForm, type DecisionProps } from './DecisionForm';
 import { TargetCard } from './TargetCard';
-import { useTimeAdjustment } from './TimeAdjustment';
+import { useTimeAdjustment } from './useTimeAdjustment';
 
 function formatReceipt(receivedAt: number | null, { date, timeZone }: CheckIn): string | undefined {
   if (receivedAt === null) return undefined;
@@ -29,7 +29,7 @@ function formatReceipt(receivedAt: number | null, { date, timeZone }: CheckIn): 
 }
 
 function listBadges(checkIn: CheckIn): BadgeProps[] {
-  const { scheduledStartAt, scheduledEndAt, timeZone, recordedBy } = checkIn;
+  const { scheduledStartAt, scheduledEndAt, timeZone, durationMin, recordedBy } = checkIn;
   const badges: BadgeProps[] = [
     { label: formatDate(checkIn.date), icon: 'calendar' },
     { label: checkIn.siteName, icon: SITE_TYPE_STYLES[checkIn.siteType].icon },
@@ -38,6 +38,7 @@ function listBadges(checkIn: CheckIn): BadgeProps[] {
       icon: 'time',
     },
   ];
+  if (durationMin !== null) badges.push({ label: formatDuration(durationMin), tone: 'primary' });
   if (checkIn.isExtraDay) badges.push({ label: 'Extra day', tone: 'info' });
   if (recordedBy) badges.push({ label: `Recorded by ${recordedBy.name}`, tone: 'info' });
   const warnings = checkIn.status === 'closed' ? listBulkWarnings(checkIn) : [];
@@ -56,7 +57,7 @@ function PositionDiagram({ checkIn }: { checkIn: CheckIn }): ReactElement | null
 
 export function CheckInDecision(props: DecisionProps<'checkin'>): ReactElement {
   const checkIn = props.target.record;
-  const { inAt, outAt, durationMin, timeZone } = checkIn;
+  const { inAt, outAt, timeZone } = checkIn;
   const now = useNow();
   const adjustment = useTimeAdjustment(getScheduledPeriod(checkIn), checkIn);
   return (
@@ -74,9 +75,7 @@ export function CheckInDecision(props: DecisionProps<'checkin'>): ReactElement {
             caption={formatReceipt(checkIn.receivedAt, checkIn)}
           />
           <TimeColumn
-            label={
-              durationMin === null ? 'Check-out' : `Check-out · ${formatDuration(durationMin)}`
-            }
+            label="Check-out"
             value={outAt === null ? 'None' : formatTime(outAt, timeZone)}
             caption={formatReceipt(checkIn.outReceivedAt, checkIn)}
           />

@@ -20,7 +20,7 @@ import { CheckInFlags } from '@/screens/attendance/CheckInOverview';
 import { StudentReason, TimeColumn } from './AttendanceFacts';
 import { DecisionForm, type DecisionProps } from './DecisionForm';
 import { TargetCard } from './TargetCard';
-import { useTimeAdjustment } from './TimeAdjustment';
+import { useTimeAdjustment } from './useTimeAdjustment';
 
 const STATUS_BADGES: Record<Correction['status'], BadgeProps> = {
   submitted: { label: 'Correction', tone: 'warning' },

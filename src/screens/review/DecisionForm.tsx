@@ -27,7 +27,7 @@ import { submitEvaluation } from '@/services/review';
 import { DecisionLockNotice, useCanDecide } from './DecisionLock';
 import { RatingField } from './RatingField';
 import { ReopenButton } from './ReopenButton';
-import type { TimeAdjustment } from './TimeAdjustment';
+import type { TimeAdjustment } from './useTimeAdjustment';
 import { useRequestIds } from './useRequestIds';
 
 export interface DecisionProps<Type extends ReviewTarget['type'] = ReviewTarget['type']> {
