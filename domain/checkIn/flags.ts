@@ -6,7 +6,7 @@ import { calculateDistanceM } from './distance';
 
 export const MAX_ACCURACY_M = 100;
 export const CHECK_OUT_TOLERANCE_M = 500;
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export type Geofence = Pick<Site, 'lat' | 'lng' | 'radiusM'>;
 

@@ -1,6 +1,6 @@
 import type { CheckIn } from '../schemas/checkIns';
 import type { Site } from '../schemas/program';
-import { closeIfExpired } from './record';
+import { closeAtDeviceTime } from './record';
 import {
   applyCheckInTap,
   applyCheckOutTap,
@@ -28,7 +28,7 @@ export function previewCheckIn(
   tap: Tap,
   flagReason = '',
 ): { checkIn: CheckIn; closed: CheckIn | null } {
-  const others = records.checkIns.map((other) => closeIfExpired(other, tap.occurredAt));
+  const others = records.checkIns.map((other) => closeAtDeviceTime(other, tap.occurredAt));
   const open = others.find(({ status }) => status === 'open');
   const closed = open ? previewCheckOut(records, open, tap) : null;
   const checkIn = applyCheckInTap(subject, tap, flagReason);

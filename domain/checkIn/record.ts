@@ -6,7 +6,7 @@ import type { User } from '../schemas/members';
 import type { Site } from '../schemas/program';
 import { addDays } from '../time/dates';
 import { getInstant, getLocalDate } from '../time/zonedTime';
-import { setFlags } from './flags';
+import { MAX_CLOCK_SKEW_MS, setFlags } from './flags';
 
 const AUTO_CLOSE_TIME = '23:59';
 
@@ -98,6 +98,16 @@ export function closeIfExpired(checkIn: CheckIn, now: number): CheckIn {
     status: 'auto_closed',
     history: [...checkIn.history, { ...event, type: 'auto_closed' }],
   };
+}
+
+/**
+ * The record as of the phone's time. One stamped by a fast clock that has since been corrected
+ * closes at once. Otherwise it would block every check-in until its future time arrived.
+ */
+export function closeAtDeviceTime(checkIn: CheckIn, deviceNow: number): CheckIn {
+  const isStampedAhead =
+    checkIn.flags.includes('clock_skew') && checkIn.inAt > deviceNow + MAX_CLOCK_SKEW_MS;
+  return closeIfExpired(checkIn, isStampedAhead ? checkIn.closesAt : deviceNow);
 }
 
 export function hasPendingCorrection({ history }: CheckIn): boolean {

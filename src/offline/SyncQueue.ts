@@ -164,7 +164,6 @@ export class SyncQueue {
       await operation.send(parsed.data, {
         entryId: id,
         device,
-        savePayload: (newPayload) => this.updateEntry(id, { payload: newPayload }),
       });
     } catch (error) {
       const refusal = getRefusal(error);

@@ -22,11 +22,9 @@ export type SyncEntry<Payload = unknown> = Omit<z.infer<typeof syncEntrySchema>,
   payload: Payload;
 };
 
-export interface SendContext<Payload> {
+export interface SendContext {
   entryId: string;
   device: DeviceServices;
-  /** Stores progress, such as an uploaded file's path, so that a retry does not repeat it. */
-  savePayload(payload: Payload): Promise<void>;
 }
 
 /** One kind of queued request. `kind` and the payload are stored on phones: keep them readable. */
@@ -34,7 +32,7 @@ export interface SyncOperation<Payload = unknown> {
   kind: string;
   payloadSchema: z.ZodType<Payload>;
   /** Must be idempotent. A RefusalError or UserFacingError is final; any other is retried. */
-  send(payload: Payload, context: SendContext<Payload>): Promise<unknown>;
+  send(payload: Payload, context: SendContext): Promise<unknown>;
 }
 
 export function defineSyncOperation<Payload>(

@@ -83,6 +83,17 @@ describe('createCheckIn', () => {
     expect(await listCheckIns()).toHaveLength(1);
   });
 
+  test('auto-closes an open check-in that a fast clock stamped in the future', async () => {
+    await checkIn(buildShiftRequest('16 08:00', { sentAt: getInstant('09 07:55') }));
+
+    await checkIn(buildShiftRequest('09 08:00'));
+
+    expect(await listCheckIns()).toMatchObject([
+      { date: '2027-03-09', status: 'open' },
+      { date: '2027-03-16', status: 'auto_closed' },
+    ]);
+  });
+
   test('leaves one open record after five simultaneous check-ins', async () => {
     const requests = [0, 1, 2, 3, 4].map((minute) => buildShiftRequest(`09 08:0${minute}`));
 

@@ -1,5 +1,5 @@
 import { createCheckInCallable } from '@domain/callables/checkIn';
-import { closeIfExpired } from '@domain/checkIn/record';
+import { closeAtDeviceTime } from '@domain/checkIn/record';
 import {
   requireLectureAccess,
   requireLectureWindow,
@@ -53,15 +53,14 @@ export const createCheckInHandler = defineHandler(
         { position, occurredAt, sentAt, receivedAt: now },
         flagReason ?? '',
       );
-      const previous = lock.openCheckInId
+      const stored = lock.openCheckInId
         ? await transaction.get('checkins', lock.openCheckInId)
         : null;
+      const previous = stored && closeAtDeviceTime(stored, occurredAt);
       const neighbors = await listNeighbors(database, checkIn);
       requireNoConflict(checkIn, previous ? [previous, ...neighbors] : neighbors);
 
-      if (previous?.status === 'open') {
-        writeCheckIn(transaction, closeIfExpired(previous, occurredAt));
-      }
+      if (previous && previous !== stored) writeCheckIn(transaction, previous);
       writeLockedCheckIn(transaction, lock, checkIn);
       return {};
     }),

@@ -7,7 +7,7 @@ import {
   listUpcomingItems,
 } from '@domain/checkIn/agenda';
 import type { LocalCheckIn } from '@domain/checkIn/queuedTaps';
-import { closeIfExpired } from '@domain/checkIn/record';
+import { closeAtDeviceTime } from '@domain/checkIn/record';
 import type { Lecture } from '@domain/schemas/attendance';
 import type { Site } from '@domain/schemas/program';
 import { addDays } from '@domain/time/dates';
@@ -75,7 +75,10 @@ export function useCheckInSchedule(): Loadable<CheckInSchedule> {
 
   const { data, ...loadState } = combineLoadables({ rotations, lectures, sites, recentCheckIns });
   if (!data || !agenda) return { ...loadState, data: undefined };
-  const checkIns = data.recentCheckIns.map((item) => ({ ...item, ...closeIfExpired(item, now) }));
+  const checkIns = data.recentCheckIns.map((item) => ({
+    ...item,
+    ...closeAtDeviceTime(item, now),
+  }));
   return {
     ...loadState,
     data: {
