@@ -7,7 +7,6 @@ import { App } from '@/App';
 import { createDeviceServices } from '@/device/deviceServices';
 import { signInWithPassword, signOutAccount } from '@/services/auth';
 import type { FirebaseConfig } from '@/services/firebase';
-import { disconnectFirestore } from '@/services/firestoreReads';
 
 import type { Controls } from './controls';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from './emulators';
@@ -25,9 +24,6 @@ const firebaseConfig: FirebaseConfig = {
   options: { projectId: EMULATOR_PROJECT_ID, apiKey: 'demo', appId: 'demo' },
   emulators: { host: emulatorHost ?? '127.0.0.1', ports: EMULATOR_PORTS },
 };
-
-if (isBrowser)
-  window.addEventListener('pagehide', () => void globalThis.wardmarkControls?.disconnect());
 
 async function loadSettings(): Promise<SettingsStore> {
   const browserDefaults = { location: 'located', notifications: 'granted' };
@@ -54,7 +50,6 @@ function ConfiguredApp({ store }: { store: SettingsStore }): ReactElement {
   const controls = useMemo<Controls>(
     () => ({
       updateSettings: store.update,
-      disconnect: disconnectFirestore,
       async signIn(email) {
         await signOutAccount();
         await signInWithPassword(email, DEMO_PASSWORD);

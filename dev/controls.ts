@@ -4,8 +4,6 @@ import type { Settings } from './settings';
 export interface Controls {
   updateSettings(changes: Partial<Settings>): void;
   signIn(email: string): Promise<void>;
-  /** The emulator keeps serving a closed page's listeners, and slows down, unless they end first. */
-  disconnect(): Promise<void>;
 }
 
 declare global {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { DeviceServices } from '@/device/deviceServices';
 
 import type { SettingsStore } from '../settings';
@@ -6,6 +8,12 @@ import { createFakeLocationProvider } from './FakeLocationProvider';
 import { createFakeMediaStore } from './FakeMediaStore';
 import { createFakeNetworkMonitor } from './FakeNetworkMonitor';
 import { createFakeNotificationScheduler } from './FakeNotificationScheduler';
+
+/** A browser has no Settings app, so this acts as a user who allows everything there. */
+function grantPermissions(settings: SettingsStore): void {
+  settings.update({ location: 'located', notifications: 'granted' });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
 
 export function createFakeDeviceServices(
   settings: SettingsStore,
@@ -18,5 +26,7 @@ export function createFakeDeviceServices(
     location: createFakeLocationProvider(settings, real.location),
     notifications: createFakeNotificationScheduler(settings, real.notifications),
     media: createFakeMediaStore(settings),
+    openSettings:
+      Platform.OS === 'web' ? async () => grantPermissions(settings) : real.openSettings,
   };
 }

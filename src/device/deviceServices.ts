@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { type Clock, systemClock } from './Clock';
 import { createFilePicker } from './createFilePicker';
 import { createFileSharer } from './createFileSharer';
@@ -24,6 +26,8 @@ export interface DeviceServices {
   media: MediaStore;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  /** Opens the app's page in the phone's Settings. */
+  openSettings: () => Promise<void>;
 }
 
 export function createDeviceServices(surface: Surface): DeviceServices {
@@ -36,5 +40,6 @@ export function createDeviceServices(surface: Surface): DeviceServices {
     media: createMediaStore(),
     filePicker: createFilePicker(),
     fileSharer: createFileSharer(),
+    openSettings: () => Linking.openSettings(),
   };
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Linking } from 'react-native';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import type { Attachment } from '@/offline/attachments';
@@ -27,7 +26,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   ...labels
 }: FieldProps<Values, Output>): ReactElement {
   const { label } = labels;
-  const { surface } = useDevice();
+  const { surface, openSettings } = useDevice();
   const { field, fieldState } = useController({ control, name });
   const photo: Attachment | null = field.value;
   const picker = useImagePicker(field.onChange);
@@ -69,12 +68,7 @@ export function PhotoField<Values extends FieldValues, Output>({
         />
       </UploadArea>
       {picker.isCameraBlocked && (
-        <Button
-          label="Open Settings"
-          variant="tinted"
-          size="small"
-          onPress={() => Linking.openSettings()}
-        />
+        <Button label="Open settings" variant="tinted" size="small" onPress={openSettings} />
       )}
     </FieldFrame>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useDevice } from '@/contexts/DeviceContext';
 
 import { isLocationBlocker, openLocationSettings } from './locationBlockers';
 import type { LocationReading } from './useLocation';
@@ -15,6 +16,7 @@ interface CheckInActionsProps {
 
 export function CheckInActions(props: CheckInActionsProps): ReactElement {
   const { reading, checkInButton, offersRetry } = props;
+  const device = useDevice();
   const status = reading.result?.status;
   const isBlocked = isLocationBlocker(status);
   return (
@@ -23,7 +25,7 @@ export function CheckInActions(props: CheckInActionsProps): ReactElement {
         <Button
           label="Open settings"
           icon="settings"
-          onPress={() => openLocationSettings(status)}
+          onPress={() => openLocationSettings(device, status)}
         />
       ) : (
         <Button {...checkInButton} />

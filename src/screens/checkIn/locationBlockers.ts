@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
+import type { DeviceServices } from '@/device/deviceServices';
 import type { LocationBlocker } from '@/device/LocationProvider';
 
 export const LOCATION_BLOCKER_TEXTS: Record<LocationBlocker, { title: string; message: string }> = {
@@ -23,8 +24,11 @@ export function isLocationBlocker(status: string | undefined): status is Locatio
 }
 
 /** iOS has no public link to the system's location switch, so it opens the app's settings. */
-export function openLocationSettings(blocker: LocationBlocker): Promise<void> {
+export function openLocationSettings(
+  device: DeviceServices,
+  blocker: LocationBlocker,
+): Promise<void> {
   return blocker === 'services_off' && Platform.OS === 'android'
     ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-    : Linking.openSettings();
+    : device.openSettings();
 }

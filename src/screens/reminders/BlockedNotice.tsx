@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { useDevice } from '@/contexts/DeviceContext';
@@ -15,7 +14,8 @@ export function useAreNotificationsBlocked(): boolean {
 
 /** Offers the system's prompt while it can still appear, and Settings afterward. */
 export function BlockedNotice(): ReactElement {
-  const { permission, requestPermission } = usePermission(useDevice().notifications);
+  const { notifications, openSettings } = useDevice();
+  const { permission, requestPermission } = usePermission(notifications);
   return (
     <Notice
       tone="warning"
@@ -25,7 +25,7 @@ export function BlockedNotice(): ReactElement {
       link={
         permission === 'undetermined'
           ? { label: 'Allow notifications', onPress: requestPermission }
-          : { label: 'Open Settings', onPress: () => Linking.openSettings() }
+          : { label: 'Open settings', onPress: openSettings }
       }
     />
   );

@@ -137,7 +137,7 @@ test('shows a blocked reminder with a link, and schedules it on return from Sett
   await saveReminder();
   await launchApp('2027-04-22 18:00');
   expect(await screen.findByText('off – notifications blocked')).toBeVisible();
-  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
   expect(openSettings).toHaveBeenCalled();
 
   notificationCenter.permission = { status: 'granted', granted: true, canAskAgain: true };

@@ -30,14 +30,15 @@ export function findFeaturedItem(schedule: CheckInSchedule): AgendaItem | undefi
 }
 
 function LocationBlockerNotice(): ReactElement | null {
-  const { permission } = usePermission(useDevice().location);
+  const device = useDevice();
+  const { permission } = usePermission(device.location);
   if (!isLocationBlocker(permission)) return null;
   return (
     <Notice
       tone="warning"
       icon="location"
       title={LOCATION_BLOCKER_TEXTS[permission].title}
-      link={{ label: 'Open settings', onPress: () => openLocationSettings(permission) }}
+      link={{ label: 'Open settings', onPress: () => openLocationSettings(device, permission) }}
     />
   );
 }

@@ -11,7 +11,8 @@ import { openTab, useAppNavigation } from '@/navigation/params';
 import { isLocationBlocker, openLocationSettings } from '../checkIn/locationBlockers';
 
 function LocationRow(): ReactElement {
-  const { permission, requestPermission } = usePermission(useDevice().location);
+  const device = useDevice();
+  const { permission, requestPermission } = usePermission(device.location);
   const row = {
     icon: 'location',
     tone: 'success',
@@ -26,7 +27,7 @@ function LocationRow(): ReactElement {
     <Row
       {...row}
       subtitle="Turn on precise location in Settings"
-      onPress={() => openLocationSettings(permission)}
+      onPress={() => openLocationSettings(device, permission)}
     />
   );
 }

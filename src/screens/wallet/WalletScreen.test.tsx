@@ -94,7 +94,7 @@ test('offers Settings when the camera is denied', async () => {
   await openWallet();
   await pressButton(/^BLS, Required/);
   await pressButton('Take photo: Front');
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
 });
 
 test('keeps a card whose upload failed, and saves it on a retry', async () => {

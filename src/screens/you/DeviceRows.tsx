@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { formatCount } from '@domain/text';
 
@@ -24,12 +23,13 @@ function PermissionRow({
   source,
   ...rowProps
 }: RowProps & { source: PermissionSource<LocationPermission> }): ReactElement {
+  const { openSettings } = useDevice();
   const { permission, requestPermission } = usePermission(source);
   return (
     <Row
       {...rowProps}
       badge={permission && PERMISSION_BADGES[permission]}
-      onPress={permission === 'undetermined' ? requestPermission : () => Linking.openSettings()}
+      onPress={permission === 'undetermined' ? requestPermission : openSettings}
     />
   );
 }
