@@ -4,8 +4,7 @@ import which from 'which';
 const PORT = 8090;
 
 export default defineConfig({
-  fullyParallel: true,
-  workers: '75%',
+  workers: 1,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -22,7 +22,8 @@ export function usePermission<Permission>(
   source: PermissionSource<Permission>,
 ): PermissionState<Permission> {
   const queryClient = useQueryClient();
-  const queryKey = ['permission', source === useDevice().location ? 'location' : 'notifications'];
+  const isLocation = Object.is(source, useDevice().location);
+  const queryKey = ['permission', isLocation ? 'location' : 'notifications'];
   const { data, refetch } = useQuery({ queryKey, queryFn: () => source.getPermission() });
   useOnForeground(() => void refetch());
   return {

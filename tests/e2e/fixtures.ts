@@ -1,7 +1,8 @@
 import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
 
-import { createLogin, getEmulatorDatabase } from '@dev/adminClient';
+import { clearEmulatorDatabase, createLogin, getEmulatorDatabase } from '@dev/adminClient';
 import '@dev/controls';
+import { EMULATOR_PROJECT_ID } from '@dev/emulators';
 import { type Settings, SETTINGS_STORAGE_KEY } from '@dev/settings';
 import type { QuerySpec } from '@domain/data/query';
 
@@ -17,7 +18,7 @@ export const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
-/** The database that the app in the browser uses. Tests share it, each in its own program. */
+/** The database that the app in the browser uses. */
 export const database = getEmulatorDatabase();
 
 /** A test program whose term runs from 30 days ago to 60 days from now. */
@@ -69,18 +70,21 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Unloads each page first, which ends its listeners in the emulator. */
-async function closeContext(context: BrowserContext) {
-  await context.setOffline(false);
-  for (const page of context.pages()) {
-    page.removeAllListeners('pageerror');
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.goto('about:blank');
-  }
-  await context.close();
+interface Fixtures {
+  emptyDatabase: void;
+  openApp: (options?: OpenOptions) => Promise<Page>;
 }
 
-export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Page> }>({
+export const test = base.extend<Fixtures>({
+  // The emulator keeps a closed page's listeners, and runs them all on every write, until they
+  // lose access. So tests run one at a time, each in an empty database.
+  emptyDatabase: [
+    async ({}, provide) => {
+      await clearEmulatorDatabase(EMULATOR_PROJECT_ID);
+      await provide();
+    },
+    { auto: true },
+  ],
   /** Each call opens the dev entry in a new browser context, as on a separate device. */
   openApp: async ({ browser }, provide) => {
     const contexts: BrowserContext[] = [];
@@ -113,7 +117,7 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
         return page;
       },
     );
-    await Promise.all(contexts.map(closeContext));
+    await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);
     queries.forEach(requireIndex);
   },

@@ -1,5 +1,6 @@
 import { buildLecture, createRandomId } from '@dev/seed/factories';
 import { movePositionNorth } from '@dev/settings';
+import { sortBy } from '@domain/data/lists';
 import { closeExpiredCheckIns } from '@functions/checkIn/closeExpiredCheckIns';
 import { closeCheckInHandler, createCheckInHandler } from '@functions/checkIn/handlers';
 
@@ -54,12 +55,9 @@ async function createLecture(time: string) {
   return lecture.id;
 }
 
-function listCheckIns() {
-  return database.list({
-    collection: 'checkins',
-    where: [['studentId', '==', testProgram.student.id]],
-    orderBy: ['inAt', 'asc'],
-  });
+async function listCheckIns() {
+  const where = [['studentId', '==', testProgram.student.id]] as const;
+  return sortBy(await database.list({ collection: 'checkins', where }), ({ inAt }) => inAt);
 }
 
 describe('createCheckIn', () => {

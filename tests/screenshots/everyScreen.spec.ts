@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Role } from '@domain/schemas/members';
 
 import { createCurrentProgram, database, openPath, test, updateSettings } from '../e2e/fixtures';
-import { createDemoProgram, type TestDemoProgram } from '../support/demoProgram';
+import { createDemoProgram } from '../support/demoProgram';
 import { listScreenPaths, ROLES } from '../support/screenPaths';
 import { captureScreen } from './capture';
 
@@ -16,11 +16,8 @@ async function captureAll(page: Page, directory: string, paths: Record<string, s
   }
 }
 
-let sharedDemo: Promise<TestDemoProgram> | undefined;
-
-/** These tests only read, so each worker seeds once. */
-async function getDemo(role: Role) {
-  const demo = await (sharedDemo ??= createDemoProgram(database));
+async function createDemo(role: Role) {
+  const demo = await createDemoProgram(database);
   return { user: demo[role], paths: (await listScreenPaths(database, demo))[role] };
 }
 
@@ -41,12 +38,12 @@ const CALLABLE_URLS = '**/us-central1/*';
 
 for (const role of ROLES) {
   test(`loaded screens of the ${role}`, async ({ openApp }) => {
-    const { user, paths } = await getDemo(role);
+    const { user, paths } = await createDemo(role);
     await captureAll(await openApp({ user }), `all/${role}/loaded`, paths);
   });
 
   test(`empty screens of the ${role}`, async ({ openApp }) => {
-    const { paths } = await getDemo(role);
+    const { paths } = await createDemo(role);
     const { otherStudent, unassignedEvaluator, coordinator } = await createCurrentProgram();
     const user = { student: otherStudent, evaluator: unassignedEvaluator, coordinator }[role];
     const pathsWithoutIds = Object.entries(paths).filter(([, path]) => !/[/]|Id=/.test(path));
@@ -58,7 +55,7 @@ for (const role of ROLES) {
   });
 
   test(`loading screens of the ${role}`, async ({ openApp }) => {
-    const { user, paths } = await getDemo(role);
+    const { user, paths } = await createDemo(role);
     const preparePage = async (page: Page) => {
       await rewriteListeners(page, ({ addTarget: _addTarget, ...message }) => ({
         ...message,
@@ -74,7 +71,7 @@ for (const role of ROLES) {
   });
 
   test(`error screens of the ${role}`, async ({ openApp }) => {
-    const { user, paths } = await getDemo(role);
+    const { user, paths } = await createDemo(role);
     // The rules deny every listener that points at `media`.
     const pointAtDeniedPath = (message: object) =>
       JSON.parse(
@@ -90,7 +87,7 @@ for (const role of ROLES) {
   });
 
   test(`offline screens of the ${role}`, async ({ openApp }) => {
-    const { user, paths } = await getDemo(role);
+    const { user, paths } = await createDemo(role);
     const page = await openApp({ user });
     await captureAll(page, `all/${role}/loaded`, { home: '' });
     await updateSettings(page, { isOffline: true });
@@ -100,7 +97,7 @@ for (const role of ROLES) {
 
 for (const role of ['evaluator', 'coordinator'] as const) {
   test(`website pages of the ${role}`, async ({ openApp }) => {
-    const { user, paths } = await getDemo(role);
+    const { user, paths } = await createDemo(role);
     await captureAll(await openApp({ user, surface: 'website' }), `all/${role}/website`, paths);
   });
 }

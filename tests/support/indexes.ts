@@ -39,6 +39,6 @@ const DECLARED_INDEXES = new Set(indexFile.indexes.map((index) => JSON.stringify
 export function requireIndex(query: QuerySpec) {
   const index = getRequiredIndex(query);
   if (index && !DECLARED_INDEXES.has(JSON.stringify(index))) {
-    require('node:fs').appendFileSync('/tmp/wm/missing-indexes', JSON.stringify(index) + '\n'); // SCAFFOLD
+    throw new Error(`firestore.indexes.json lacks ${JSON.stringify(index)}`);
   }
 }
