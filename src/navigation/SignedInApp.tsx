@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import type { User } from '@domain/schemas/members';
 
@@ -16,6 +16,7 @@ import {
 import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import type { Account } from '@/services/auth';
+import { reconnectFirestore } from '@/services/firestoreReads';
 
 import { MemberNavigator } from './MemberNavigator';
 import { SimpleStack } from './SimpleStack';
@@ -30,6 +31,13 @@ function ProgramGate({ user }: { user: User }): ReactElement {
   const loadable = useLiveDocument('programs', user.programId, { isAvailableOffline: true });
   const program = loadable.data;
   const member = useMemo(() => program && { user, program }, [user, program]);
+  const hasError = Boolean(loadable.error);
+
+  // On deactivation, this denial can arrive without the change to the profile that caused it.
+  useEffect(() => {
+    if (hasError) void reconnectFirestore();
+  }, [hasError]);
+
   if (!member) return <ProfileLoadingScreen loadable={loadable} />;
   return (
     <MemberContext value={member}>
