@@ -92,8 +92,8 @@ async function writeAccessChange(
           writer.update('invites', id, { rotationIds }),
     ),
   ];
-  writeLockDocument(transaction, 'programs', stored.program);
   writes.slice(0, MAX_WRITES_PER_TRANSACTION).forEach((write) => write(transaction));
+  writeLockDocument(transaction, 'programs', stored.program);
   return Math.max(0, writes.length - MAX_WRITES_PER_TRANSACTION);
 }
 
