@@ -34,6 +34,6 @@ export async function createLogin({ id, email }: Pick<User, 'id' | 'email'>): Pr
   await getAuth(getAdminApp(EMULATOR_PROJECT_ID))
     .createUser({ uid: id, email, password: DEMO_PASSWORD })
     .catch((error: { code?: string }) => {
-      if (error.code !== 'auth/uid-already-exists') throw error;
+      if (!error.code?.endsWith('-already-exists')) throw error;
     });
 }

@@ -79,7 +79,7 @@ export const test = base.extend<Fixtures>({
   // The emulator keeps a closed page's listeners, and runs them all on every write, until they
   // lose access. So tests run one at a time, each in an empty database.
   emptyDatabase: [
-    async ({}, provide) => {
+    async ({ browserName: _browserName }, provide) => {
       await clearEmulatorDatabase(EMULATOR_PROJECT_ID);
       await provide();
     },
