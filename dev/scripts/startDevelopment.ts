@@ -28,7 +28,13 @@ function printInstructions(isSeeded: boolean): void {
 function startExpo(isLan: boolean): ChildProcess {
   const args = ['start', 'dev', `--port=${EXPO_PORT}`, isLan ? '--lan' : '--localhost'];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    env: TOOL_ENVIRONMENT,
+    env: {
+      ...TOOL_ENVIRONMENT,
+      // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
+      EXPO_NO_METRO_LAZY: '1',
+      // A phone needs the QR code of the interactive mode.
+      EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
+    },
     stdio: 'inherit',
   });
 }
