@@ -18,6 +18,7 @@ import {
 } from 'firebase/firestore';
 
 import { type CollectionName, type DocumentOf, getCollectionPath } from '@domain/data/collections';
+import { indexById } from '@domain/data/lists';
 import type { QuerySpec } from '@domain/data/query';
 import { parseDocument, serializeValue } from '@domain/data/serialization';
 
@@ -86,6 +87,21 @@ function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata },
   };
 }
 
+/** Parses only the documents that changed since the previous snapshot. */
+function createIncrementalParser<C extends CollectionName>(
+  collectionName: C,
+): (snapshot: QuerySnapshot) => DocumentOf<C>[] {
+  let documentsById = new Map<string, DocumentOf<C>>();
+  return (snapshot) => {
+    snapshot.docChanges().forEach((change) => documentsById.delete(change.doc.id));
+    const documents = snapshot.docs.flatMap(
+      (stored) => documentsById.get(stored.id) ?? parseSnapshots(collectionName, [stored]),
+    ) as DocumentOf<C>[];
+    documentsById = indexById(documents);
+    return documents;
+  };
+}
+
 export function subscribeToQuery<C extends CollectionName>(
   spec: QuerySpec<C>,
   observer: Observer<DocumentOf<C>[]>,
@@ -93,9 +109,7 @@ export function subscribeToQuery<C extends CollectionName>(
   return onSnapshot(
     buildQuery(spec),
     { includeMetadataChanges: true },
-    createSnapshotObserver(observer, (snapshot: QuerySnapshot) =>
-      parseSnapshots(spec.collection, snapshot.docs),
-    ),
+    createSnapshotObserver(observer, createIncrementalParser(spec.collection)),
   );
 }
 
