@@ -31,7 +31,8 @@ function Timer({ checkIn }: { checkIn: LocalCheckIn }): ReactElement {
         <Text variant="display" color="onSolid" role="timer">
           {formatDuration(calculateElapsedMin(inAt, now))}
         </Text>
-        <HeroDetail icon="location" text={`${siteName} · ${sessionName}`} />
+        <HeroDetail icon="today" text={sessionName} />
+        <HeroDetail icon="location" text={siteName} />
       </Stack>
       {hasScheduledEnd && (
         <ProgressBar tone="onSolid" ratio={(now - inAt) / (scheduledEndAt - inAt)} />
