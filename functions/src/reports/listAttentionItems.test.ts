@@ -2,6 +2,7 @@ import { buildAttempt, buildCredential } from '@dev/seed/factories';
 import { callHandler } from '@tests/support/handlers';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { saveEvaluatedAttempts, saveShifts } from '@tests/support/reportRecords';
+import { buildShift, saveCorrectedCheckIn } from '@tests/support/reviewScenario';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
 
 import { listAttentionItemsHandler } from './listAttentionItems';
@@ -93,6 +94,22 @@ test('counts the forms and check-ins that have waited more than 7 days', async (
   expect(await listItems('2027-03-30 18:00')).toMatchObject([
     { title: '2 items waiting more than a week', reason: 'The oldest is from Maya Reyes, Mar 22' },
   ]);
+});
+
+test('counts an overdue check-in with an overdue correction once', async () => {
+  const { database, setup, listItems } = await createFixture();
+  await saveCorrectedCheckIn(database, buildShift(setup, '2027-03-10'));
+  expect(await listItems('2027-03-30 18:00')).toMatchObject([
+    { title: '1 item waiting more than a week' },
+  ]);
+});
+
+test('does not count an overdue check-in that a recent correction replaces', async () => {
+  const { database, setup, listItems } = await createFixture();
+  await saveCorrectedCheckIn(database, buildShift(setup, '2027-03-10'), {
+    submittedAt: parseLocalTime('2027-03-29 09:00'),
+  });
+  expect(await listItems('2027-03-30 18:00')).toEqual([]);
 });
 
 test('ignores a cohort that has ended', async () => {

@@ -22,7 +22,7 @@ import { defineHandler, type MemberContext } from '../core/handler';
 import { loadCohortSchedule } from './loadReportSource';
 import { listByStudent } from './studentQueries';
 
-const SUBMITTED_COLLECTIONS = ['activities', 'attempts', 'sbar', 'corrections'] as const;
+const FORM_COLLECTIONS = ['activities', 'attempts', 'sbar'] as const;
 
 /** The cohort's active students, each with their term so far. */
 async function loadConcerns(
@@ -77,7 +77,10 @@ async function loadConcerns(
   });
 }
 
-/** Check-ins come from the summaries. Forms and corrections have no entry until decided. */
+/**
+ * Check-ins come from the summaries. Forms and corrections have no entry until decided. As in the
+ * review queue, a submitted correction replaces its check-in.
+ */
 async function loadWaitingRecords(
   { database, now }: MemberContext,
   program: Program,
@@ -89,12 +92,26 @@ async function loadWaitingRecords(
     ['programId', '==', program.id],
     ['status', '==', 'submitted'],
     ['submittedAt', '>=', getInstant(earliestDate, '00:00', program.timeZone)],
-    ['submittedAt', '<', now - MAX_WAITING_DAYS * DAY_MS],
   ] as const;
-  const submissions = await Promise.all(
-    SUBMITTED_COLLECTIONS.map((collection) => database.list({ collection, where })),
+  const cutoffAt = now - MAX_WAITING_DAYS * DAY_MS;
+  const [corrections, ...overdueForms] = await Promise.all([
+    database.list({ collection: 'corrections', where }),
+    ...FORM_COLLECTIONS.map((collection) =>
+      database.list({ collection, where: [...where, ['submittedAt', '<', cutoffAt]] }),
+    ),
+  ]);
+  const correctedCheckIns = await database.getAll(
+    'checkins',
+    corrections.flatMap(({ checkInId }) => checkInId ?? []),
   );
-  const submissionsByStudentId = groupBy(submissions.flat(), ({ studentId }) => studentId);
+  // A summary entry has no id, and no two check-ins of one student have the same `inAt`.
+  const correctedKeys = new Set(
+    correctedCheckIns.map(({ studentId, inAt }) => `${studentId}_${inAt}`),
+  );
+  const submissionsByStudentId = groupBy(
+    [...overdueForms.flat(), ...corrections.filter(({ submittedAt }) => submittedAt < cutoffAt)],
+    ({ studentId }) => studentId,
+  );
   const cutoffDate = addDays(getLocalDate(now, program.timeZone), -MAX_WAITING_DAYS);
 
   return concerns.flatMap(({ student, participation }) => {
@@ -103,6 +120,7 @@ async function loadWaitingRecords(
     );
     const checkInDates = participation.checkIns
       .filter(({ status, date }) => status === 'closed' && date < cutoffDate)
+      .filter(({ inAt }) => !correctedKeys.has(`${student.id}_${inAt}`))
       .map(({ date }) => date);
     return [...submissionDates, ...checkInDates].map((date) => ({
       studentName: student.name,
