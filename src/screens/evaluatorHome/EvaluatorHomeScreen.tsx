@@ -6,7 +6,7 @@ import { formatCount } from '@domain/text';
 import { formatDate } from '@domain/time/format';
 
 import { SearchInput } from '@/components/form/Input';
-import { IconButton } from '@/components/IconButton';
+import { SearchToggle } from '@/components/form/SearchToggle';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ScreenFrameContext, useScreenFrame } from '@/components/ScreenFrame';
@@ -139,11 +139,7 @@ export function EvaluatorHomeScreen(): ReactElement {
       contentWidth="wide"
       scroll={false}
       actions={
-        <IconButton
-          icon={searchText === null ? 'search-outline' : 'close'}
-          label={searchText === null ? 'Search the queue' : 'Close search'}
-          onPress={() => setSearchText(searchText === null ? '' : null)}
-        />
+        <SearchToggle label="Search the queue" searchText={searchText} onChange={setSearchText} />
       }
       addAction={{ label: 'Sign off a skill', onPress: () => navigation.navigate('SignOffSkill') }}
     >

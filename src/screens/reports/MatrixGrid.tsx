@@ -5,7 +5,6 @@ import type { SkillsMatrix } from '@domain/reports/reportSchema';
 import { filterBySearch } from '@domain/text';
 
 import { Card } from '@/components/Card';
-import { SearchInput } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
 import { Inline, Stack } from '@/components/Layout';
 import { RowDivider } from '@/components/Row';
@@ -39,19 +38,24 @@ function listColumns(
   });
 }
 
+interface MatrixGridProps {
+  matrix: SkillsMatrix;
+  searchText: string;
+  /** Placed beside the legend in the wide layout. A phone's screen places it itself. */
+  searchInput: ReactElement;
+}
+
 /** Rows are virtualized and columns are paged, so names and skill titles never scroll away. */
-export function MatrixGrid({ matrix }: { matrix: SkillsMatrix }): ReactElement {
+export function MatrixGrid({ matrix, searchText, searchInput }: MatrixGridProps): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.lg);
   const [start, setStart] = useState(0);
-  const [searchText, setSearchText] = useState('');
 
   const nameWidth = isWide ? MIN_NAME_WIDTHS.wide : MIN_NAME_WIDTHS.phone;
   const pageSize = Math.max(1, Math.floor((width - nameWidth - 2 * ROW_PADDING) / COLUMN_WIDTH));
   const columns = listColumns(matrix, start, pageSize);
   const end = start + columns.length;
-  const search = <SearchInput label="Find a student" value={searchText} onChange={setSearchText} />;
   const pager = (
     <Inline gap="none" justify="space-between">
       <IconButton
@@ -78,7 +82,7 @@ export function MatrixGrid({ matrix }: { matrix: SkillsMatrix }): ReactElement {
     <Stack grow onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
       {isWide && (
         <Inline gap="lg" justify="space-between">
-          <View style={styles.search}>{search}</View>
+          <View style={styles.search}>{searchInput}</View>
           <MatrixLegend />
           {pager}
         </Inline>
