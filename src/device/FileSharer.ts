@@ -9,4 +9,6 @@ export interface FileSharer {
   shareFile(file: ExportedFile): Promise<void>;
   /** Opens the print preview of a PDF. */
   printPdf(file: ExportedFile): Promise<void>;
+  /** Deletes the app's copies of every file that it has shared or printed. */
+  clearFiles(): Promise<void>;
 }

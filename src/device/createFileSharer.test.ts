@@ -1,27 +1,20 @@
+import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { createFileSharer } from './createFileSharer';
 
-const mockWrite = jest.fn();
-
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory: string, name: string) => ({
-    uri: `${directory}/${name}`,
-    create: jest.fn(),
-    write: mockWrite,
-  })),
-}));
 
 const FILE = { fileName: 'report.pdf', contentType: 'application/pdf', contentBase64: 'JVBERg==' };
 
+const cachedFile = new File(Paths.cache, 'exports', 'report.pdf');
+
 test('shareFile writes the decoded bytes to the cache and shares that file', async () => {
   await createFileSharer().shareFile(FILE);
-  expect(mockWrite).toHaveBeenCalledWith('JVBERg==', { encoding: 'base64' });
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/report.pdf', {
+  expect(await cachedFile.text()).toBe('%PDF');
+  expect(shareAsync).toHaveBeenCalledWith(cachedFile.uri, {
     mimeType: 'application/pdf',
     dialogTitle: 'report.pdf',
   });
@@ -29,7 +22,7 @@ test('shareFile writes the decoded bytes to the cache and shares that file', asy
 
 test('printPdf opens the cached file', async () => {
   await createFileSharer().printPdf(FILE);
-  expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///cache/report.pdf' });
+  expect(printAsync).toHaveBeenCalledWith({ uri: cachedFile.uri });
 });
 
 test('printPdf resolves when the user dismisses the iOS preview', async () => {
@@ -42,4 +35,12 @@ test('printPdf rejects when the print job fails', async () => {
   await expect(createFileSharer().printPdf(FILE)).rejects.toEqual({
     code: 'ERR_PRINTING_JOB_FAILED',
   });
+});
+
+test('clearFiles deletes the exports and keeps other cached files', async () => {
+  const otherFile = new File(Paths.cache, 'other');
+  otherFile.create();
+  await createFileSharer().shareFile(FILE);
+  await createFileSharer().clearFiles();
+  expect([cachedFile.exists, otherFile.exists]).toEqual([false, true]);
 });

@@ -1,14 +1,18 @@
-import { File, Paths } from 'expo-file-system';
-import { printAsync } from 'expo-print';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { ExportedFile, FileSharer } from './FileSharer';
+import { openPrintPreview } from './printPreview';
 
-/** iOS rejects with this code when the user closes the print preview without printing. */
-const PRINT_DISMISSED_CODE = 'ERR_PRINT_INCOMPLETE';
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
 
+/** The file outlives the share sheet, because the receiving app can read it later. */
 function writeCacheFile({ fileName, contentBase64 }: ExportedFile): string {
-  const file = new File(Paths.cache, fileName);
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
   file.create({ overwrite: true });
   file.write(contentBase64, { encoding: 'base64' });
   return file.uri;
@@ -21,9 +25,11 @@ export function createFileSharer(): FileSharer {
       await shareAsync(writeCacheFile(file), options);
     },
     async printPdf(file) {
-      await printAsync({ uri: writeCacheFile(file) }).catch((error: { code?: string }) => {
-        if (error.code !== PRINT_DISMISSED_CODE) throw error;
-      });
+      await openPrintPreview(writeCacheFile(file));
+    },
+    async clearFiles() {
+      const directory = getExportDirectory();
+      if (directory.exists) directory.delete();
     },
   };
 }

@@ -12,7 +12,7 @@ async function downloadFile({ fileName, contentType, contentBase64 }: ExportedFi
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
-/** The browser's own PDF viewer previews and prints a download. */
+/** The browser's own PDF viewer previews and prints a download. The app keeps no copy. */
 export function createFileSharer(): FileSharer {
-  return { shareFile: downloadFile, printPdf: downloadFile };
+  return { shareFile: downloadFile, printPdf: downloadFile, clearFiles: async () => undefined };
 }

@@ -30,6 +30,7 @@ export function useAccount(): Account | null | undefined {
     if (account !== null) return;
     void clearResults();
     void clearLocalMedia(device.media);
+    void device.fileSharer.clearFiles();
     void cancelNotifications(device);
   }, [account, device]);
 

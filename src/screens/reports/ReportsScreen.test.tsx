@@ -16,7 +16,7 @@ async function createFixture() {
   const database = new InMemoryDatabase();
   const setup = await createTestProgram(database, { term: TERM });
   await saveShifts(database, setup, ['2027-03-01']);
-  const fileSharer = { shareFile: jest.fn(), printPdf: jest.fn() };
+  const fileSharer = { shareFile: jest.fn(), printPdf: jest.fn(), clearFiles: jest.fn() };
   const now = parseLocalTime('2027-03-02 18:00');
   const openPath = (path: string) =>
     renderApp({ database, user: setup.coordinator, path, now, device: { fileSharer } });
@@ -67,6 +67,15 @@ test.each([
   );
 });
 
+test('deletes the exported files at sign-out', async () => {
+  const { fileSharer, openPath } = await createFixture();
+  await openPath('reports');
+  await pressControl('tab', 'You');
+  expect(fileSharer.clearFiles).not.toHaveBeenCalled();
+  await pressControl('button', 'Sign out');
+  expect(fileSharer.clearFiles).toHaveBeenCalledTimes(1);
+});
+
 test('retries an export that failed offline', async () => {
   const { updateSettings } = await (await createFixture()).openPath('reports');
   await pressControl('button', 'Export');
@@ -101,6 +110,15 @@ test('pages the skills matrix to a skill that does not fit on the first page', a
   expect(
     await screen.findByRole('button', { name: /^Maya Reyes, .*Skill 18 1 of 2$/ }),
   ).toBeVisible();
+});
+
+test('filters the skills matrix by student name', async () => {
+  await (await createFixture()).openPath('skills-matrix');
+  await screen.findByText('Maya Reyes');
+  await pressControl('button', 'Search');
+  fireEvent.changeText(screen.getByLabelText('Find a student'), 'jon');
+  expect(screen.getByText('Jon Tran')).toBeVisible();
+  expect(screen.queryByText('Maya Reyes')).toBeNull();
 });
 
 test('opens a student’s attendance from Needs attention', async () => {
