@@ -7,15 +7,11 @@ import { type ActivityValues, createActivityFormSchema } from '@domain/records/f
 import type { Activity } from '@domain/schemas/records';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Screen } from '@/components/Screen';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useAction } from '@/hooks/useAction';
 import { ACTIVITY_CHANGES, deleteActivityOperation } from '@/offline/operations/records';
 
-import { EvaluationList } from '../feedback/EvaluationList';
-import { DeleteDraftButton } from '../logbook/DeleteDraftButton';
-import { RecordFormFooter } from '../logbook/RecordFormFooter';
-import { RecordNotice } from '../logbook/RecordNotice';
+import { RecordEditorScreen } from '../logbook/RecordEditorScreen';
 import { useDayCheckIn } from '../logbook/useDayCheckIn';
 import type { RecordState } from '../logbook/useRecord';
 import { useRecordWriter } from '../logbook/useRecordWriter';
@@ -64,32 +60,20 @@ export function ActivityEditor({ record, previous }: RecordState<Activity>): Rea
   );
 
   return (
-    <Screen
+    <RecordEditorScreen
       title={record ? 'Edit activity' : 'Log activity'}
-      actions={
-        previous?.status === 'draft' && (
-          <DeleteDraftButton
-            operation={deleteActivityOperation}
-            draftId={previous.id}
-            closeForm={closeForm}
-          />
-        )
-      }
-      footer={
-        <RecordFormFooter
-          save={save}
-          isReturned={previous?.status === 'returned'}
-          hasFieldErrors={Object.keys(formState.errors).length > 0}
-        />
-      }
+      record={record}
+      previous={previous}
+      save={save}
+      deleteDraftOperation={deleteActivityOperation}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      closeForm={closeForm}
     >
-      <RecordNotice record={record} closeForm={closeForm} />
       <ActivityFields
         control={control}
         siteOptions={siteOptions}
         checkInSiteId={record ? undefined : checkIn?.siteId}
       />
-      {record && <EvaluationList studentId={record.studentId} targetId={record.id} />}
-    </Screen>
+    </RecordEditorScreen>
   );
 }

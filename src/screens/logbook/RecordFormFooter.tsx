@@ -11,14 +11,14 @@ interface RecordFormFooterProps {
   save: Action<[boolean]>;
   isReturned: boolean;
   hasFieldErrors: boolean;
-  hasDrafts?: boolean;
+  hasDrafts: boolean;
 }
 
 export function RecordFormFooter({
   save,
   isReturned,
   hasFieldErrors,
-  hasDrafts = true,
+  hasDrafts,
 }: RecordFormFooterProps): ReactElement {
   return (
     <>

@@ -7,7 +7,7 @@ import { useLiveDocuments } from '@/hooks/useLiveData';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import type { QueuedChanges, WithSync } from '@/offline/queuedDocuments';
 
-export type RecordCollection = 'activities' | 'attempts' | 'sbar';
+type RecordCollection = 'activities' | 'attempts' | 'sbar';
 export type StudentRecord = DocumentOf<RecordCollection>;
 
 export interface RecordState<T extends StudentRecord = StudentRecord, Payload = unknown> {

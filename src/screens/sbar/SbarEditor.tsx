@@ -10,17 +10,13 @@ import type { Sbar, SbarAssignment } from '@domain/schemas/records';
 import type { Option } from '@/components/Chip';
 import { useConfirm } from '@/components/ConfirmProvider';
 import { Hint, Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 import { deleteSbarOperation, SBAR_CHANGES } from '@/offline/operations/records';
 
-import { EvaluationList } from '../feedback/EvaluationList';
-import { DeleteDraftButton } from '../logbook/DeleteDraftButton';
-import { RecordFormFooter } from '../logbook/RecordFormFooter';
-import { RecordNotice } from '../logbook/RecordNotice';
+import { RecordEditorScreen } from '../logbook/RecordEditorScreen';
 import type { RecordState } from '../logbook/useRecord';
 import { useRecordWriter } from '../logbook/useRecordWriter';
 import { SbarFields } from './SbarFields';
@@ -101,26 +97,15 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
   }
 
   return (
-    <Screen
+    <RecordEditorScreen
       title={record ? 'Edit SBAR' : 'New SBAR'}
-      actions={
-        previous?.status === 'draft' && (
-          <DeleteDraftButton
-            operation={deleteSbarOperation}
-            draftId={previous.id}
-            closeForm={closeForm}
-          />
-        )
-      }
-      footer={
-        <RecordFormFooter
-          save={save}
-          isReturned={previous?.status === 'returned'}
-          hasFieldErrors={Object.keys(formState.errors).length > 0}
-        />
-      }
+      record={record}
+      previous={previous}
+      save={save}
+      deleteDraftOperation={deleteSbarOperation}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      closeForm={closeForm}
     >
-      <RecordNotice record={record} closeForm={closeForm} />
       {typing.isRestored && (
         <Notice
           icon="refresh-circle"
@@ -135,7 +120,6 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
         assignmentOptions={assignmentOptions}
       />
       <Hint icon="phone-portrait" text="Your typing stays on this phone if you leave the app." />
-      {record && <EvaluationList studentId={record.studentId} targetId={record.id} />}
-    </Screen>
+    </RecordEditorScreen>
   );
 }

@@ -8,7 +8,6 @@ import { type Attempt, settingSchema } from '@domain/schemas/records';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Loaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useMember } from '@/contexts/MemberContext';
 import { useAction } from '@/hooks/useAction';
@@ -16,9 +15,7 @@ import { useRouteParams } from '@/navigation/params';
 import { attachmentSchema, stageAttachment } from '@/offline/attachments';
 import { ATTEMPT_CHANGES } from '@/offline/operations/records';
 
-import { EvaluationList } from '../feedback/EvaluationList';
-import { RecordFormFooter } from '../logbook/RecordFormFooter';
-import { RecordNotice } from '../logbook/RecordNotice';
+import { RecordEditorScreen } from '../logbook/RecordEditorScreen';
 import { useDayCheckIn } from '../logbook/useDayCheckIn';
 import type { RecordState } from '../logbook/useRecord';
 import { useRecordWriter } from '../logbook/useRecordWriter';
@@ -75,24 +72,17 @@ export function AttemptEditor({ record, previous }: RecordState<Attempt>): React
   const save = useAction(() => handleSubmit(submitAttempt)(), { worksOffline: true });
 
   return (
-    <Screen
+    <RecordEditorScreen
       title={record ? 'Edit attempt' : 'Log attempt'}
-      footer={
-        skillItems.data && (
-          <RecordFormFooter
-            save={save}
-            hasDrafts={false}
-            isReturned={previous?.status === 'returned'}
-            hasFieldErrors={Object.keys(formState.errors).length > 0}
-          />
-        )
-      }
+      record={record}
+      previous={previous}
+      save={skillItems.data ? save : null}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      closeForm={closeForm}
     >
-      <RecordNotice record={record} closeForm={closeForm} />
       <Loaded loadable={skillItems}>
         {(items) => <AttemptFields control={control} skillItems={items} />}
       </Loaded>
-      {record && <EvaluationList studentId={record.studentId} targetId={record.id} />}
-    </Screen>
+    </RecordEditorScreen>
   );
 }
