@@ -18,6 +18,7 @@ import { mapLoadable } from '@/hooks/loadable';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 
 import { canChangeOptIn, OptInSwitch } from './OptInSwitch';
+import { RefusedOptInNotices } from './RefusedOptInNotices';
 import { SkillAttempts } from './SkillAttempts';
 import { getRequirementLabel } from './SkillRow';
 import { useSkillItems } from './useSkillItems';
@@ -99,6 +100,7 @@ export function SkillDetailScreen(): ReactElement {
           item ? (
             <>
               <SkillOverview item={item} />
+              <RefusedOptInNotices skillId={item.skill.id} />
               {!item.skill.required && !item.skill.archived && <OptInCard item={item} />}
               <SectionHeader title="Attempts" />
               <SkillAttempts skill={item.skill} />

@@ -1,19 +1,16 @@
 import { type ReactElement, type ReactNode } from 'react';
 
 import type { Attempt } from '@domain/schemas/records';
-import {
-  countCompetencyProgress,
-  getCompetencyTitle,
-  type SkillItem,
-} from '@domain/skills/skillItems';
+import { getCompetencyTitle, type SkillItem } from '@domain/skills/skillItems';
 
 import { RowList } from '@/components/RowList';
-import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/params';
 import type { WithSync } from '@/offline/queuedDocuments';
 
+import { CompetencyProgress } from './CompetencyProgress';
 import { canChangeOptIn, OptInSwitch } from './OptInSwitch';
 import { SkillRow } from './SkillRow';
+import { useRefusedOptIns } from './useSkillItems';
 
 interface SkillListProps {
   items: SkillItem[];
@@ -42,29 +39,26 @@ export function SkillList({
   empty,
 }: SkillListProps): ReactElement {
   const navigation = useAppNavigation();
-
-  function renderCompetencyProgress({ competency }: SkillItem): ReactNode {
-    const { completedCount, requiredCount } = countCompetencyProgress(items, competency.id);
-    if (requiredCount === 0) return null;
-    return (
-      <Text variant="label" color="primary" style={{ flexShrink: 0 }}>
-        {`${completedCount} of ${requiredCount}`}
-      </Text>
-    );
-  }
+  const refusedSkillIds = useRefusedOptIns().map(({ subjectId }) => subjectId);
 
   return (
     <RowList
       items={visibleItems}
       getKey={({ skill }) => skill.id}
       getSectionTitle={({ competency }) => getCompetencyTitle(competency)}
-      renderSectionTrailing={renderCompetencyProgress}
+      renderSectionTrailing={({ competency }) => (
+        <CompetencyProgress items={items} competencyId={competency.id} />
+      )}
       header={header}
       empty={empty}
       renderRow={(item) => (
         <SkillRow
           item={item}
-          detailText={getDetailText(item, attempts)}
+          detailText={
+            refusedSkillIds.includes(item.skill.id)
+              ? 'change not saved'
+              : getDetailText(item, attempts)
+          }
           action={canChangeOptIn(item) && <OptInSwitch item={item} />}
           onPress={() => navigation.navigate('SkillDetail', { skillId: item.skill.id })}
         />

@@ -35,7 +35,7 @@ export function getRequirementLabel({ skill, optedIn }: SkillItem): string {
   return optedIn ? 'Elective' : 'Optional';
 }
 
-export function getSkillStyle(item: SkillItem): Required<Pick<RowProps, 'icon' | 'tone'>> {
+function getSkillStyle(item: SkillItem): Required<Pick<RowProps, 'icon' | 'tone'>> {
   if (item.status === 'complete') return { icon: 'checkmark-circle', tone: 'success' };
   if (item.status === 'in_progress') return { icon: 'ellipse-outline', tone: 'primary' };
   return { icon: isRequiredOfStudent(item) ? 'ellipse-outline' : 'add', tone: 'neutral' };

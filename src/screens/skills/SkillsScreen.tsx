@@ -2,26 +2,21 @@ import { type ReactElement, useState } from 'react';
 
 import { filterSkillItems, type SkillFilter } from '@domain/skills/skillItems';
 
-import { ChipGroup, type Option } from '@/components/Chip';
+import { ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchInput } from '@/components/form/Input';
-import { IconButton } from '@/components/IconButton';
+import { SearchToggle } from '@/components/form/SearchToggle';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { combineLoadables } from '@/hooks/loadable';
 import { useAppNavigation } from '@/navigation/params';
 
+import { RefusedOptInNotices } from './RefusedOptInNotices';
 import { SkillList } from './SkillList';
+import { SKILL_FILTER_OPTIONS } from './skillOptions';
 import { SkillSummaryCard } from './SkillSummaryCard';
 import { isWaitingForReview, useCurrentAttempts } from './useCurrentAttempts';
 import { useSkillItems, useSkillProgress } from './useSkillItems';
-
-const FILTERS: Option<SkillFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'to_do', label: 'To do' },
-  { value: 'complete', label: 'Complete' },
-  { value: 'optional', label: 'Optional' },
-];
 
 const EMPTY_FILTER_MESSAGES: Record<SkillFilter, string> = {
   all: 'Check the spelling, or try a competency’s name.',
@@ -61,13 +56,7 @@ export function SkillsScreen(): ReactElement {
       action={{ label: 'Show all skills', onPress: showAllSkills }}
     />
   );
-  const searchButton = (
-    <IconButton
-      icon={searchText === null ? 'search-outline' : 'close'}
-      label={searchText === null ? 'Search' : 'Close search'}
-      onPress={() => setSearchText(searchText === null ? '' : null)}
-    />
-  );
+  const searchButton = <SearchToggle searchText={searchText} onChange={setSearchText} />;
 
   return (
     <Screen title="Skills" scroll={false} actions={hasSkills && searchButton}>
@@ -83,6 +72,7 @@ export function SkillsScreen(): ReactElement {
             header={
               hasSkills && (
                 <>
+                  <RefusedOptInNotices />
                   {searchText === null ? (
                     <SkillSummaryCard
                       progress={progress}
@@ -99,7 +89,12 @@ export function SkillsScreen(): ReactElement {
                       onChange={setSearchText}
                     />
                   )}
-                  <ChipGroup label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
+                  <ChipGroup
+                    label="Filter"
+                    options={SKILL_FILTER_OPTIONS}
+                    value={filter}
+                    onChange={setFilter}
+                  />
                 </>
               )
             }

@@ -1,6 +1,14 @@
-import { getCompetencyTitle, type SkillItem } from '@domain/skills/skillItems';
+import { getCompetencyTitle, type SkillFilter, type SkillItem } from '@domain/skills/skillItems';
 
+import type { Option } from '@/components/Chip';
 import type { PickerOption } from '@/components/form/PickerSheet';
+
+export const SKILL_FILTER_OPTIONS: Option<SkillFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'to_do', label: 'To do' },
+  { value: 'complete', label: 'Complete' },
+  { value: 'optional', label: 'Optional' },
+];
 
 /** An archived skill is an option only while it is selected. */
 export function listSkillOptions(

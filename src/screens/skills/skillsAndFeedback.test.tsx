@@ -49,6 +49,22 @@ describe('Skills', () => {
     );
   });
 
+  test.each(['list', 'detail'])(
+    'explains a refused opt-in on the %s screen',
+    async (screenName) => {
+      const { database, elective, openPath } = await createFixture();
+      const { updateSettings } = await openPath(
+        screenName === 'list' ? 'skills' : `skills/${elective.id}`,
+      );
+      const optInSwitch = await screen.findByLabelText(OPT_IN_LABEL);
+      await updateSettings({ isOffline: true });
+      await act(async () => fireEvent(optInSwitch, 'valueChange', true));
+      await saveDocuments(database, 'skills', { ...elective, archived: true });
+      await updateSettings({ isOffline: false });
+      expect(await screen.findByText('Your program no longer uses this skill.')).toBeVisible();
+    },
+  );
+
   test('opens offline after a restart, when only Home was opened before', async () => {
     const { openPath } = await createFixture();
     const { unmount } = await openPath('');

@@ -9,6 +9,7 @@ import { useCompetencies, useSkills, useStudentSkills } from '@/hooks/useProgram
 import { useRecentEntryIds } from '@/hooks/useQueuedDocuments';
 import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { setSkillOptInOperation } from '@/offline/operations/records';
+import type { SyncEntry } from '@/offline/syncEntry';
 
 /** The latest choice for each skill that the live data may not include yet. */
 function useQueuedOptIns(): Map<string, boolean> {
@@ -20,6 +21,11 @@ function useQueuedOptIns(): Map<string, boolean> {
     );
     return new Map(queued.map(({ payload }) => [payload.skillId, payload.optedIn]));
   }, [entries, recentEntryIds]);
+}
+
+/** Each entry's `subjectId` is its skill's id. */
+export function useRefusedOptIns(): SyncEntry[] {
+  return useSyncEntries(setSkillOptInOperation).filter(({ status }) => status === 'refused');
 }
 
 /** The signed-in student's skills, with queued "required for me" choices applied. */

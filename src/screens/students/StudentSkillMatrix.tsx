@@ -1,31 +1,23 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import {
-  countCompetencyProgress,
   filterSkillItems,
   getCompetencyTitle,
   listSkillItems,
   type SkillFilter,
-  type SkillItem,
 } from '@domain/skills/skillItems';
 
-import { ChipGroup, type Option } from '@/components/Chip';
+import { ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Hint } from '@/components/Notice';
 import { RowList } from '@/components/RowList';
-import { Text } from '@/components/Text';
 import { combineLoadables } from '@/hooks/loadable';
 import { useCompetencies, useSkills, useStudentSkills } from '@/hooks/useProgramData';
 import { useAppNavigation } from '@/navigation/params';
+import { CompetencyProgress } from '@/screens/skills/CompetencyProgress';
+import { SKILL_FILTER_OPTIONS } from '@/screens/skills/skillOptions';
 import { SkillRow } from '@/screens/skills/SkillRow';
-
-const FILTER_OPTIONS: Option<SkillFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'to_do', label: 'To do' },
-  { value: 'complete', label: 'Complete' },
-  { value: 'optional', label: 'Optional' },
-];
 
 interface StudentSkillMatrixProps {
   studentId: string;
@@ -43,16 +35,6 @@ export function StudentSkillMatrix({ studentId, header }: StudentSkillMatrixProp
   });
   const { competencies = [], skills = [], studentSkills = [] } = sources.data ?? {};
   const items = listSkillItems(competencies, skills, studentSkills);
-
-  function renderCompetencyCount({ competency }: SkillItem): ReactNode {
-    const { completedCount, requiredCount } = countCompetencyProgress(items, competency.id);
-    if (requiredCount === 0) return null;
-    return (
-      <Text variant="label" color="primary" style={{ flexShrink: 0 }}>
-        {`${completedCount} of ${requiredCount}`}
-      </Text>
-    );
-  }
 
   const emptyState =
     items.length === 0 ? (
@@ -75,7 +57,9 @@ export function StudentSkillMatrix({ studentId, header }: StudentSkillMatrixProp
       items={filterSkillItems(items, filter, '')}
       getKey={({ skill }) => skill.id}
       getSectionTitle={({ competency }) => getCompetencyTitle(competency)}
-      renderSectionTrailing={renderCompetencyCount}
+      renderSectionTrailing={({ competency }) => (
+        <CompetencyProgress items={items} competencyId={competency.id} />
+      )}
       renderRow={(item) => (
         <SkillRow
           item={item}
@@ -89,7 +73,7 @@ export function StudentSkillMatrix({ studentId, header }: StudentSkillMatrixProp
             <>
               <ChipGroup
                 label="Filter skills"
-                options={FILTER_OPTIONS}
+                options={SKILL_FILTER_OPTIONS}
                 value={filter}
                 onChange={setFilter}
               />
