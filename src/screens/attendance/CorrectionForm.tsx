@@ -23,6 +23,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { createId } from '@/device/createId';
 import { useAction } from '@/hooks/useAction';
 import type { RefusedTap } from '@/hooks/useQueuedCheckIns';
+import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { requestCorrectionOperation } from '@/offline/operations/attendance';
 
 import { ReasonField } from './ReasonField';
@@ -51,14 +52,18 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
   const showToast = useShowToast();
   const [correctionId] = useState(createId);
   const session = getScheduledPeriod(checkIn);
+  const subjectId = getCorrectionSubjectId(checkIn.id);
+  const refusedRequest = useSyncEntries(requestCorrectionOperation).find(
+    (entry) => entry.subjectId === subjectId && entry.status === 'refused',
+  )?.payload;
   const { control, handleSubmit, formState } = useForm<TimesFormValues>({
     resolver: zodResolver(
       createTimesFormSchema(session, { isCheckOutRequired: true, getNow: clock.now }),
     ),
     defaultValues: {
-      inTime: getLocalTime(inAt, timeZone),
-      outTime: getLocalTime(outAt ?? session.endsAt, timeZone),
-      reason: '',
+      inTime: getLocalTime(refusedRequest?.proposedInAt ?? inAt, timeZone),
+      outTime: getLocalTime(refusedRequest?.proposedOutAt ?? outAt ?? session.endsAt, timeZone),
+      reason: refusedRequest?.reason ?? '',
     },
   });
   const { closeForm } = useDiscardGuard(formState.isDirty);
@@ -76,7 +81,7 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
           proposedOutAt: times.outAt,
           reason,
         },
-        { subjectId: getCorrectionSubjectId(checkIn.id), title: `Correction · ${sessionName}` },
+        { subjectId, title: `Correction · ${sessionName}` },
         { replacesRefused: true },
       );
       // The request now holds the refused tap's times, so the tap itself can go.
