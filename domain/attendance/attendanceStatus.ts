@@ -13,7 +13,7 @@ export const ATTENDANCE_STATUSES = [
   'missing',
   'upcoming',
 ] as const;
-export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
+type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
 
 export interface AttendanceRecords {
   checkIns: readonly CheckInEntry[];

@@ -16,7 +16,7 @@ export interface AttendanceTimes {
   outAt: number | null;
 }
 
-export type TimesViolation =
+type TimesViolation =
   'attendance_times_invalid' | 'attendance_times_off_session' | 'attendance_times_in_future';
 
 export function getSessionKey({

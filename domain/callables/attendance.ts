@@ -12,7 +12,7 @@ import {
 import { countDaysBetween } from '../time/dates';
 import { defineCallable, emptyResponseSchema } from './definition';
 
-export const MAX_ATTENDANCE_DAY_COUNT = 6 * 366;
+const MAX_ATTENDANCE_DAY_COUNT = 6 * 366;
 
 export const attendanceReasonSchema = createRequiredTextSchema(TEXT_LIMITS.reason, 'Give a reason');
 

@@ -15,7 +15,7 @@ import { defineCallable, emptyResponseSchema } from './definition';
 
 /** One transaction renews or revokes this many invites. */
 export const MAX_UPDATED_INVITES = 450;
-export const MAX_EXPORTED_INVITES = 10_000;
+const MAX_EXPORTED_INVITES = 10_000;
 
 const inviteeSchema = z.object({
   name: createTextSchema(TEXT_LIMITS.name).nullish(),

@@ -15,7 +15,7 @@ import { defineCallable, emptyResponseSchema } from './definition';
 
 export const MAX_EVALUATIONS_PER_REQUEST = 50;
 
-export const reviewReasonSchema = createRequiredTextSchema(TEXT_LIMITS.reason, 'Give a reason');
+const reviewReasonSchema = createRequiredTextSchema(TEXT_LIMITS.reason, 'Give a reason');
 
 const adjustedTimesSchema = z.object({
   inAt: instantSchema,
@@ -65,7 +65,6 @@ const generalFeedbackInputSchema = evaluationFieldsSchema.extend({
   targetType: z.literal('general'),
   studentId: idSchema,
 });
-export type GeneralFeedbackInput = z.infer<typeof generalFeedbackInputSchema>;
 
 const evaluationInputSchema = z.discriminatedUnion('targetType', [
   decisionInputSchema,

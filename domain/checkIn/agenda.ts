@@ -25,7 +25,7 @@ export interface AgendaItem {
 }
 
 /** The few sessions around one date. Zoned times are slow on a phone, so build it once a day. */
-export interface Agenda {
+interface Agenda {
   today: string;
   rotations: { rotation: Rotation; site: Site; shifts: Session[] }[];
   lectures: AgendaItem[];

@@ -4,7 +4,7 @@ import type { Site } from '../schemas/program';
 import { MINUTE_MS } from '../time/dates';
 import { calculateDistanceM } from './distance';
 
-export const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 export const CHECK_OUT_TOLERANCE_M = 500;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 

@@ -12,7 +12,7 @@ import {
 /* The results that the app queues. Both functions refuse a tap that the server would refuse. */
 
 /** The records that the device has. */
-export interface LocalRecords {
+interface LocalRecords {
   checkIns: readonly CheckIn[];
   sites: readonly Site[];
 }

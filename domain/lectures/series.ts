@@ -6,20 +6,20 @@ export const MAX_SERIES_DAY_COUNT = 366;
 /** A series is written in one batch. */
 export const MAX_SERIES_LECTURE_COUNT = 120;
 
-export interface LectureDetails extends Pick<Lecture, 'title' | 'cohortId' | 'siteId'> {
+interface LectureDetails extends Pick<Lecture, 'title' | 'cohortId' | 'siteId'> {
   date: string;
   startTime: string;
   endTime: string;
 }
 
-export interface Recurrence {
+interface Recurrence {
   date: string;
   repeatsWeekly: boolean;
   weekdays: number[];
   untilDate: string | null;
 }
 
-export interface SeriesDates {
+interface SeriesDates {
   dates: string[];
   skippedHolidays: string[];
 }

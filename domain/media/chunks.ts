@@ -1,5 +1,5 @@
 /** A multiple of 3, so that base64 text splits and joins at chunk boundaries without decoding. */
-export const CHUNK_BYTES = 300_000;
+const CHUNK_BYTES = 300_000;
 export const CHUNK_BASE64_LENGTH = (CHUNK_BYTES / 3) * 4;
 
 export function countBase64Bytes(contentBase64: string): number {

@@ -13,7 +13,7 @@ test.each([
   expect(new PersonIndex([WITH_EMAIL, WITHOUT_EMAIL]).match(invitee)).toBe(expected);
 });
 
-test('matches a person without an email to only one of two namesakes', () => {
+test('matches a person without an email to only one of two people with the same name', () => {
   const index = new PersonIndex([WITHOUT_EMAIL]);
   index.match({ name: 'Ana Silva', email: 'first@school.edu' });
   expect(index.match({ name: 'Ana Silva', email: 'second@school.edu' })).toBeUndefined();

@@ -53,9 +53,9 @@ export class PersonIndex<T extends Invitee> {
     const emailMatch = email ? this.peopleByEmail.get(email) : undefined;
     const nameKey = getNameKey(name);
     if (emailMatch || nameKey === '') return emailMatch;
-    const namesakes = this.peopleByName.get(nameKey) ?? [];
-    if (!email) return namesakes[0];
-    const nameMatch = namesakes.find((person) => !this.peopleWithEmail.has(person));
+    const sameNamePeople = this.peopleByName.get(nameKey) ?? [];
+    if (!email) return sameNamePeople[0];
+    const nameMatch = sameNamePeople.find((person) => !this.peopleWithEmail.has(person));
     if (nameMatch) this.indexEmail(email, nameMatch);
     return nameMatch;
   }

@@ -24,7 +24,7 @@ test('rejects an endDate before startDate', () => {
   expect(error?.issues).toMatchObject([{ path: ['endDate'] }]);
 });
 
-test('rejects a name that differs from a taken one only in letter case', () => {
+test('rejects a name that differs from an existing one only in letter case', () => {
   const { error } = createCohortFormSchema(['SPRING']).safeParse(COHORT);
   expect(error?.issues).toMatchObject([{ message: 'Another cohort has this name' }]);
 });

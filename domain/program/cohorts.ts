@@ -4,7 +4,7 @@ import { type Cohort, cohortSchema } from '../schemas/program';
 import { countDaysBetween, type DateRange } from '../time/dates';
 import { createRangeSchema, createUniqueNameSchema } from './formFields';
 
-export type CohortFields = Omit<Cohort, 'id' | 'programId' | 'archived'>;
+type CohortFields = Omit<Cohort, 'id' | 'programId' | 'archived'>;
 
 export function createCohortFormSchema(
   takenNames: readonly string[],

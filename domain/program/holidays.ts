@@ -9,7 +9,7 @@ const MAX_HOLIDAYS = 500;
 const MAX_RANGE_DAYS = 120;
 
 /** A null `endDate` is a single day. */
-export interface HolidayFormValues {
+interface HolidayFormValues {
   startDate: string;
   endDate: string | null;
 }

@@ -13,7 +13,7 @@ const { aliases, zones } = z
   })
   .parse(timeZoneFile);
 
-export interface TimeZoneInfo {
+interface TimeZoneInfo {
   id: string;
   /** "Central Time". Several zones can share one name. */
   name: string;

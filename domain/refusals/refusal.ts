@@ -24,7 +24,7 @@ const REFUSAL_TEXTS = {
 };
 
 export type RefusalReason = keyof typeof REFUSAL_TEXTS;
-export type RefusalParameters = Record<string, string | number>;
+type RefusalParameters = Record<string, string | number>;
 
 /** A request that breaks a rule. Repeating it unchanged fails again. */
 export class RefusalError extends Error {

@@ -9,7 +9,7 @@ import { EXPIRY_WARNING_DAYS } from '../wallet/expiry';
 import { listUpcomingFirings, type ReminderContext, type ReminderFiring } from './firings';
 
 /** iOS keeps only 64 pending notifications. */
-export const MAX_PENDING_NOTIFICATIONS = 60;
+const MAX_PENDING_NOTIFICATIONS = 60;
 
 const EXPIRY_NOTICE_TIME = '09:00';
 /** Longer than the warning period, after which a credential gets no notice in any case. */

@@ -112,8 +112,10 @@ describe('the notification plan', () => {
 
   test('does not repeat a notice whose scheduled time has passed', () => {
     const { history } = planNotifications(buildWallet('2027-05-31'), {}, NOW);
-    const later = parseLocalTime('2027-05-02 08:00');
-    expect(planNotifications(buildWallet('2027-05-31'), history, later).notifications).toEqual([]);
+    const nextSyncAt = parseLocalTime('2027-05-02 08:00');
+    expect(planNotifications(buildWallet('2027-05-31'), history, nextSyncAt).notifications).toEqual(
+      [],
+    );
   });
 
   test('plans a new notice after a renewal', () => {

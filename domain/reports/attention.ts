@@ -9,11 +9,11 @@ import { formatCount, formatPercent } from '../text';
 import { formatDate, formatDuration, formatHours } from '../time/format';
 import { isBehindPace, type Participation } from './participation';
 
-export const MIN_ATTENDANCE_RATE = 0.8;
+const MIN_ATTENDANCE_RATE = 0.8;
 export const MAX_WAITING_DAYS = 7;
 
 /** In order of urgency. */
-export const attentionKindSchema = z.enum([
+const attentionKindSchema = z.enum([
   'unsafe_rating',
   'waiting',
   'expired_credential',

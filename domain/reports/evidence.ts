@@ -8,7 +8,7 @@ import { calculateStandingProgress, type SkillGroup, type SkillStanding } from '
 import type { StudentRecords } from './studentRecords';
 
 /** Evaluated work, of one student or of many. */
-export type Evidence = Pick<StudentRecords, 'verifiedAttempts' | 'verifiedActivities' | 'ratings'>;
+type Evidence = Pick<StudentRecords, 'verifiedAttempts' | 'verifiedActivities' | 'ratings'>;
 
 export function mergeEvidence(parts: readonly Evidence[]): Evidence {
   return {

@@ -11,7 +11,7 @@ export interface Assessment {
   comment: string;
 }
 
-export interface RatingViolation {
+interface RatingViolation {
   field: 'rating' | 'comment';
   reason: RefusalReason;
 }

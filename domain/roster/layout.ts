@@ -18,7 +18,7 @@ interface SheetRow {
   cells: string[];
 }
 
-export interface NumberedRow extends RosterRow {
+interface NumberedRow extends RosterRow {
   rowNumber: number;
 }
 

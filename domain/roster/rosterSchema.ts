@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const ROSTER_LIMITS = { byteCount: 2 * 1024 * 1024, rowCount: 2000 } as const;
 
-export const skipReasonSchema = z.enum([
+const skipReasonSchema = z.enum([
   'duplicate',
   'invalid_email',
   'invalid_name',

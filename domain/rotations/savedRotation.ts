@@ -12,7 +12,7 @@ import {
 } from './placementChanges';
 import type { RotationRequest } from './rotationRequest';
 
-export interface RotationContext {
+interface RotationContext {
   programId: string;
   stored: Rotation | null;
   /** Every member of the program. */

@@ -14,7 +14,7 @@ export interface ScheduleSetup {
 }
 
 /** The sessions of a date range, computed once and then filtered for each student. */
-export interface Timetable {
+interface Timetable {
   rotations: { rotation: Rotation; sessions: Session[] }[];
   lectureSessions: Session[];
 }

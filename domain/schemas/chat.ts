@@ -34,4 +34,3 @@ export const threadReadSchema = documentSchema.extend({
   threadId: idSchema,
   readAt: instantSchema,
 });
-export type ThreadRead = z.infer<typeof threadReadSchema>;

@@ -33,7 +33,7 @@ export const checkInStatusSchema = z.enum([
 export type CheckInStatus = z.infer<typeof checkInStatusSchema>;
 
 /** A change after the student's own taps, which the check-in's fields already describe. */
-export const checkInEventSchema = z.object({
+const checkInEventSchema = z.object({
   type: z.enum([
     'auto_closed',
     'recorded',

@@ -8,7 +8,7 @@ export type Role = z.infer<typeof roleSchema>;
 export const ALL_ROLES: readonly Role[] = roleSchema.options;
 export const EDUCATOR_ROLES: readonly Role[] = ['evaluator', 'coordinator'];
 
-export const cohortMembershipSchema = z.object({
+const cohortMembershipSchema = z.object({
   cohortId: idSchema,
   startDate: dateSchema,
   /** Inclusive. Null while the membership is current. */

@@ -35,7 +35,7 @@ export const timeZoneSchema = z.string().max(64).refine(isValidTimeZone, 'Choose
 const labelSchema = createRequiredTextSchema(TEXT_LIMITS.name, 'Enter a name');
 
 /** The discipline's own words, singular and lower case, such as "preceptor". */
-export const programTermsSchema = z.object({
+const programTermsSchema = z.object({
   evaluator: labelSchema,
   rotation: labelSchema,
   patient: labelSchema,

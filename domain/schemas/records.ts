@@ -15,7 +15,7 @@ import { ageGroupSchema } from './program';
 export const settingSchema = z.enum(['clinical', 'lab', 'simulation'], 'Choose a setting');
 export type Setting = z.infer<typeof settingSchema>;
 
-export const MAX_LINKED_SKILLS = 20;
+const MAX_LINKED_SKILLS = 20;
 
 const notesSchema = createTextSchema(TEXT_LIMITS.notes);
 

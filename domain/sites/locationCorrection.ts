@@ -4,7 +4,7 @@ import { findTimeZone } from '../program/timeZones';
 /** Almost every place is within this distance of its time zone's principal city. */
 const MAX_PLAUSIBLE_DISTANCE_M = 3_000_000;
 
-export interface LocationCorrection {
+interface LocationCorrection {
   cause: 'swapped' | 'wrong_sign';
   coordinates: Coordinates;
 }

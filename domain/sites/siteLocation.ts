@@ -16,9 +16,9 @@ export const LOCATION_PROBLEM_TEXTS = {
   lng_out_of_range: 'The longitude must be from -180 to 180',
   zero: '0, 0 is in the Atlantic Ocean. Enter the site’s own coordinates.',
 } as const;
-export type LocationProblem = keyof typeof LOCATION_PROBLEM_TEXTS;
+type LocationProblem = keyof typeof LOCATION_PROBLEM_TEXTS;
 
-export type ParsedLocation =
+type ParsedLocation =
   { coordinates: Coordinates; problem: null } | { coordinates: null; problem: LocationProblem };
 
 function findRangeProblem({ lat, lng }: Coordinates): LocationProblem | null {

@@ -19,7 +19,7 @@ export interface WalletSummary {
 }
 
 /** A type that the student typed matches the program's, whatever its letter case. */
-export function isSameType(left: string, right: string): boolean {
+function isSameType(left: string, right: string): boolean {
   return normalizeForSearch(left) === normalizeForSearch(right);
 }
 
@@ -28,7 +28,7 @@ function expiresAfter(left: Credential, right: Credential): boolean {
 }
 
 /** Leaves out each credential for which the wallet has one of the same type that expires later. */
-export function listEffectiveCredentials<T extends Credential>(credentials: readonly T[]): T[] {
+function listEffectiveCredentials<T extends Credential>(credentials: readonly T[]): T[] {
   return credentials.filter(
     (credential) =>
       !credentials.some(
@@ -62,8 +62,8 @@ export function countWalletProblems(
   credentials: readonly Credential[],
   today: string,
 ): number {
-  const lapsing = listEffectiveCredentials(credentials).filter(
+  const expiringCredentials = listEffectiveCredentials(credentials).filter(
     ({ expiresOn }) => getExpiryStatus(expiresOn, today) !== 'current',
   );
-  return counts.missing + lapsing.length;
+  return counts.missing + expiringCredentials.length;
 }

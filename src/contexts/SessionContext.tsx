@@ -17,7 +17,7 @@ import { createRequiredContext } from './createRequiredContext';
 import { useDevice } from './DeviceContext';
 
 /** State that lasts from one account's sign-in to its sign-out. */
-export interface Session {
+interface Session {
   account: Account;
   cache: LiveCache;
   syncQueue: SyncQueue;
@@ -44,17 +44,17 @@ async function loadSession(account: Account, device: DeviceServices): Promise<Se
 
 /** Syncs on launch, reconnect and foreground. Returns the function that ends the session. */
 function startSession({ cache, syncQueue }: Session, { network }: DeviceServices): () => void {
-  function synchronize(): void {
+  function synchronizeSession(): void {
     if (!network.isConnected()) return void disconnectFirestore();
     void reconnectFirestore();
     cache.retryFailedListeners();
     void syncQueue.flush();
   }
-  synchronize();
+  synchronizeSession();
   void syncQueue.start();
-  const unsubscribeFromNetwork = network.subscribe(synchronize);
+  const unsubscribeFromNetwork = network.subscribe(synchronizeSession);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') synchronize();
+    if (state === 'active') synchronizeSession();
   });
   return () => {
     unsubscribeFromNetwork();

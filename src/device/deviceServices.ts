@@ -15,7 +15,7 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { NotificationScheduler } from './NotificationScheduler';
 
 /** The website serves educators only, and stores no records in the browser. */
-export type Surface = 'phone' | 'website';
+type Surface = 'phone' | 'website';
 
 export interface DeviceServices {
   surface: Surface;

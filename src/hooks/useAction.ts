@@ -19,7 +19,7 @@ export function useAction<Arguments extends unknown[]>(
   const isRunningRef = useRef(false);
   const [state, setState] = useState({ isPending: false, errorText: null as string | null });
 
-  async function run(...args: Arguments): Promise<boolean> {
+  async function runAction(...args: Arguments): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
     setState({ isPending: true, errorText: null });
@@ -36,5 +36,5 @@ export function useAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, ...state };
+  return { run: runAction, ...state };
 }

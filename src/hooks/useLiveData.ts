@@ -11,7 +11,7 @@ import { subscribeToDocument, subscribeToQuery } from '@/services/firestoreReads
 
 import { type Loadable, mapLoadable } from './loadable';
 
-export interface LiveOptions {
+interface LiveOptions {
   /** Stores the result on the phone, so that it opens with no network. */
   isAvailableOffline?: boolean;
   /**

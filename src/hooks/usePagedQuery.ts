@@ -8,7 +8,7 @@ import { useLiveQuery } from './useLiveData';
 
 const DEFAULT_PAGE_SIZE = 30;
 
-export interface PagedResult<T> extends Loadable<T[]> {
+interface PagedResult<T> extends Loadable<T[]> {
   hasMore: boolean;
   loadMore: () => void;
 }

@@ -11,7 +11,7 @@ export interface PermissionSource<Permission> {
 }
 
 interface PermissionState<Permission> {
-  /** Undefined until the system has answered. */
+  /** Undefined until the system has responded. */
   permission: Permission | undefined;
   /** Shows the system's prompt, if it still can. */
   requestPermission: () => Promise<void>;

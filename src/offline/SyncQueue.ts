@@ -17,7 +17,7 @@ const UNREADABLE_ENTRY_REFUSAL = {
   text: 'This version of Wardmark can’t send this entry. Update the app and try again.',
 };
 
-export interface SyncQueueOptions {
+interface SyncQueueOptions {
   userId: string;
   storage: SyncStorage;
   operations: readonly SyncOperation[];

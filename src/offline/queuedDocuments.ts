@@ -16,7 +16,7 @@ export interface QueuedChanges<T extends QueuedDocument, Payload> {
   remove?: Pick<SyncOperation, 'kind'>;
 }
 
-export interface SyncState<Payload> {
+interface SyncState<Payload> {
   status: SyncEntry['status'];
   refusalText: string | null;
   /** The payload of the unsent save that the item shows, for files that are only on the device. */

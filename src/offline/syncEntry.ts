@@ -22,7 +22,7 @@ export type SyncEntry<Payload = unknown> = Omit<z.infer<typeof syncEntrySchema>,
   payload: Payload;
 };
 
-export interface SendContext {
+interface SendContext {
   entryId: string;
   device: DeviceServices;
 }

@@ -1,6 +1,6 @@
 import { getRefusalText, RefusalError } from '@domain/refusals/refusal';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The request may or may not have reached the server. Repeating it can succeed. */
 export class NetworkError extends Error {

@@ -8,7 +8,7 @@ import type { DateRange } from '@domain/time/dates';
 import { commitWrites } from './firestoreWrites';
 import { buildProgramQuery } from './queries';
 
-export type LecturePeriod = 'upcoming' | 'past';
+type LecturePeriod = 'upcoming' | 'past';
 
 export function buildCancelledLecturesQuery(user: User, cohortId: string): QuerySpec<'lectures'> {
   return buildProgramQuery(user, 'lectures', {

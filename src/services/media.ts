@@ -11,7 +11,7 @@ import { callFunction } from './functions';
 const UPLOAD_TIMEOUT_MS = 60_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-export interface UploadRequest {
+interface UploadRequest {
   path: string;
   contentBase64: string;
   threadId?: string;

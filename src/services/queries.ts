@@ -6,7 +6,7 @@ import type { User } from '@domain/schemas/members';
 
 type ProgramCollection = Exclude<CollectionName, 'rateLimits'>;
 
-export type StudentCollection =
+type StudentCollection =
   | 'activities'
   | 'attempts'
   | 'checkins'

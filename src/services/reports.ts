@@ -12,7 +12,7 @@ import { splitIntoChunks } from '@domain/data/query';
 
 import { callFunction } from './functions';
 
-export type ExportRequest = z.input<typeof exportReportCallable.request>;
+type ExportRequest = z.input<typeof exportReportCallable.request>;
 
 export function exportReport(request: ExportRequest): Promise<ReportFile> {
   return callFunction(exportReportCallable, request, LONG_CALL_TIMEOUT_MS);

@@ -1,6 +1,6 @@
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'info' | 'accent' | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons. Keeps 4.5:1 contrast on `tint`, `card` and `background`. */
   text: string;
   tint: string;

@@ -16,7 +16,7 @@ import { writeCheckIn } from '../core/summarizedWrites';
  * ranges, and a class that checks in at once would contend for them.
  */
 
-export interface CheckInLock {
+interface CheckInLock {
   /** The student's latest open check-in. It may have been closed since. */
   openCheckInId: string | null;
 }

@@ -8,14 +8,14 @@ import { requireMember } from './authorization';
 import type { Database } from './database';
 
 /** A signed-in Firebase Authentication user, who may have no program yet. */
-export interface Account {
+interface Account {
   id: string;
   email: string;
   /** When the user last entered their password. */
   authenticatedAt: number;
 }
 
-export interface RequestContext {
+interface RequestContext {
   database: Database;
   account: Account | null;
   now: number;

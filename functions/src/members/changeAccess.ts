@@ -14,12 +14,12 @@ const MAX_WRITES_PER_TRANSACTION = 450;
 
 type Write = (writer: Writer) => void;
 
-export interface ProgramState extends AccessState {
+interface ProgramState extends AccessState {
   program: Program;
 }
 
 /** The documents as they must be afterward. */
-export interface AccessChange {
+interface AccessChange {
   users?: User[];
   rotations?: Rotation[];
   invites?: Pick<Invite, 'id' | 'rotationIds'>[];

@@ -27,9 +27,9 @@ const attemptPayloadSchema = z.object({
 });
 
 export type DeletePayload = z.infer<typeof deletePayloadSchema>;
-export type ActivityPayload = Omit<Activity, 'mutationId'>;
-export type AttemptPayload = z.infer<typeof attemptPayloadSchema>;
-export type SbarPayload = Omit<Sbar, 'mutationId'>;
+type ActivityPayload = Omit<Activity, 'mutationId'>;
+type AttemptPayload = z.infer<typeof attemptPayloadSchema>;
+type SbarPayload = Omit<Sbar, 'mutationId'>;
 
 const saveActivityOperation = defineSyncOperation({
   kind: 'saveActivity',

@@ -2,7 +2,7 @@ import { isPresent } from '@domain/attendance/roster';
 import { countOnSite, type ShiftRoster } from '@domain/attendance/rotationDay';
 import { formatCount } from '@domain/text';
 
-export interface DayOverview {
+interface DayOverview {
   count: number;
   totalCount: number;
   headline: string;

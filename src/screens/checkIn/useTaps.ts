@@ -27,7 +27,7 @@ const DOUBLE_TAP_MS = 400;
 const EXPLAINED_POSITION_MAX_AGE_MS = 60_000;
 
 /** `needs_input`: the student must change a setting or give a reason. */
-export type CheckInOutcome = 'queued' | 'needs_input' | 'ignored';
+type CheckInOutcome = 'queued' | 'needs_input' | 'ignored';
 
 /** Both functions reject with the RefusalError that the server would give. */
 export interface Taps {

@@ -4,7 +4,7 @@ import { capitalizeFirst, getPlural } from '@domain/text';
 
 import type { IconName } from '@/components/Icon';
 
-export interface StepContent {
+interface StepContent {
   icon: IconName;
   title: string;
   summary: string;

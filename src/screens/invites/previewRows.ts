@@ -15,7 +15,7 @@ const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
 };
 
 export type PreviewGroup = 'new' | 'known' | 'skipped';
-export type PreviewRow = RowProps & { id: string };
+type PreviewRow = RowProps & { id: string };
 
 export function groupPreviewRows(preview: RosterPreview): Record<PreviewGroup, PreviewRow[]> {
   const groups: Record<PreviewGroup, PreviewRow[]> = { new: [], known: [], skipped: [] };

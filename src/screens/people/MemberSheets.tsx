@@ -27,7 +27,7 @@ import { RoleFields } from '../invites/RoleFields';
 
 type Change = Omit<z.input<typeof updateMemberCallable.request>, 'userId'>;
 
-export interface MemberSheetProps {
+interface MemberSheetProps {
   member: User;
   cohorts: Cohort[];
   onClose: () => void;

@@ -14,7 +14,7 @@ const PROBLEM_TONES = [
   ['missing', 'neutral'],
 ] as const;
 
-export interface CredentialBadge extends BadgeProps {
+interface CredentialBadge extends BadgeProps {
   /** 0 is the most urgent. */
   rank: number;
 }

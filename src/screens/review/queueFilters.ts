@@ -2,7 +2,7 @@ import type { QueueItem } from '@domain/review/queue';
 
 import type { Option } from '@/components/Chip';
 
-export const ALL_ITEMS_FILTER = 'all';
+const ALL_ITEMS_FILTER = 'all';
 
 const FILTER_LABELS: Record<QueueItem['type'], string> = {
   checkin: 'Flagged',

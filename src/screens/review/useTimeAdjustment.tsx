@@ -45,7 +45,7 @@ export function useTimeAdjustment(session: SessionPeriod, times: AttendanceTimes
     },
   });
 
-  async function submit(): ReturnType<TimeAdjustment['submit']> {
+  async function submitTimes(): ReturnType<TimeAdjustment['submit']> {
     if (!isOpen) return {};
     let adjustedTimes: AdjustedTimes | undefined;
     await handleSubmit(({ inTime, outTime, reason }) => {
@@ -75,5 +75,5 @@ export function useTimeAdjustment(session: SessionPeriod, times: AttendanceTimes
       onPress={() => setIsRequested(true)}
     />
   );
-  return { fields, isDirty: isOpen && formState.isDirty, submit };
+  return { fields, isDirty: isOpen && formState.isDirty, submit: submitTimes };
 }

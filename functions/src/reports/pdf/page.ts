@@ -9,7 +9,7 @@ import { getLocalDate } from '@domain/time/zonedTime';
 import { buildTable } from './table';
 import { COLORS, CONTENT_WIDTH, PAGE_MARGIN } from './theme';
 
-export interface DocumentHeading {
+interface DocumentHeading {
   program: Program;
   title: string;
   /** The cohort or the student. Each page's footer repeats it. */
