@@ -1,9 +1,16 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's useColorScheme subscribes again on every render, and can miss a change. */
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
 }
 
 export function useColors(): Colors {

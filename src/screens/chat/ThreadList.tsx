@@ -99,7 +99,7 @@ export function ThreadList(props: ThreadListProps): ReactElement {
           <EmptyState
             icon="chatbubbles"
             title="No one to message yet"
-            message={`Your ${otherRole} will appear here once your coordinator assigns your ${program.terms.rotation}.`}
+            message={`Your ${otherRole} will appear here once your ${program.terms.rotation} is assigned.`}
           />
         )
       }

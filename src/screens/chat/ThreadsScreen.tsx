@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { listContactIds } from '@domain/chat/threads';
+
 import { EmptyState } from '@/components/EmptyState';
 import { SearchInput } from '@/components/form/Input';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SplitView } from '@/components/SplitView';
+import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables } from '@/hooks/loadable';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
@@ -18,6 +21,7 @@ const MIN_CONTACTS_FOR_SEARCH = 6;
 
 export function ThreadsScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { user } = useMember();
   const isWide = useIsWide();
   const [{ userId }, setParams] = useRouteParams<'Threads'>();
   const [searchText, setSearchText] = useState('');
@@ -32,7 +36,7 @@ export function ThreadsScreen(): ReactElement {
             searchText={searchText}
             selectedUserId={isWide ? userId : undefined}
             header={
-              data.contacts.length >= MIN_CONTACTS_FOR_SEARCH && (
+              listContactIds(user).length >= MIN_CONTACTS_FOR_SEARCH && (
                 <SearchInput label="Search people" value={searchText} onChange={setSearchText} />
               )
             }
