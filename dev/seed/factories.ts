@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { calculateElapsedMin } from '@domain/attendance/expiry';
+import { buildOpenCheckIn } from '@domain/checkIn/record';
 import type { Session } from '@domain/schedule/sessions';
 import type { Lecture } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';
@@ -180,41 +182,17 @@ export function buildCheckIn(
   const hasCheckOut = status !== 'open' && status !== 'auto_closed';
   const { outAt = hasCheckOut ? session.endsAt : null } = fields;
   return {
-    ...buildStudentFields(student),
-    kind: session.kind,
-    rotationId: session.rotationId,
-    lectureId: session.lectureId,
-    sessionId: session.id,
-    sessionName: session.name,
-    cohortId: session.cohortId,
-    siteId: site.id,
-    siteName: site.name,
-    siteType: site.type,
-    radiusM: site.radiusM,
-    timeZone: session.timeZone,
-    date: session.date,
-    scheduledStartAt: session.startsAt,
-    scheduledEndAt: session.endsAt,
-    isExtraDay: session.state !== 'scheduled',
-    inAt,
+    ...buildOpenCheckIn({ id: createRandomId(), student, session, site, inAt, receivedAt: inAt }),
     outAt,
-    closesAt: session.endsAt + (session.kind === 'lecture' ? 0 : 8 * HOUR_MS),
-    receivedAt: inAt,
     outReceivedAt: outAt,
     inLat: site.lat,
     inLng: site.lng,
     accuracyM: 20,
     distanceM: 30,
     outDistanceM: outAt === null ? null : 30,
-    flags,
     flagged: flags.length > 0,
-    flagReason: null,
-    durationMin: outAt === null ? null : Math.floor((outAt - inAt) / 60_000),
+    durationMin: outAt === null ? null : calculateElapsedMin(inAt, outAt),
     status,
-    recordedBy: null,
-    decidedBy: null,
-    decidedAt: null,
-    history: [],
     ...fields,
   };
 }

@@ -27,7 +27,7 @@ export function getTextColor(colors: Colors, color: TextColor): string {
   return isTone(color) ? colors.tones[color].text : colors[color];
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   weight?: keyof typeof FONTS;

@@ -22,7 +22,7 @@ export type TabParams = {
   You: undefined;
 };
 
-export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> };
+type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> };
 
 export type AppNavigation = NativeStackNavigationProp<RootParams>;
 

@@ -23,7 +23,7 @@ export type NavigationIcon<Name = IconName> = Name extends `${infer Filled}-outl
   ? Filled & IconName
   : never;
 
-export interface TabRoute {
+interface TabRoute {
   name: keyof TabParams;
   icon: NavigationIcon;
   component: ComponentType;

@@ -47,8 +47,7 @@ export async function updateSettings(page: Page, changes: Partial<Settings>) {
 /** Loads a URL in a page that is signed in, and waits for the screen's frame. */
 export async function openPath(page: Page, path: string) {
   await page.goto(`/${path}`);
-  await page.getByRole('main').getByRole('button').first().waitFor();
-  await getText(page, 'Opening your program').waitFor({ state: 'hidden' });
+  await page.getByRole('main').filter({ hasNotText: 'Opening your program' }).waitFor();
 }
 
 export function setClock(page: Page, instant: number) {

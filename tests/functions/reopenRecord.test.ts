@@ -21,7 +21,7 @@ beforeEach(async () => {
   testProgram = await createTestProgram(database);
 });
 
-function reopen(targetType: ReopenableType, targetId: string) {
+function reopenTarget(targetType: ReopenableType, targetId: string) {
   const options = { database, caller: testProgram.coordinator, now: NOW };
   return callHandler(reopenRecordHandler, options, {
     targetType,
@@ -41,7 +41,7 @@ async function saveVerifiedAttempt() {
 test('returns an attempt to the queue and recounts its skill', async () => {
   await saveVerifiedAttempt();
   const attempt = await saveVerifiedAttempt();
-  await reopen('attempt', attempt.id);
+  await reopenTarget('attempt', attempt.id);
   expect(await database.get('attempts', attempt.id)).toMatchObject({ status: 'submitted' });
   expect(await getStudentSkill(testProgram)).toMatchObject({
     verifiedCount: 1,
@@ -50,7 +50,7 @@ test('returns an attempt to the queue and recounts its skill', async () => {
 });
 
 test('marks the evaluation and its summary entry as reopened', async () => {
-  await reopen('attempt', (await saveVerifiedAttempt()).id);
+  await reopenTarget('attempt', (await saveVerifiedAttempt()).id);
   expect(await listProgramDocuments(testProgram, 'evaluations')).toMatchObject([
     { reopened: true },
   ]);
@@ -60,7 +60,7 @@ test('marks the evaluation and its summary entry as reopened', async () => {
 });
 
 test('appends the reason to the audit log', async () => {
-  await reopen('attempt', (await saveVerifiedAttempt()).id);
+  await reopenTarget('attempt', (await saveVerifiedAttempt()).id);
   expect(await listProgramDocuments(testProgram, 'auditEvents')).toContainEqual(
     expect.objectContaining({
       type: 'reopening',
@@ -71,7 +71,7 @@ test('appends the reason to the audit log', async () => {
 
 test('counts an attempt once when it is verified again', async () => {
   const attempt = await saveVerifiedAttempt();
-  await reopen('attempt', attempt.id);
+  await reopenTarget('attempt', attempt.id);
   await submitAs(testProgram.evaluator, buildDecision('attempt', attempt, { rating: 3 }));
   expect(await getStudentSkill(testProgram)).toMatchObject({ verifiedCount: 1 });
 });
@@ -79,14 +79,14 @@ test('counts an attempt once when it is verified again', async () => {
 test('returns a reviewed SBAR to the queue', async () => {
   const sbar = buildSbar(testProgram.student, { status: 'reviewed' });
   await saveDocuments(database, 'sbar', sbar);
-  await reopen('sbar', sbar.id);
+  await reopenTarget('sbar', sbar.id);
   expect(await database.get('sbar', sbar.id)).toMatchObject({ status: 'submitted' });
 });
 
 test('stops a check-in from counting, and records why', async () => {
   const checkIn = buildShift(testProgram, '2027-03-09', { status: 'verified' });
   await saveCheckIns(database, checkIn);
-  await reopen('checkin', checkIn.id);
+  await reopenTarget('checkin', checkIn.id);
   expect(await database.get('checkins', checkIn.id)).toMatchObject({
     decidedBy: null,
     history: [{ type: 'reopened', note: 'Wrong student' }],
@@ -98,7 +98,7 @@ test('marks the approval of a check-in’s correction as reopened', async () => 
   const checkIn = buildShift(testProgram, '2027-03-09', { status: 'auto_closed' });
   const correction = await saveCorrectedCheckIn(database, checkIn);
   await submitAs(testProgram.evaluator, buildDecision('correction', correction));
-  await reopen('checkin', checkIn.id);
+  await reopenTarget('checkin', checkIn.id);
   expect(await listProgramDocuments(testProgram, 'evaluations')).toMatchObject([
     { reopened: true },
   ]);
@@ -140,7 +140,7 @@ describe('refusals', () => {
 
   test('refuses a record that is not verified', async () => {
     const input = await buildInput();
-    await reopen('attempt', input.targetId);
+    await reopenTarget('attempt', input.targetId);
     await expectRefusal(
       'record_not_verified',
       reopenRecordHandler,

@@ -87,7 +87,7 @@ function createActions(fixture: Fixture, student: User, date: string, variant: n
     );
   }
 
-  async function decide(decision: 'verify' | 'return') {
+  async function submitDecision(decision: 'verify' | 'return') {
     const evaluations = [...TARGETS, ['correction', 'corrections'] as const].flatMap(
       ([targetType, collection]) =>
         findByStatus(collection, ['closed', 'submitted']).map(({ id: targetId }) => ({
@@ -121,8 +121,8 @@ function createActions(fixture: Fixture, student: User, date: string, variant: n
         buildActivity(student, { siteId: setup.site.id, skillIds: [skillId], date }),
       );
     },
-    verifyRecords: () => decide('verify'),
-    returnRecords: () => decide('return'),
+    verifyRecords: () => submitDecision('verify'),
+    returnRecords: () => submitDecision('return'),
     async requestCorrection() {
       const candidates = findByStatus('checkins', ['closed', 'auto_closed', 'rejected']);
       const target = pick(candidates.filter(({ studentId }) => studentId === student.id));

@@ -8,7 +8,7 @@ import { createStylesHook } from '@/theme/useTheme';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
 
-export interface FieldLabels {
+interface FieldLabels {
   label: string;
   hint?: string;
   isOptional?: boolean;

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useInputStyles } from './FieldFrame';
 
-export interface SelectProps {
+interface SelectProps {
   label: string;
   options: readonly Option[];
   value: string | null;

@@ -9,7 +9,7 @@ interface Point {
   y: number;
 }
 
-export interface ZoomController {
+interface ZoomController {
   gesture: ComposedGesture;
   scale: Animated.Value;
   offset: Animated.ValueXY;
