@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RefusalError } from '@domain/refusals/refusal';
+
 import type { Loadable } from '@/hooks/loadable';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { getErrorText } from '@/services/errors';
@@ -15,6 +17,11 @@ interface LoadedProps<T> {
   /** Adds the screen's gutter around the fallback states, inside `<Screen scroll={false}>`. */
   padded?: boolean;
   children: (data: T) => ReactNode;
+}
+
+function getLoadErrorText(error: unknown): string {
+  const isDenied = error instanceof RefusalError && error.reason === 'permission_denied';
+  return isDenied ? 'You may no longer have access to it.' : getErrorText(error);
 }
 
 function Fallback({ loadable, skeleton }: Omit<LoadedProps<unknown>, 'children'>): ReactElement {
@@ -35,7 +42,7 @@ function Fallback({ loadable, skeleton }: Omit<LoadedProps<unknown>, 'children'>
       icon="alert-circle"
       tone="danger"
       title="This didn’t load"
-      message={getErrorText(loadable.error)}
+      message={getLoadErrorText(loadable.error)}
       action={{ label: 'Try again', icon: 'refresh', onPress: loadable.retry }}
     />
   );

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
@@ -13,6 +13,9 @@ import { IconTile } from './IconTile';
 import { Divider, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** On a small phone or with large text, a badge beside the title would leave it too little room. */
+const MIN_WIDTH_FOR_SIDE_BADGE = 350;
 
 export interface RowProps {
   title: string;
@@ -41,6 +44,8 @@ function RowContent(props: RowProps): ReactElement {
   const { title, subtitle, icon, avatarName, badge, trailing, isChecked } = props;
   const isCheckbox = isChecked !== undefined;
   const hasChevron = props.onPress && !badge && !trailing && !props.action && !isCheckbox;
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeBelow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE;
   return (
     <>
       {isCheckbox && (
@@ -60,8 +65,13 @@ function RowContent(props: RowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {badge && isBadgeBelow && (
+          <View style={{ marginTop: SPACING.xs }}>
+            <Badge {...badge} />
+          </View>
+        )}
       </Stack>
-      {badge && (
+      {badge && !isBadgeBelow && (
         <View style={{ maxWidth: '38%' }}>
           <Badge {...badge} />
         </View>

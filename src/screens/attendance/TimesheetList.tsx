@@ -105,9 +105,12 @@ export function TimesheetList(props: TimesheetListProps): ReactElement {
       header={
         <>
           {header}
-          <Loaded loadable={hours} skeleton={<Skeleton rowCount={3} />}>
-            {(totals) => <HoursCard hours={totals} />}
-          </Loaded>
+          {/* With neither loaded, the list below shows the one loading or error state. */}
+          {(hours.data ?? sources.data) && (
+            <Loaded loadable={hours} skeleton={<Skeleton rowCount={3} />}>
+              {(totals) => <HoursCard hours={totals} />}
+            </Loaded>
+          )}
           <UnattachedCorrections studentId={studentId} />
           <PeriodStepper
             {...stepperProps}
