@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Role } from '@domain/schemas/members';
 import { formatCount } from '@domain/text';
 
 import type { BadgeProps } from '@/components/Badge';
@@ -55,12 +56,13 @@ function SyncRow(): ReactElement {
   );
 }
 
-export function DeviceRows({ isStudent }: { isStudent: boolean }): ReactElement {
+export function DeviceRows({ role }: { role: Role }): ReactElement {
   const { location, notifications, surface } = useDevice();
-  const isPhone = surface === 'phone';
+  const isStudent = role === 'student';
+  const usesLocation = surface === 'phone' && role !== 'evaluator';
   return (
     <RowGroup>
-      {isPhone && (
+      {usesLocation && (
         <PermissionRow
           source={location}
           icon="location"

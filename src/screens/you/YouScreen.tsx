@@ -51,7 +51,7 @@ export function YouScreen(): ReactElement {
         />
       </RowGroup>
       <SectionHeader title="This device" />
-      <DeviceRows isStudent={user.role === 'student'} />
+      <DeviceRows role={user.role} />
       <SectionHeader title="Account" />
       <RowGroup>
         <Row icon="person" title="Change name" onPress={() => setOpenSheet('name')} />
