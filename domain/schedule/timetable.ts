@@ -13,24 +13,36 @@ export interface ScheduleSetup {
   lectures: readonly Lecture[];
 }
 
-/** The sessions of a date range, computed once and then filtered for each student. */
+interface RotationSessions {
+  rotation: Rotation;
+  sessions: Session[];
+}
+
+/** The sessions of a date range, computed once and then looked up for each student. */
 interface Timetable {
-  rotations: { rotation: Rotation; sessions: Session[] }[];
+  wholeCohortRotations: RotationSessions[];
+  rotationsByStudentId: Map<string, RotationSessions[]>;
   lectureSessions: Session[];
+}
+
+function indexByPlacedStudent(rotations: RotationSessions[]): Timetable['rotationsByStudentId'] {
+  const index: Timetable['rotationsByStudentId'] = new Map();
+  for (const item of rotations) {
+    const studentIds = new Set(item.rotation.placements?.map(({ studentId }) => studentId));
+    studentIds.forEach((id) => index.set(id, [...(index.get(id) ?? []), item]));
+  }
+  return index;
 }
 
 export function buildTimetable(setup: ScheduleSetup, range: DateRange): Timetable {
   const sitesById = indexById(setup.sites);
+  const rotations = setup.rotations.map((rotation) => ({
+    rotation,
+    sessions: listRotationSessions(rotation, range, sitesById.get(rotation.siteId), setup.program),
+  }));
   return {
-    rotations: setup.rotations.map((rotation) => ({
-      rotation,
-      sessions: listRotationSessions(
-        rotation,
-        range,
-        sitesById.get(rotation.siteId),
-        setup.program,
-      ),
-    })),
+    wholeCohortRotations: rotations.filter(({ rotation }) => rotation.placements === null),
+    rotationsByStudentId: indexByPlacedStudent(rotations),
     lectureSessions: setup.lectures
       .map((lecture) => getLectureSession(lecture, sitesById.get(lecture.siteId), setup.program))
       .filter((session) => isWithinRange(session.date, range)),
@@ -39,9 +51,10 @@ export function buildTimetable(setup: ScheduleSetup, range: DateRange): Timetabl
 
 /** The student's sessions in time order, including cancelled ones and holidays. */
 export function listStudentSessions(timetable: Timetable, student: Enrollment): Session[] {
-  const rotationSessions = timetable.rotations.flatMap(({ rotation, sessions }) => {
+  const placedRotations = timetable.rotationsByStudentId.get(student.id) ?? [];
+  const rotations = [...timetable.wholeCohortRotations, ...placedRotations];
+  const rotationSessions = rotations.flatMap(({ rotation, sessions }) => {
     const ranges = listPlacementRanges(rotation, student);
-    if (ranges.length === 0) return [];
     return sessions.filter((session) => ranges.some((range) => isWithinRange(session.date, range)));
   });
   return [...rotationSessions, ...timetable.lectureSessions]
