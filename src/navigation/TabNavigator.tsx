@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { CountBadge } from '@/components/Badge';
@@ -55,13 +55,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const frame = useScreenFrame();
   const isReleased = useContext(IsReleasedContext);
+  // A link to another screen puts Home beneath it, and Home reads nothing until it is shown.
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
   const hasTabBar = !useHasSidebar();
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
   return (
     <ScreenFrameContext value={{ ...frame, onBack: undefined, hasTabBar }}>
       {/* In a browser, an unselected tab would otherwise stay in the keyboard's tab order. */}
       <View style={{ flex: 1, display: isSelected ? 'flex' : 'none' }}>
-        {isReleased ? null : children}
+        {hasBeenFocused && !isReleased && children}
       </View>
     </ScreenFrameContext>
   );
