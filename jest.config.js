@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ALIASES = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@functions/(.*)$': '<rootDir>/functions/src/$1',
@@ -50,6 +52,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 90_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createNodeProject('node', ['{domain,functions/src,tests/properties}/**/*.test.ts']),
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),

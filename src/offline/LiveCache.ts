@@ -67,7 +67,8 @@ export class LiveCache {
     if (!listener.unsubscribe) this.attach(listener);
     return () => {
       listener.userCount -= 1;
-      if (listener.userCount > 0) return;
+      const isDisposed = this.listeners.get(source.id) !== listener;
+      if (listener.userCount > 0 || isDisposed) return;
       // A named result may already belong to a newer source, which this one must not overwrite.
       if (source.resultName !== source.id) return this.detach(listener);
       listener.detachTimer = setTimeout(() => this.detach(listener), DETACH_DELAY_MS);
