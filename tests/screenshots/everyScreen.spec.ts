@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   createCurrentProgram,
   database,
+  expect,
   type OpenOptions,
   openPath,
   test,
@@ -56,6 +57,7 @@ async function failRequests(page: Page) {
 async function disconnectAfterHome(page: Page) {
   await openPath(page, '');
   await waitUntilLoaded(page);
+  await expect(page.getByText(/^(Loading…|Not loaded yet|–)$/)).toHaveCount(0);
   await updateSettings(page, { isOffline: true });
 }
 
