@@ -45,7 +45,7 @@ function createPhoneProject(platform) {
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     testMatch: ['<rootDir>/{src,dev,tests/phone}/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/cleanup.ts', '<rootDir>/tests/phone/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   };
 }

@@ -31,7 +31,7 @@ test('the screen list has a URL for every route', () => {
 });
 
 test.each(ROLES)(
-  'every screen of a %s loads',
+  'every screen loads for the %s',
   async (role) => {
     const failedScreens = [];
     for (const [name, path] of Object.entries(screenPaths[role])) {

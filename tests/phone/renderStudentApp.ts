@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { buildLecture } from '@dev/seed/factories';
 import { movePositionNorth, type Settings } from '@dev/settings';
@@ -67,8 +67,4 @@ export async function renderStudentApp(scenario: Scenario = {}) {
       await app.updateSettings({});
     },
   };
-}
-
-export async function pressButton(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
 }

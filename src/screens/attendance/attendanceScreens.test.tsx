@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCheckIn } from '@dev/seed/factories';
 import { getRotationSession } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
 import { writeCheckIn } from '@functions/core/summarizedWrites';
+import { pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -31,14 +32,6 @@ async function createRotation() {
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function chooseOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 test('the timesheet shows verified and pending hours apart, and an extra day', async () => {
   const { student, saveCheckIn, openPath } = await createRotation();
   await saveCheckIn('2027-03-08', { status: 'verified' });
@@ -55,7 +48,7 @@ test('the timesheet shows an offline tap as Pending, then Synced', async () => {
   await app.updateSettings({ isOffline: true });
   await pressButton('Check in');
   await screen.findByRole('button', { name: 'Check out' });
-  fireEvent.press(screen.getByText('Logbook'));
+  await fireEventAsync.press(screen.getByText('Logbook'));
   expect(await screen.findByRole('button', { name: /^Tue, Mar 9.*Pending$/ })).toBeVisible();
   await app.updateSettings({ isOffline: false });
   expect(await screen.findByRole('button', { name: /^Tue, Mar 9.*Synced$/ })).toBeVisible();
@@ -67,7 +60,7 @@ test('a correction requested offline is sent on reconnect', async () => {
   const app = await openPath(student, `check-ins/${checkIn.id}`);
   await pressButton('Request a correction');
   await app.updateSettings({ isOffline: true });
-  await chooseOption('Forgot to check out');
+  await pressControl('radio', 'Forgot to check out');
   await pressButton('Send request');
   expect(await screen.findByText(/^Proposed 8:00 AM – 3:30 PM. Pending/)).toBeVisible();
   await app.updateSettings({ isOffline: false });
@@ -87,7 +80,7 @@ test('a refused tap becomes a correction with its time and position', async () =
 
   await pressButton(/couldn’t be saved/);
   await pressButton('Send as a correction');
-  await chooseOption('Phone not working');
+  await pressControl('radio', 'Phone not working');
   await pressButton('Send request');
   await screen.findByText('Correction · Medical-Surgical I');
   await screen.findByText('Synced');
@@ -120,10 +113,10 @@ test('an evaluator cancels the day from Today', async () => {
 test('recording a missed day from the calendar updates the rate', async () => {
   const { evaluator, student, openPath } = await createRotation();
   await openPath(evaluator, `students/${student.id}?section=attendance`);
-  await chooseOption('Mon, Mar 8, Absent');
+  await pressControl('radio', 'Mon, Mar 8, Absent');
   await pressButton(/^Medical-Surgical I.*Absent$/s);
   await pressButton(/^Record attendance/);
-  await chooseOption('Forgot to check in');
+  await pressControl('radio', 'Forgot to check in');
   await pressButton('Save attendance');
   expect(await screen.findByText('100% · 1 of 1 session')).toBeVisible();
 });

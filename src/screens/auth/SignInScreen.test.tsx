@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeAuth } from '@tests/phone/backend';
+import { enterText, pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram } from '@tests/support/testProgram';
@@ -8,9 +9,9 @@ import { createTestProgram } from '@tests/support/testProgram';
 import { TimeoutError } from '@/services/errors';
 
 async function submitCredentials(email: string, password: string) {
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton('Sign in');
 }
 
 test('shows a field error for a malformed email', async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { getInstant, pressButton, renderStudentApp } from '@tests/phone/renderStudentApp';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
+import { getInstant, renderStudentApp } from '@tests/phone/renderStudentApp';
 import { saveDocuments } from '@tests/support/testProgram';
 
 describe('the Check-in screen', () => {
@@ -20,7 +21,7 @@ describe('the Check-in screen', () => {
       lectureTimes: ['09 12:00'],
     });
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Medical-Surgical I' }));
+    await pressControl('radio', 'Medical-Surgical I');
     await screen.findByText('Preceptor · signs off your hours');
     await pressButton('Check in');
 
@@ -32,8 +33,8 @@ describe('the Check-in screen', () => {
 
     await pressButton('Check in');
     await screen.findByText('You are 800 m from the site');
-    await pressButton('Sent to another unit');
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Outpatients');
+    await pressControl('radio', 'Sent to another unit');
+    await enterText('Reason', 'Outpatients');
     await pressButton('Check in with reason');
 
     await app.expectCheckIns([
@@ -45,7 +46,7 @@ describe('the Check-in screen', () => {
   test('requires a description for the reason Other', async () => {
     const app = await renderStudentApp({ path: 'check-in', distanceM: 800 });
 
-    await pressButton('Other');
+    await pressControl('radio', 'Other');
     await pressButton('Check in with reason');
 
     expect(await screen.findByText('Choose a reason, or describe what happened')).toBeOnTheScreen();
@@ -57,7 +58,7 @@ describe('the Check-in screen', () => {
     await pressButton('Check in with reason');
     const errorText = await screen.findByText('Choose a reason, or describe what happened');
 
-    await pressButton('Weak signal');
+    await pressControl('radio', 'Weak signal');
 
     await waitFor(() => expect(errorText).not.toBeOnTheScreen());
   });
@@ -65,7 +66,7 @@ describe('the Check-in screen', () => {
   test('checks in flagged with a reason after a timeout', async () => {
     const app = await renderStudentApp({ path: 'check-in', settings: { location: 'timeout' } });
 
-    await pressButton('Weak signal');
+    await pressControl('radio', 'Weak signal');
     await pressButton('Check in with reason');
 
     await app.expectCheckIns([{ flags: ['no_position'], flagReason: 'Weak signal' }]);
@@ -119,7 +120,7 @@ describe('the Sync screen', () => {
     await app.setTime('09 16:00');
 
     await pressButton('Send as a correction');
-    fireEvent.changeText(await screen.findByLabelText('Reason'), 'My placement was changed');
+    await enterText('Reason', 'My placement was changed');
     await pressButton('Send request');
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();

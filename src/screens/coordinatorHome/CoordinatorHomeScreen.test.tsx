@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProgram, buildSite, buildUser } from '@dev/seed/factories';
+import { pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -25,7 +26,7 @@ test('advances the checklist when a site is added', async () => {
 
 test('opens the review queue while the checklist is unfinished', async () => {
   await renderEmptyProgram();
-  fireEvent.press(await screen.findByRole('button', { name: /^Review queue/ }));
+  await pressButton(/^Review queue/);
   expect(await screen.findByRole('heading', { name: 'Review queue' })).toBeVisible();
 });
 

@@ -1,20 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TIME_ZONES } from '@domain/program/timeZones';
 import { isValidTimeZone } from '@domain/time/zonedTime';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function enterDetails() {
   const database = new InMemoryDatabase();
   const app = await renderApp({ database, user: { id: 'rosa', email: 'rosa@lakeview.example' } });
-  await pressControl(/^Create a program/);
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Rosa Lind');
-  fireEvent.changeText(screen.getByLabelText('Program name'), 'Lakeview');
+  await pressButton(/^Create a program/);
+  await enterText('Your name', 'Rosa Lind');
+  await enterText('Program name', 'Lakeview');
   return { ...app, getProgram: () => database.find({ collection: 'programs', where: [] })[0] };
 }
 
@@ -24,15 +21,15 @@ test('lists only time zones that the phone’s Intl polyfill knows', () => {
 
 test('creates a blank program with the chosen time zone, discipline and track', async () => {
   const { getProgram } = await enterDetails();
-  await pressControl(/^Time zone/);
-  fireEvent.changeText(await screen.findByLabelText('Search'), 'toronto');
-  await pressControl('Eastern Time, Toronto, Canada');
-  await pressControl('Continue');
-  await pressControl('Occupational therapy', 'radio');
-  await pressControl('OT assistant', 'radio');
-  await pressControl('Continue');
-  await pressControl('Start blank', 'radio');
-  await pressControl('Create program');
+  await pressButton(/^Time zone/);
+  await enterText('Search', 'toronto');
+  await pressButton('Eastern Time, Toronto, Canada');
+  await pressButton('Continue');
+  await pressControl('radio', 'Occupational therapy');
+  await pressControl('radio', 'OT assistant');
+  await pressButton('Continue');
+  await pressControl('radio', 'Start blank');
+  await pressButton('Create program');
 
   expect(await screen.findByText('0 of 6')).toBeVisible();
   expect(screen.getByText('Place students with fieldwork educators')).toBeVisible();
@@ -41,27 +38,27 @@ test('creates a blank program with the chosen time zone, discipline and track', 
 
 test('returns to the previous step on Back, and keeps its input', async () => {
   await enterDetails();
-  await pressControl('Continue');
+  await pressButton('Continue');
   await screen.findByText('What do you teach?');
-  await pressControl('Back');
+  await pressButton('Back');
   expect(await screen.findByDisplayValue('Lakeview')).toBeVisible();
 });
 
 test('selects the default track when the discipline changes', async () => {
   await enterDetails();
-  await pressControl('Continue');
-  await pressControl('Practical nursing', 'radio');
-  await pressControl('Dental hygiene and assisting', 'radio');
+  await pressButton('Continue');
+  await pressControl('radio', 'Practical nursing');
+  await pressControl('radio', 'Dental hygiene and assisting');
   expect(await screen.findByRole('radio', { name: 'Dental hygiene' })).toBeChecked();
 });
 
 test('stays on the last step with an error while offline', async () => {
   const { updateSettings, getProgram } = await enterDetails();
-  await pressControl('Continue');
+  await pressButton('Continue');
   await screen.findByText('What do you teach?');
-  await pressControl('Continue');
+  await pressButton('Continue');
   await updateSettings({ isOffline: true });
-  await pressControl('Create program');
+  await pressButton('Create program');
   expect(await screen.findByText(/^No connection/)).toBeVisible();
   expect(getProgram()).toBeUndefined();
 });

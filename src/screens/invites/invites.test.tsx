@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { formatInviteCode } from '@domain/members/inviteCodes';
+import { enterText, pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createAccount, invitePeople } from '@tests/support/invites';
@@ -14,16 +15,12 @@ async function createSetup() {
   return { database, code, ...setup };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('opens Student home after a code is redeemed', async () => {
   const { database, code } = await createSetup();
   await renderApp({ database, user: createAccount() });
   await pressButton(/^I have an invite code/);
-  fireEvent.changeText(await screen.findByLabelText('Invite code'), code.toLowerCase());
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ana Abara');
+  await enterText('Invite code', code.toLowerCase());
+  await enterText('Your name', 'Ana Abara');
   await pressButton('Join program');
   expect(await screen.findByText('No rotation assigned yet')).toBeVisible();
 });
@@ -54,7 +51,7 @@ test('invites only the new people of pasted rows, and only on Confirm', async ()
     database.find({ collection: 'invites', where: [] }).map(({ name }) => name);
   await renderApp({ database, user: coordinator, path: 'roster-import' });
   const rows = 'Zoë Müller\nMaya Reyes\nAna Abara';
-  fireEvent.changeText(await screen.findByLabelText('Or paste rows'), rows);
+  await enterText('Or paste rows', rows);
   await pressButton('Preview');
   await screen.findByText('1 person to invite');
   expect(listNames()).toEqual(['Ana Abara']);

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCheckIn, buildLecture } from '@dev/seed/factories';
 import { getLectureSession } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
 import { writeCheckIn } from '@functions/core/summarizedWrites';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -32,10 +33,6 @@ async function createLecture() {
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('shows how late a student was', async () => {
   const { coordinator, student, saveCheckIn, openRoster } = await createLecture();
   await saveCheckIn(student, { inAt: getInstantAt('16:48') });
@@ -47,8 +44,8 @@ test('records a student during the lecture', async () => {
   const { coordinator, openRoster } = await createLecture();
   await openRoster(coordinator, '17:00');
   await pressButton('Record attendance for a student');
-  fireEvent.press(screen.getAllByRole('button', { name: /^Jon Tran/ }).at(-1));
-  fireEvent.press(await screen.findByRole('radio', { name: 'No signal' }));
+  await fireEventAsync.press(screen.getAllByRole('button', { name: /^Jon Tran/ }).at(-1));
+  await pressControl('radio', 'No signal');
   await pressButton('Save attendance');
   expect(await screen.findByText('1 of 2 present')).toBeVisible();
 });
@@ -57,7 +54,7 @@ test('asks before closing a sheet discards a typed reason', async () => {
   const { coordinator, openRoster } = await createLecture();
   await openRoster(coordinator, '17:00');
   await pressButton('Excuse Jon Tran');
-  fireEvent.changeText(screen.getByLabelText('Reason'), 'Jury duty');
+  await enterText('Reason', 'Jury duty');
   await pressButton('Close');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Jury duty');

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildActivity, buildCheckIn, buildEvaluation, buildSbar } from '@dev/seed/factories';
 import { RefusalError } from '@domain/refusals/refusal';
 import { getRotationSession } from '@domain/schedule/sessions';
 import { backend } from '@tests/phone/backend';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -18,10 +19,6 @@ async function createFixture(options?: Parameters<typeof createTestProgram>[1]) 
     database,
     openPath: (path: string) => renderApp({ database, user: testProgram.student, path, now: NOW }),
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('activity form', () => {
@@ -75,7 +72,7 @@ describe('activity form', () => {
       .mockRejectedValueOnce(new RefusalError('permission_denied', 'Rules denied the write'));
     await pressButton('Save draft');
     await pressButton(/This change wasn’t allowed.*Not saved$/);
-    fireEvent.changeText(await screen.findByLabelText('Notes'), 'Edited');
+    await enterText('Notes', 'Edited');
     await pressButton('Save draft');
     await screen.findByRole('button', { name: /Synced, Draft$/ });
     expect(database.find({ collection: 'activities', where: [] })).toMatchObject([
@@ -89,8 +86,8 @@ test('the Logbook lists a queued form while the server does not respond', async 
   await openPath('');
   await screen.findByRole('tab', { name: 'Logbook' });
   backend.isReachable = () => false;
-  fireEvent.press(screen.getByRole('tab', { name: 'Logbook' }));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Activities' }));
+  await pressControl('tab', 'Logbook');
+  await pressControl('tab', 'Activities');
   await pressButton('Log activity');
   await pressButton('Save draft');
   expect(await screen.findByRole('button', { name: /^Activity, .*Pending$/ })).toBeVisible();
@@ -100,7 +97,7 @@ describe('SBAR form', () => {
   test('restores typing after the app restarts', async () => {
     const { openPath } = await createFixture();
     const { unmount } = await openPath('sbar');
-    fireEvent.changeText(await screen.findByLabelText('Situation'), 'Chest pain');
+    await enterText('Situation', 'Chest pain');
     await screen.findByText('10 / 2,000');
     unmount();
     await openPath('sbar');
@@ -111,7 +108,7 @@ describe('SBAR form', () => {
     const { openPath } = await createFixture();
     await openPath('logbook?section=sbar');
     await pressButton('New SBAR');
-    fireEvent.changeText(await screen.findByLabelText('Situation'), 'Chest pain');
+    await enterText('Situation', 'Chest pain');
     await pressButton('Save draft');
     await pressButton('New SBAR');
     expect(await screen.findByLabelText('Situation')).toHaveDisplayValue('');
@@ -125,7 +122,7 @@ describe('SBAR form', () => {
     await saveDocuments(database, 'evaluations', buildEvaluation(student, evaluator, target));
     await openPath(`sbar?sbarId=${sbar.id}`);
     await screen.findByText('Returned by Dana Okafor');
-    fireEvent.changeText(screen.getByLabelText('Assessment'), 'Edited');
+    await enterText('Assessment', 'Edited');
     await pressButton('Save');
     await waitFor(async () =>
       expect(await database.get('sbar', sbar.id)).toMatchObject({

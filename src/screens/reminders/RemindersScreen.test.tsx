@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { buildCredential } from '@dev/seed/factories';
@@ -10,6 +10,7 @@ import {
   resetNotificationCenter,
   tapNotification,
 } from '@tests/phone/expoNotificationsMock';
+import { pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import {
@@ -72,8 +73,8 @@ function returnToForeground() {
 
 test('a 15-week, five-day reminder fires 75 times across launches and a clock change', async () => {
   const firstLaunch = await launchApp('2027-01-10 18:00');
-  fireEvent.press(await screen.findByRole('button', { name: 'Set a reminder' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Save reminder' }));
+  await pressButton('Set a reminder');
+  await pressButton('Save reminder');
   await waitForPendingCount(60);
   firstLaunch.unmount();
   for (const [localTime, pendingCount] of [
@@ -119,7 +120,7 @@ test('cancels the notifications of a reminder that is turned off', async () => {
   await saveReminder();
   await launchApp('2027-04-22 18:00');
   await waitForPendingCount(1);
-  fireEvent(screen.getByLabelText(/^Remind at 7:30 AM/), 'valueChange', false);
+  await fireEventAsync(screen.getByLabelText(/^Remind at 7:30 AM/), 'valueChange', false);
   await waitForPendingCount(0);
 });
 
@@ -137,7 +138,7 @@ test('shows a blocked reminder with a link, and schedules it on return from Sett
   await saveReminder();
   await launchApp('2027-04-22 18:00');
   expect(await screen.findByText('off – notifications blocked')).toBeVisible();
-  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
   expect(openSettings).toHaveBeenCalled();
 
   notificationCenter.permission = { status: 'granted', granted: true, canAskAgain: true };
@@ -149,7 +150,7 @@ test('shows a blocked reminder with a link, and schedules it on return from Sett
 test('asks for permission when the first reminder is saved', async () => {
   notificationCenter.permission = { status: 'undetermined', granted: false, canAskAgain: true };
   await launchApp('2027-04-22 18:00', 'reminders/edit');
-  fireEvent.press(await screen.findByRole('button', { name: 'Save reminder' }));
+  await pressButton('Save reminder');
   await waitForPendingCount(1);
 });
 

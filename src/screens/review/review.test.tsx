@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { buildAttempt, buildSbar, createRandomId } from '@dev/seed/factories';
 import type { User } from '@domain/schemas/members';
 import { submitEvaluationsHandler } from '@functions/handlers';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { callHandler } from '@tests/support/handlers';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
@@ -38,14 +39,6 @@ function openApp(path = '', user: User = testProgram.evaluator) {
   return renderApp({ database, user, path, now: NOW });
 }
 
-async function pressControl(
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function saveAttempt() {
   const attempt = buildAttempt(testProgram.student, {
     skillId: testProgram.skill.id,
@@ -75,9 +68,9 @@ describe('Evaluate', () => {
     const attempt = await saveAttempt();
     await saveDocuments(database, 'sbar', buildSbar(testProgram.student, { submittedAt: NOW }));
     await openApp();
-    await pressControl(/^IV insertion · attempt 1 of 2/);
-    await pressControl('3 Competent', 'radio');
-    await pressControl('Verify');
+    await pressButton(/^IV insertion · attempt 1 of 2/);
+    await pressControl('radio', '3 Competent');
+    await pressButton('Verify');
     expect(await screen.findByText('Recommendation')).toBeVisible();
     expect(await database.get('attempts', attempt.id)).toMatchObject({ status: 'verified' });
     expect(notificationAsync).toHaveBeenCalledWith('success');
@@ -85,17 +78,17 @@ describe('Evaluate', () => {
 
   test('shows field errors for a return with no rating or comment', async () => {
     await openApp(`evaluate/attempt/${(await saveAttempt()).id}`);
-    await pressControl('Return');
+    await pressButton('Return');
     expect(await screen.findByText('Choose a rating')).toBeVisible();
     expect(screen.getByText('Tell the student why you’re returning this.')).toBeVisible();
   });
 
   test('keeps the comment after a failure', async () => {
     const { updateSettings } = await openApp(`evaluate/attempt/${(await saveAttempt()).id}`);
-    await pressControl('4 Proficient', 'radio');
-    fireEvent.changeText(screen.getByLabelText('Comments'), 'Steady hands.');
+    await pressControl('radio', '4 Proficient');
+    await enterText('Comments', 'Steady hands.');
     await updateSettings({ isOffline: true });
-    await pressControl('Verify');
+    await pressButton('Verify');
     expect(await screen.findByText(/^No connection/)).toBeVisible();
     expect(screen.getByLabelText('Comments')).toHaveDisplayValue('Steady hands.');
   });
@@ -113,9 +106,9 @@ describe('Evaluate', () => {
     const attempt = await saveAttempt();
     await verifyAsCoordinator(attempt.id);
     await openApp(`evaluate/attempt/${attempt.id}`, testProgram.coordinator);
-    await pressControl('Reopen');
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong student');
-    await pressControl('Reopen for review');
+    await pressButton('Reopen');
+    await enterText('Reason', 'Wrong student');
+    await pressButton('Reopen for review');
     expect(await screen.findByRole('button', { name: 'Verify' })).toBeVisible();
   });
 
@@ -126,8 +119,8 @@ describe('Evaluate', () => {
     });
     await saveCheckIns(database, checkIn);
     await openApp(`evaluate/checkin/${checkIn.id}`);
-    await pressControl('Forgot to check out', 'radio');
-    await pressControl('Verify');
+    await pressControl('radio', 'Forgot to check out');
+    await pressButton('Verify');
     expect(await screen.findByRole('alert', { name: 'Choose a time' })).toBeVisible();
   });
 
@@ -135,8 +128,8 @@ describe('Evaluate', () => {
     const checkIn = buildShift(testProgram, '2027-03-08', { status: 'auto_closed' });
     await saveCorrectedCheckIn(database, checkIn);
     await openApp(`evaluate/checkin/${checkIn.id}`);
-    await pressControl('Review the correction');
-    await pressControl('Approve');
+    await pressButton('Review the correction');
+    await pressButton('Approve');
     await waitFor(async () =>
       expect(await database.get('checkins', checkIn.id)).toMatchObject({ status: 'verified' }),
     );
@@ -155,8 +148,8 @@ describe('bulk verification', () => {
       late,
     );
     await openApp();
-    await pressControl('Review and verify');
-    await pressControl('Verify 2 shifts');
+    await pressButton('Review and verify');
+    await pressButton('Verify 2 shifts');
     expect(await screen.findByText('0 of 1 selected · 0.0 h')).toBeVisible();
     expect(screen.getByText('Received 2 h after the tap')).toBeVisible();
   });
@@ -167,7 +160,7 @@ describe('bulk verification', () => {
     const correction = await saveCorrectedCheckIn(database, checkIn);
     await database.runBatch((writer) => writer.delete('corrections', correction.id));
     await openApp('verify');
-    await pressControl('Verify 1 shift');
+    await pressButton('Verify 1 shift');
     expect(
       await screen.findByText(/^Maya Reyes, Mar 9: The student has asked for a correction/),
     ).toBeVisible();
@@ -184,8 +177,8 @@ test('an evaluator with 75 students sees every item and verifies every shift', a
   );
   await openApp();
   expect(await screen.findByText('75 items to review')).toBeVisible();
-  await pressControl('Review and verify');
-  await pressControl('Verify 75 shifts');
+  await pressButton('Review and verify');
+  await pressButton('Verify 75 shifts');
   expect(await screen.findByText('75 shifts verified')).toBeVisible();
 });
 
@@ -194,11 +187,11 @@ describe('with nothing submitted', () => {
     await addStudents(database, testProgram, ['Lena Kim']);
     const { student, skill } = testProgram;
     await openApp(`sign-off?studentId=${student.id}&skillId=${skill.id}`);
-    await pressControl(/^Maya Reyes, Add anyone/);
-    await pressControl('Lena Kim', 'checkbox');
-    await pressControl('Done (2)');
-    await pressControl('3 Competent', 'radio');
-    await pressControl('Sign off');
+    await pressButton(/^Maya Reyes, Add anyone/);
+    await pressControl('checkbox', 'Lena Kim');
+    await pressButton('Done (2)');
+    await pressControl('radio', '3 Competent');
+    await pressButton('Sign off');
     expect(await screen.findByText('Signed off for 2 students')).toBeVisible();
     expect(await database.list({ collection: 'studentSkills', where: [] })).toMatchObject([
       { verifiedCount: 1 },
@@ -208,9 +201,9 @@ describe('with nothing submitted', () => {
 
   test('adds general feedback to the student’s history', async () => {
     await openApp(`students/${testProgram.student.id}?section=history`);
-    await pressControl('Write feedback');
-    fireEvent.changeText(await screen.findByLabelText('Comments'), 'Calm with patients.');
-    await pressControl('Send feedback');
+    await pressButton('Write feedback');
+    await enterText('Comments', 'Calm with patients.');
+    await pressButton('Send feedback');
     expect(await screen.findByText(/“Calm with patients.”/)).toBeVisible();
   });
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, parseLocalTime } from '@tests/support/testProgram';
@@ -11,10 +12,6 @@ async function renderForm(query = '') {
   const now = parseLocalTime('2027-03-09 12:00');
   await renderApp({ database, user: setup.coordinator, path, now });
   return { database, ...setup };
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('says that a change of days applies from the start', async () => {
@@ -31,10 +28,10 @@ test('warns when a copy double-books a student', async () => {
 
 test('saves a copy with only the unplaced students', async () => {
   const { database, otherStudent } = await renderForm('&copyFor=group');
-  await pressControl('button', /^Choose students/);
-  await pressControl('button', 'Select all shown');
-  await pressControl('button', 'Done (1)');
-  await pressControl('button', 'Save and add the next group');
+  await pressButton(/^Choose students/);
+  await pressButton('Select all shown');
+  await pressButton('Done (1)');
+  await pressButton('Save and add the next group');
   await screen.findByDisplayValue('Medical-Surgical I 3');
   expect(database.find({ collection: 'rotations', where: [] })[1]).toMatchObject({
     name: 'Medical-Surgical I 2',
@@ -45,7 +42,7 @@ test('saves a copy with only the unplaced students', async () => {
 test('restores an archived rotation', async () => {
   const { database, rotation } = await renderForm();
   await database.runBatch((writer) => writer.update('rotations', rotation.id, { archived: true }));
-  await pressControl('button', 'Restore rotation');
+  await pressButton('Restore rotation');
   await screen.findByRole('button', { name: 'Archive rotation' });
   expect(await database.get('rotations', rotation.id)).toMatchObject({ archived: false });
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAttempt, buildEvaluation, buildSkill } from '@dev/seed/factories';
 import { getStudentSkillId } from '@domain/schemas/skills';
+import { enterText, pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { createTestProgram, saveDocuments } from '@tests/support/testProgram';
@@ -40,7 +41,7 @@ describe('Skills', () => {
     const { updateSettings } = await openPath('skills');
     await screen.findByText('0 of 1 required');
     await updateSettings({ isOffline: true });
-    fireEvent(screen.getByLabelText(OPT_IN_LABEL), 'valueChange', true);
+    await fireEventAsync(screen.getByLabelText(OPT_IN_LABEL), 'valueChange', true);
     await screen.findByText('0 of 2 required');
     await updateSettings({ isOffline: false });
     const id = getStudentSkillId(student.id, elective.id);
@@ -58,7 +59,7 @@ describe('Skills', () => {
       );
       const optInSwitch = await screen.findByLabelText(OPT_IN_LABEL);
       await updateSettings({ isOffline: true });
-      await act(async () => fireEvent(optInSwitch, 'valueChange', true));
+      await fireEventAsync(optInSwitch, 'valueChange', true);
       await saveDocuments(database, 'skills', { ...elective, archived: true });
       await updateSettings({ isOffline: false });
       expect(await screen.findByText('Your program no longer uses this skill.')).toBeVisible();
@@ -76,8 +77,8 @@ describe('Skills', () => {
 
   test('filters by search text', async () => {
     await (await createFixture()).openPath('skills');
-    fireEvent.press(await screen.findByRole('button', { name: 'Search' }));
-    fireEvent.changeText(screen.getByLabelText('Search skills'), 'blood');
+    await pressButton('Search');
+    await enterText('Search skills', 'blood');
     expect(screen.getByText('Blood transfusion')).toBeVisible();
     expect(screen.queryByText('IV insertion')).toBeNull();
   });
@@ -96,7 +97,7 @@ describe('Feedback', () => {
     await openPath('');
     await screen.findByRole('button', { name: 'Feedback' });
     await act(() => saveDocuments(database, 'evaluations', evaluation));
-    fireEvent.press(await screen.findByRole('button', { name: 'New feedback from Dana Okafor' }));
+    await pressButton('New feedback from Dana Okafor');
     expect(await screen.findByText('Verified and locked')).toBeVisible();
   });
 
@@ -116,7 +117,7 @@ describe('Feedback', () => {
     const { updateSettings } = await openPath('feedback');
     const row = await screen.findByRole('button', { name: /^General feedback.*New$/ });
     await updateSettings({ isOffline: true });
-    fireEvent.press(row);
+    await fireEventAsync.press(row);
     await waitFor(() => expect(screen.queryByText('New')).toBeNull());
     await updateSettings({ isOffline: false });
     await waitFor(async () =>

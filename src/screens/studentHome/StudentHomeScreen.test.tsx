@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { movePositionNorth } from '@dev/settings';
 import { sumBy } from '@domain/data/lists';
+import { pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
-import { pressButton, renderStudentApp } from '@tests/phone/renderStudentApp';
+import { renderStudentApp } from '@tests/phone/renderStudentApp';
 import { createDemoProgram } from '@tests/support/demoProgram';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { parseLocalTime } from '@tests/support/testProgram';
@@ -34,8 +35,10 @@ describe('Home', () => {
     const app = await renderStudentApp();
     const button = await screen.findByLabelText('Check in');
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
 
     await screen.findByText('Synced');
     expect(app.listCheckIns()).toHaveLength(1);
@@ -120,7 +123,7 @@ describe('Home', () => {
     await app.setTime('10 07:30');
 
     await pressButton('Request a correction');
-    await pressButton('Forgot to check out');
+    await pressControl('radio', 'Forgot to check out');
     await pressButton('Send request');
 
     await screen.findByText('Good morning, Maya');

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildAttempt, buildCredential, buildSbar } from '@dev/seed/factories';
+import { pressButton } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { buildShift, saveCheckIns } from '@tests/support/reviewScenario';
@@ -33,7 +34,7 @@ async function createFixture() {
     };
     await createSyncStorage(AsyncStorage, student.id).saveEntry(entry);
     await renderApp({ database, user: student, path: 'sync', now: NOW });
-    fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+    await pressButton('Edit');
   }
 
   return { ...testProgram, database, editRefusedEntry };

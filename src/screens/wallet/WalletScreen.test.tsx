@@ -1,11 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
 import { buildCredential } from '@dev/seed/factories';
 import type { Settings } from '@dev/settings';
 import type { Credential } from '@domain/schemas/wallet';
+import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
+import { createJpeg } from '@tests/support/jpeg';
 import {
   createTestProgram,
   parseLocalTime,
@@ -24,7 +26,7 @@ let fixture: TestProgram;
 beforeEach(async () => {
   database = new InMemoryDatabase();
   fixture = await createTestProgram(database);
-  filePicker.pickImage.mockResolvedValue(writePickedFile('/9j/4AEC', 'image/jpeg'));
+  filePicker.pickImage.mockResolvedValue(writePickedFile(createJpeg(), 'image/jpeg'));
 });
 
 function writePickedFile(contentBase64: string, contentType: string, byteCount = 6) {
@@ -37,10 +39,6 @@ function openWallet(settings: Partial<Settings> = {}) {
   const now = parseLocalTime('2027-03-09 12:00');
   const user = fixture.student;
   return renderApp({ database, user, path: 'wallet', now, settings, device: { filePicker } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function saveCredential(fields: Partial<Credential>) {
@@ -82,8 +80,8 @@ test.each([
   filePicker.pickDocument.mockResolvedValue(writePickedFile(content, 'application/pdf', byteCount));
   await openWallet();
   await pressButton(/^BLS, Required/);
-  fireEvent.changeText(await screen.findByLabelText('Issuer'), 'Red Cross');
-  fireEvent.press(screen.getByRole('tab', { name: 'PDF' }));
+  await enterText('Issuer', 'Red Cross');
+  await pressControl('tab', 'PDF');
   await pressButton('Choose PDF: Document');
   expect(await screen.findByText(message)).toBeVisible();
   expect(screen.getByDisplayValue('Red Cross')).toBeVisible();
