@@ -70,7 +70,7 @@ export function buildRoster(
   });
 }
 
-/** What needs an educator's attention comes first. The order within a status is kept. */
+/** A stable sort by STATUS_ORDER. Any other status comes last. */
 export function sortByAttention(entries: readonly RosterEntry[]): RosterEntry[] {
   return sortBy(entries, getStatusRank);
 }
@@ -89,7 +89,7 @@ function isVerifiableInBulk(checkIn: CheckIn): boolean {
   );
 }
 
-/** The closed check-ins that give an educator no reason to look closer. */
+/** The closed check-ins with no flag, pending correction or bulk warning. */
 export function listVerifiableCheckIns(entries: readonly RosterEntry[]): CheckIn[] {
   return entries
     .flatMap((entry) => entry.checkIns)

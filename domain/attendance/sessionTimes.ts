@@ -1,13 +1,11 @@
 import type { SessionKey } from '../callables/attendance';
-import { getOpensAt } from '../checkIn/sessionRules';
+import { MAX_CLOCK_SKEW_MS } from '../checkIn/flags';
+import { getOpensAt, SHIFT_LEAD_MS } from '../checkIn/sessionRules';
 import { RefusalError } from '../refusals/refusal';
 import type { Session } from '../schedule/sessions';
-import { addDays, countDaysBetween, HOUR_MS, MINUTE_MS } from '../time/dates';
+import { addDays, countDaysBetween } from '../time/dates';
 import { getInstant, getLocalDate } from '../time/zonedTime';
 import { calculateElapsedMin, MAX_DURATION_MIN } from './expiry';
-
-const EARLY_ARRIVAL_MS = 2 * HOUR_MS;
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export type SessionPeriod = Pick<Session, 'date' | 'timeZone' | 'startsAt' | 'endsAt'>;
 
@@ -45,7 +43,7 @@ export function resolveSessionTimes(
   const inDate =
     [date, addDays(date, 1), addDays(date, -1)].find((candidate) => {
       const instant = getInstant(candidate, inTime, timeZone);
-      return startsAt - EARLY_ARRIVAL_MS <= instant && instant <= endsAt;
+      return startsAt - SHIFT_LEAD_MS <= instant && instant <= endsAt;
     }) ?? date;
   const inAt = getInstant(inDate, inTime, timeZone);
   if (outTime === null) return { inAt, outAt: null };
@@ -65,7 +63,7 @@ export function findTimesViolation(
   if (Math.abs(countDaysBetween(date, getLocalDate(inAt, timeZone))) > 1) {
     return 'attendance_times_off_session';
   }
-  return (outAt ?? inAt) > now + CLOCK_TOLERANCE_MS ? 'attendance_times_in_future' : null;
+  return (outAt ?? inAt) > now + MAX_CLOCK_SKEW_MS ? 'attendance_times_in_future' : null;
 }
 
 export function requireValidTimes(

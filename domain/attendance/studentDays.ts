@@ -1,5 +1,5 @@
 import { groupBy, indexById, sortBy, sumBy } from '../data/lists';
-import { getRotationSession, type Session } from '../schedule/sessions';
+import { getRotationSession, getRotationSessionId, type Session } from '../schedule/sessions';
 import type { Enrollment } from '../schedule/placements';
 import { buildTimetable, listStudentSessions, type ScheduleSetup } from '../schedule/timetable';
 import type { CheckInEntry } from '../schemas/summaries';
@@ -75,7 +75,7 @@ function findUnexpectedSession(
   setup: ScheduleSetup,
   lectureSessions: readonly Session[],
 ): Session | undefined {
-  const rotation = setup.rotations.find(({ id }) => sessionId === `${id}_${date}`);
+  const rotation = setup.rotations.find(({ id }) => sessionId === getRotationSessionId(id, date));
   if (!rotation) return lectureSessions.find(({ id }) => id === sessionId);
   const site = setup.sites.find(({ id }) => id === rotation.siteId);
   return getRotationSession(rotation, date, site, setup.program);

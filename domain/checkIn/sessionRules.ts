@@ -7,7 +7,7 @@ import { addDays, HOUR_MS, MINUTE_MS } from '../time/dates';
 import { formatDateTime, formatTime } from '../time/format';
 import { getLocalDate } from '../time/zonedTime';
 
-const SHIFT_LEAD_MS = 2 * HOUR_MS;
+export const SHIFT_LEAD_MS = 2 * HOUR_MS;
 const LECTURE_LEAD_MS = 15 * MINUTE_MS;
 
 export interface RotationContext {

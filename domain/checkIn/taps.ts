@@ -34,17 +34,28 @@ function createMissingReasonRefusal(distanceM: number | null): RefusalError {
       });
 }
 
-export function applyCheckInTap(subject: TapSubject, tap: Tap, flagReason = ''): CheckIn {
-  const { position, occurredAt, receivedAt } = tap;
-  const distanceM = position && calculateDistanceM(subject.site, position);
-  const flags = [...listLocationFlags(subject.site, position), ...listClockFlags(tap)];
-  if (requiresReason(flags) && !flagReason) throw createMissingReasonRefusal(distanceM);
-  const checkIn = {
-    ...buildOpenCheckIn({ ...subject, inAt: occurredAt, receivedAt }),
+export function getPositionFields(
+  site: Coordinates,
+  position: Position | null,
+): Pick<CheckIn, 'inLat' | 'inLng' | 'accuracyM' | 'distanceM'> {
+  return {
     inLat: position?.lat ?? null,
     inLng: position?.lng ?? null,
     accuracyM: position?.accuracyM ?? null,
-    distanceM,
+    distanceM: position && calculateDistanceM(site, position),
+  };
+}
+
+export function applyCheckInTap(subject: TapSubject, tap: Tap, flagReason = ''): CheckIn {
+  const { position, occurredAt, receivedAt } = tap;
+  const positionFields = getPositionFields(subject.site, position);
+  const flags = [...listLocationFlags(subject.site, position), ...listClockFlags(tap)];
+  if (requiresReason(flags) && !flagReason) {
+    throw createMissingReasonRefusal(positionFields.distanceM);
+  }
+  const checkIn = {
+    ...buildOpenCheckIn({ ...subject, inAt: occurredAt, receivedAt }),
+    ...positionFields,
     flagReason: flags.length > 0 && flagReason ? flagReason : null,
   };
   return setFlags(checkIn, flags);

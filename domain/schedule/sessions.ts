@@ -43,6 +43,10 @@ function getRotationDayState(
   return program.holidays.includes(date) ? 'holiday' : 'scheduled';
 }
 
+export function getRotationSessionId(rotationId: string, date: string): string {
+  return `${rotationId}_${date}`;
+}
+
 /** The shift that starts on `date`, whether or not that day is scheduled. */
 export function getRotationSession(
   rotation: Rotation,
@@ -53,7 +57,7 @@ export function getRotationSession(
   const timeZone = getSiteTimeZone(site, program);
   const endDate = isOvernight(rotation) ? addDays(date, 1) : date;
   return {
-    id: `${rotation.id}_${date}`,
+    id: getRotationSessionId(rotation.id, date),
     kind: 'rotation',
     rotationId: rotation.id,
     lectureId: null,

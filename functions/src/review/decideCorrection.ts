@@ -1,6 +1,6 @@
 import type { DecisionInput } from '@domain/callables/review';
-import { calculateDistanceM } from '@domain/checkIn/distance';
 import { buildOpenCheckIn, closeIfExpired, setCheckInTimes } from '@domain/checkIn/record';
+import { getPositionFields } from '@domain/checkIn/taps';
 import { appendEvent, replaceTimes, setCheckInDecision } from '@domain/review/checkInDecisions';
 import {
   createAlreadyDecidedError,
@@ -39,10 +39,7 @@ async function buildMissingCheckIn(
   });
   return {
     ...setCheckInTimes(checkIn, proposedInAt, proposedOutAt),
-    inLat: position?.lat ?? null,
-    inLng: position?.lng ?? null,
-    accuracyM: position?.accuracyM ?? null,
-    distanceM: position && calculateDistanceM(position, site),
+    ...getPositionFields(site, position),
   };
 }
 
