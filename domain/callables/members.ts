@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_WRITES_PER_COMMIT } from '../data/query';
 import { emailDomainSchema, ROSTER_LIMITS, rosterSchema } from '../roster/rosterSchema';
 import { rotationRequestSchema } from '../rotations/rotationRequest';
 import {
@@ -14,7 +15,7 @@ import { roleSchema } from '../schemas/members';
 import { defineCallable, emptyResponseSchema } from './definition';
 
 /** One transaction renews or revokes this many invites. */
-export const MAX_UPDATED_INVITES = 450;
+export const MAX_UPDATED_INVITES = MAX_WRITES_PER_COMMIT;
 const MAX_EXPORTED_INVITES = 10_000;
 
 const inviteeSchema = z.object({

@@ -17,6 +17,9 @@ export interface QuerySpec<C extends CollectionName = CollectionName> {
 /** Firestore's limit on the values of one `in` filter. */
 export const MAX_IN_VALUES = 30;
 
+/** Leaves room under Firestore's 500 for a commit's lock and audit writes. */
+export const MAX_WRITES_PER_COMMIT = 450;
+
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   const chunkCount = Math.ceil(items.length / chunkSize);
   return Array.from({ length: chunkCount }, (_, index) =>

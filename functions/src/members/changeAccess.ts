@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { DocumentOf } from '@domain/data/collections';
 import { indexById, sortBy } from '@domain/data/lists';
+import { MAX_WRITES_PER_COMMIT } from '@domain/data/query';
 import { type AccessState, computeAccess } from '@domain/members/access';
 import type { Invite, User } from '@domain/schemas/members';
 import type { Program } from '@domain/schemas/program';
@@ -9,8 +10,6 @@ import type { Rotation } from '@domain/schemas/rotations';
 
 import type { Database, Transaction, Writer } from '../core/database';
 import { lockCohorts, lockProgram, writeLockDocument } from './programLock';
-
-const MAX_WRITES_PER_TRANSACTION = 450;
 
 type Write = (writer: Writer) => void;
 
@@ -92,9 +91,9 @@ async function writeAccessChange(
           writer.update('invites', id, { rotationIds }),
     ),
   ];
-  writes.slice(0, MAX_WRITES_PER_TRANSACTION).forEach((write) => write(transaction));
+  writes.slice(0, MAX_WRITES_PER_COMMIT).forEach((write) => write(transaction));
   writeLockDocument(transaction, 'programs', stored.program);
-  return Math.max(0, writes.length - MAX_WRITES_PER_TRANSACTION);
+  return Math.max(0, writes.length - MAX_WRITES_PER_COMMIT);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { createInvitesCallable, type IssuedInvite } from '@domain/callables/members';
-import { splitIntoChunks } from '@domain/data/query';
+import { MAX_WRITES_PER_COMMIT, splitIntoChunks } from '@domain/data/query';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@domain/members/inviteCodes';
 import type { Invitee } from '@domain/members/inviteeMatching';
 import { getInviteExpiry, getInviteState } from '@domain/members/invites';
@@ -13,8 +13,6 @@ import type { Reader, Transaction } from '../core/database';
 import { defineHandler } from '../core/handler';
 import { indexKnownPeople } from './indexKnownPeople';
 import { lockProgram, writeLockDocument } from './programLock';
-
-const MAX_INVITES_PER_TRANSACTION = 450;
 
 type SharedFields = Omit<Invite, 'id' | 'name' | 'email'>;
 
@@ -74,7 +72,7 @@ export const createInvitesHandler = defineHandler(
     }));
 
     const invites = [];
-    for (const chunk of splitIntoChunks(people, MAX_INVITES_PER_TRANSACTION)) {
+    for (const chunk of splitIntoChunks(people, MAX_WRITES_PER_COMMIT)) {
       const results = await database.runTransaction((transaction) =>
         inviteUnknownPeople(database, transaction, chunk, fields),
       );
