@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isRefusalReason, type RefusalReason } from '../refusals/refusal';
+import { refusalSchema } from '../refusals/refusal';
 import { decisionSchema, ratingSchema, targetTypeSchema } from '../schemas/evaluations';
 import {
   createRequiredTextSchema,
@@ -77,12 +77,7 @@ export type EvaluationRequest = z.input<typeof evaluationInputSchema>;
 const evaluationResultSchema = z.object({
   id: idSchema,
   /** Null when the evaluation is saved. */
-  refusal: z
-    .object({
-      reason: z.custom<RefusalReason>(isRefusalReason),
-      parameters: z.record(z.string(), z.union([z.string(), z.number()])),
-    })
-    .nullable(),
+  refusal: refusalSchema.nullable(),
 });
 export type EvaluationResult = z.infer<typeof evaluationResultSchema>;
 

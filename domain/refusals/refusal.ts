@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { ACCOUNT_REFUSALS } from './account';
 import { ATTENDANCE_REFUSALS } from './attendance';
 import { CHECK_IN_REFUSALS } from './checkIn';
@@ -40,9 +42,11 @@ export class RefusalError extends Error {
   }
 }
 
-export function isRefusalReason(value: unknown): value is RefusalReason {
-  return typeof value === 'string' && value in REFUSAL_TEXTS;
-}
+/** A RefusalError as a callable sends it. */
+export const refusalSchema = z.object({
+  reason: z.enum(Object.keys(REFUSAL_TEXTS) as RefusalReason[]),
+  parameters: z.record(z.string(), z.union([z.string(), z.number()])),
+});
 
 export function getRefusalText(reason: RefusalReason, parameters: RefusalParameters = {}): string {
   return REFUSAL_TEXTS[reason].replace(/\{(\w+)\}/g, (_, name: string) =>

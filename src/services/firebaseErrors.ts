@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { z } from 'zod';
 
-import { isRefusalReason, RefusalError, type RefusalReason } from '@domain/refusals/refusal';
+import { RefusalError, refusalSchema } from '@domain/refusals/refusal';
 
 import { NetworkError, TimeoutError } from './errors';
 
@@ -13,12 +13,7 @@ const NETWORK_CODES = [
   'auth/network-request-failed',
 ];
 
-const refusalDetailsSchema = z.object({
-  details: z.object({
-    reason: z.custom<RefusalReason>(isRefusalReason),
-    parameters: z.record(z.string(), z.union([z.string(), z.number()])),
-  }),
-});
+const refusalDetailsSchema = z.object({ details: refusalSchema });
 
 /** Converts a Firebase error to the app's own error types. */
 export function convertFirebaseError(error: unknown): unknown {
