@@ -3,6 +3,7 @@ import { removeDuplicates } from '@domain/data/lists';
 import { listSupervisedRanges } from '@domain/members/access';
 import { isWellFormedInviteCode, normalizeInviteCode } from '@domain/members/inviteCodes';
 import { getInviteState } from '@domain/members/invites';
+import { buildNewMember } from '@domain/members/newMember';
 import { RefusalError } from '@domain/refusals/refusal';
 import { createFullPlacement } from '@domain/rotations/placementChanges';
 import type { Invite, User } from '@domain/schemas/members';
@@ -37,23 +38,22 @@ async function findRedeemableInvite(
   return invite;
 }
 
-function buildMember(redemption: Redemption, invite: Invite, program: Program): User {
+function buildInvitedMember(redemption: Redemption, invite: Invite, program: Program): User {
   const { account, displayName, now } = redemption;
   const { programId, role, cohortId } = invite;
   const startDate = getLocalDate(now, program.timeZone);
+  const name = displayName || invite.name || account.email.replace(/@.*/, '');
   return {
-    id: account.id,
-    programId,
-    role,
-    name: displayName || invite.name || account.email.replace(/@.*/, ''),
-    email: account.email,
-    status: 'active',
+    ...buildNewMember({
+      id: account.id,
+      programId,
+      role,
+      name,
+      email: account.email,
+      createdAt: now,
+    }),
     cohortId,
     cohortMemberships: cohortId ? [{ cohortId, startDate, endDate: null }] : [],
-    studentIds: [],
-    evaluatorIds: [],
-    supervisedRanges: [],
-    createdAt: now,
   };
 }
 
@@ -73,7 +73,7 @@ function addStudent(redemption: Redemption, programId: string): Promise<void> {
     const invite = await findRedeemableInvite(transaction, redemption);
     if (!invite) return;
     const where = [['cohortId', '==', invite.cohortId]] as const;
-    const student = buildMember(redemption, invite, program);
+    const student = buildInvitedMember(redemption, invite, program);
     // With only this student's placement, each rotation holds exactly the values to append.
     const rotations = (await database.list({ collection: 'rotations', where }))
       .filter(({ id, placements }) => placements === null || invite.rotationIds.includes(id))
@@ -100,7 +100,7 @@ function addEducator(redemption: Redemption, programId: string): Promise<void> {
   return changeAccess(redemption.database, programId, async (transaction, state) => {
     const invite = await findRedeemableInvite(transaction, redemption);
     if (!invite) return {};
-    const educator = buildMember(redemption, invite, state.program);
+    const educator = buildInvitedMember(redemption, invite, state.program);
     markInviteUsed(transaction, redemption);
     const rotations = state.rotations
       .filter(({ id }) => invite.rotationIds.includes(id))

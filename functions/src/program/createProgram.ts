@@ -1,4 +1,5 @@
 import { createProgramCallable } from '@domain/callables/program';
+import { buildNewMember } from '@domain/members/newMember';
 import { buildCurriculum, buildNewProgram, clearCompetencies } from '@domain/program/newProgram';
 import { RefusalError } from '@domain/refusals/refusal';
 import { getTemplate } from '@domain/templates/templates';
@@ -19,6 +20,15 @@ export const createProgramHandler = defineAccountHandler(
     );
     const { competencies, skills } = buildCurriculum(programId, template, database.createId);
 
+    const coordinator = buildNewMember({
+      id: account.id,
+      programId,
+      role: 'coordinator',
+      name: input.displayName,
+      email: account.email,
+      createdAt: now,
+    });
+
     await database.runTransaction(async (transaction) => {
       const member = await transaction.get('users', account.id);
       if (member?.programId === programId) return;
@@ -26,20 +36,7 @@ export const createProgramHandler = defineAccountHandler(
         throw new RefusalError('already_in_program', `users/${account.id} already exists`);
       }
       transaction.set('programs', program);
-      transaction.set('users', {
-        id: account.id,
-        programId,
-        role: 'coordinator',
-        name: input.displayName,
-        email: account.email,
-        status: 'active',
-        cohortId: null,
-        cohortMemberships: [],
-        studentIds: [],
-        evaluatorIds: [],
-        supervisedRanges: [],
-        createdAt: now,
-      });
+      transaction.set('users', coordinator);
       competencies.forEach((competency) => transaction.set('competencies', competency));
       skills.forEach((skill) => transaction.set('skills', skill));
     });
