@@ -1,4 +1,5 @@
-import { createCohortFormSchema, getCohortPhase, getWeekNumber } from './cohorts';
+import { getRangePhase, getWeekNumber } from '../time/rangePhase';
+import { createCohortFormSchema } from './cohorts';
 
 const COHORT = { name: 'Spring', startDate: '2027-01-11', endDate: '2027-05-02', targetHours: 135 };
 
@@ -8,7 +9,7 @@ test.each([
   ['2027-05-02', 'current'],
   ['2027-05-03', 'ended'],
 ])('the phase on %s is %s', (today, expectedPhase) => {
-  expect(getCohortPhase(COHORT, today)).toBe(expectedPhase);
+  expect(getRangePhase(COHORT, today)).toBe(expectedPhase);
 });
 
 test.each([

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { type Cohort, cohortSchema } from '../schemas/program';
-import { countDaysBetween, type DateRange } from '../time/dates';
 import { createRangeSchema, createUniqueNameSchema } from './formFields';
 
 type CohortFields = Omit<Cohort, 'id' | 'programId' | 'archived'>;
@@ -21,16 +20,4 @@ export function createCohortFormSchema(
       path: ['endDate'],
       message: 'Choose a date on or after the start date',
     });
-}
-
-export type CohortPhase = 'upcoming' | 'current' | 'ended';
-
-export function getCohortPhase({ startDate, endDate }: DateRange, today: string): CohortPhase {
-  if (today < startDate) return 'upcoming';
-  return today > endDate ? 'ended' : 'current';
-}
-
-/** The week that `date` falls in, counting the start date's as 1. */
-export function getWeekNumber({ startDate }: DateRange, date: string): number {
-  return Math.floor(countDaysBetween(startDate, date) / 7) + 1;
 }

@@ -1,13 +1,13 @@
-import { type CohortPhase, getCohortPhase } from '../program/cohorts';
 import { isOvernight } from '../schedule/sessions';
 import type { Rotation } from '../schemas/rotations';
 import { formatTimeOfDay, formatWeekdays } from '../time/format';
+import { getRangePhase, type RangePhase } from '../time/rangePhase';
 import type { WeeklySchedule } from './doubleBooking';
 
-export type RotationPhase = CohortPhase | 'archived';
+export type RotationPhase = RangePhase | 'archived';
 
 export function getRotationPhase(rotation: Rotation, today: string): RotationPhase {
-  return rotation.archived ? 'archived' : getCohortPhase(rotation, today);
+  return rotation.archived ? 'archived' : getRangePhase(rotation, today);
 }
 
 export function formatScheduleDays({ weekdays }: WeeklySchedule): string {

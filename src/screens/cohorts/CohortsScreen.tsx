@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { sortBy } from '@domain/data/lists';
-import { type CohortPhase, getCohortPhase } from '@domain/program/cohorts';
 import type { Cohort } from '@domain/schemas/program';
 import { formatNumber } from '@domain/text';
 import { formatDateRange } from '@domain/time/format';
+import { getRangePhase, type RangePhase } from '@domain/time/rangePhase';
 
 import { Badge, type BadgeProps } from '@/components/Badge';
 import type { Column } from '@/components/DataTable';
@@ -15,7 +15,7 @@ import { useAppNavigation } from '@/navigation/params';
 
 import { SetupList } from '../setup/SetupList';
 
-const PHASE_BADGES: Record<CohortPhase, BadgeProps> = {
+const PHASE_BADGES: Record<RangePhase, BadgeProps> = {
   upcoming: { label: 'Upcoming', tone: 'info' },
   current: { label: 'Current', tone: 'success' },
   ended: { label: 'Ended', tone: 'neutral' },
@@ -28,7 +28,7 @@ function formatTarget({ targetHours }: Cohort): string {
 export function CohortsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  const getBadge = (cohort: Cohort): BadgeProps => PHASE_BADGES[getCohortPhase(cohort, today)];
+  const getBadge = (cohort: Cohort): BadgeProps => PHASE_BADGES[getRangePhase(cohort, today)];
   const columns: Column<Cohort>[] = [
     {
       title: 'Dates',

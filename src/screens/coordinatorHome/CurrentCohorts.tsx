@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { sortBy } from '@domain/data/lists';
-import { getCohortPhase, getWeekNumber } from '@domain/program/cohorts';
 import type { Cohort } from '@domain/schemas/program';
 import { formatDate } from '@domain/time/format';
+import { getRangePhase, getWeekNumber } from '@domain/time/rangePhase';
 
 import { Loaded } from '@/components/Loaded';
 import { ProgressRing } from '@/components/Progress';
@@ -15,7 +15,7 @@ import { openTab, useAppNavigation } from '@/navigation/params';
 
 function CohortRow({ cohort, today }: { cohort: Cohort; today: string }): ReactElement {
   const navigation = useAppNavigation();
-  if (getCohortPhase(cohort, today) === 'upcoming') {
+  if (getRangePhase(cohort, today) === 'upcoming') {
     return (
       <Row
         icon="calendar"
