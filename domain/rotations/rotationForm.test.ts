@@ -1,9 +1,5 @@
-import {
-  buildRotationRequest,
-  copyForNextBlock,
-  getNewRotationValues,
-  getNextName,
-} from './rotationForm';
+import { copyForNextBlock, getNextName } from './rotationCopies';
+import { buildRotationRequest, getNewRotationValues } from './rotationForm';
 
 const ownDates = { startDate: '2027-03-01', endDate: '2027-03-10' };
 const values = {

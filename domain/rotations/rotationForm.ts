@@ -6,10 +6,10 @@ import { dateSchema, idSchema } from '../schemas/fields';
 import type { Invite, User } from '../schemas/members';
 import type { Cohort } from '../schemas/program';
 import type { Rotation } from '../schemas/rotations';
-import { addDays, countDaysBetween, type DateRange, isWithinRange } from '../time/dates';
+import { addDays, type DateRange } from '../time/dates';
 import { formatDate } from '../time/format';
 import {
-  checkRotationDates,
+  addDateRangeIssues,
   ROTATION_LIMITS,
   rotationDetailsSchema,
   type RotationRequest,
@@ -19,7 +19,7 @@ const DEFAULT_DAY_COUNT = 42;
 
 const dateRangeFormSchema = z
   .object({ startDate: dateSchema, endDate: dateSchema })
-  .superRefine(checkRotationDates);
+  .superRefine(addDateRangeIssues);
 
 export function createPlacementDatesSchema(rotation: DateRange): z.ZodType<DateRange, DateRange> {
   return dateRangeFormSchema
@@ -53,7 +53,7 @@ export const rotationFormSchema = rotationDetailsSchema
     scope: z.enum(['cohort', 'chosen']),
     students: z.array(assigneeSchema).max(ROTATION_LIMITS.studentCount, 'Choose 1,000 or fewer'),
   })
-  .superRefine(checkRotationDates)
+  .superRefine(addDateRangeIssues)
   .refine(({ isFlexible, weekdays }) => isFlexible || weekdays.length > 0, {
     path: ['weekdays'],
     message: 'Choose at least one day, or make the schedule flexible',
@@ -145,34 +145,5 @@ export function buildRotationRequest(values: RotationFormValues): RotationReques
     inviteCodes: [...evaluators, ...chosenStudents]
       .filter(({ isPending }) => isPending)
       .map(({ id }) => id),
-  };
-}
-
-/** "Group 9" to "Group 10", "Group A" to "Group B", and "Pediatrics" to "Pediatrics 2". */
-export function getNextName(name: string): string {
-  if (/\d$/.test(name)) return name.replace(/\d+$/, (digits) => String(Number(digits) + 1));
-  if (!/\b(group|block|section|team) [A-Y]$/i.test(name)) return `${name} 2`;
-  return name.slice(0, -1) + String.fromCharCode(name.charCodeAt(name.length - 1) + 1);
-}
-
-/** The same schedule, with no students or evaluators yet. */
-export function copyForNextGroup(values: RotationFormValues, id: string): RotationFormValues {
-  const name = getNextName(values.name);
-  return { ...values, id, name, scope: 'chosen', students: [], evaluators: [] };
-}
-
-/** The students who stayed to the end, starting on the same weekday after the last day. */
-export function copyForNextBlock(values: RotationFormValues, id: string): RotationFormValues {
-  const { startDate, endDate } = values;
-  const dayCount = Math.ceil((countDaysBetween(startDate, endDate) + 1) / 7) * 7;
-  return {
-    ...values,
-    id,
-    name: getNextName(values.name),
-    startDate: addDays(startDate, dayCount),
-    endDate: addDays(endDate, dayCount),
-    students: values.students
-      .filter(({ dates }) => !dates || isWithinRange(endDate, dates))
-      .map((student) => ({ ...student, dates: null })),
   };
 }

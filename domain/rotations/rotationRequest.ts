@@ -17,7 +17,7 @@ export const rotationDetailsSchema = rotationSchema.pick({
   dailyEnd: true,
 });
 
-export function checkRotationDates(range: DateRange, context: z.RefinementCtx): void {
+export function addDateRangeIssues(range: DateRange, context: z.RefinementCtx): void {
   const dayCount = countDaysBetween(range.startDate, range.endDate);
   const path = ['endDate'];
   if (dayCount < 0) {
@@ -37,7 +37,7 @@ export const rotationRequestSchema = rotationDetailsSchema
     evaluatorIds: z.array(idSchema).max(ROTATION_LIMITS.evaluatorCount),
     /** Null places the whole cohort. */
     placements: z
-      .array(placementSchema.superRefine(checkRotationDates))
+      .array(placementSchema.superRefine(addDateRangeIssues))
       .max(ROTATION_LIMITS.studentCount)
       .nullable()
       .default(null),
@@ -46,5 +46,5 @@ export const rotationRequestSchema = rotationDetailsSchema
     /** Omit it to leave it as it is. */
     archived: z.boolean().optional(),
   })
-  .superRefine(checkRotationDates);
+  .superRefine(addDateRangeIssues);
 export type RotationRequest = z.output<typeof rotationRequestSchema>;

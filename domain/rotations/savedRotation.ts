@@ -12,7 +12,7 @@ import {
 } from './placementChanges';
 import type { RotationRequest } from './rotationRequest';
 
-interface RotationContext {
+interface SaveContext {
   programId: string;
   stored: Rotation | null;
   /** Every member of the program. */
@@ -30,17 +30,17 @@ function requireUser(usersById: Map<string, User>, id: string): User {
   return user;
 }
 
-function refuseCohort(id: string, name: string): never {
+function throwNotInCohort(id: string, name: string): never {
   throw new RefusalError('student_not_in_cohort', `${id} is not a student of cohortId`, { name });
 }
 
-/** Those who redeemed a listed invite while the form was open join as members. */
-function listRedeemers({ invites, users }: RotationContext): User[] {
+/** The members who redeemed an invite of `inviteCodes` after the form opened. */
+function listRedeemers({ invites, users }: SaveContext): User[] {
   const userIds = new Set(invites.map((invite) => invite.usedBy));
   return users.filter((user) => userIds.has(user.id) && user.status === 'active');
 }
 
-function buildEvaluatorIds(request: RotationRequest, context: RotationContext): string[] {
+function buildEvaluatorIds(request: RotationRequest, context: SaveContext): string[] {
   const usersById = indexById(context.users);
   for (const id of request.evaluatorIds) {
     const user = requireUser(usersById, id);
@@ -58,7 +58,7 @@ function buildEvaluatorIds(request: RotationRequest, context: RotationContext): 
 function buildRequestedPlacements(
   request: RotationRequest,
   previous: readonly Placement[],
-  context: RotationContext,
+  context: SaveContext,
 ): Placement[] {
   const usersById = indexById(context.users);
   const previousIds = new Set(previous.map(({ studentId }) => studentId));
@@ -73,7 +73,7 @@ function buildRequestedPlacements(
     const { id, name, role, cohortId } = requireUser(usersById, placement.studentId);
     const clipped = clipPlacement(placement, request);
     if (previousIds.has(id)) return clipped;
-    if (role !== 'student' || cohortId !== request.cohortId) refuseCohort(id, name);
+    if (role !== 'student' || cohortId !== request.cohortId) throwNotInCohort(id, name);
     if (clipped.length === 0) {
       const message = `The placement of ${id} does not overlap startDate to endDate`;
       throw new RefusalError('placement_outside_rotation', message, { name });
@@ -87,7 +87,7 @@ function addEndedPlacements(
   current: readonly Placement[],
   previous: readonly Placement[],
   request: RotationRequest,
-  { getLastDate }: RotationContext,
+  { getLastDate }: SaveContext,
 ): Placement[] {
   const currentIds = new Set(current.map(({ studentId }) => studentId));
   const ended = previous
@@ -98,13 +98,13 @@ function addEndedPlacements(
 }
 
 /** The rotation to store. `studentIds` is left for `computeAccess`. */
-export function buildSavedRotation(request: RotationRequest, context: RotationContext): Rotation {
+export function buildSavedRotation(request: RotationRequest, context: SaveContext): Rotation {
   const { stored, users, invites, today } = context;
   const { inviteCodes: _inviteCodes, archived = stored?.archived ?? false, ...fields } = request;
   for (const invite of invites) {
     const isPendingStudent = invite.status === 'pending' && invite.role === 'student';
     if (isPendingStudent && invite.cohortId !== request.cohortId) {
-      refuseCohort('An invitee', getInviteeName(invite));
+      throwNotInCohort('An invitee', getInviteeName(invite));
     }
   }
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { saveRotationCallable } from '@domain/callables/members';
+import { copyForNextGroup } from '@domain/rotations/rotationCopies';
 import {
   buildRotationRequest,
-  copyForNextGroup,
   rotationFormSchema,
   type RotationFormValues,
 } from '@domain/rotations/rotationForm';

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { findOnlyCohort } from '@domain/members/cohortChoices';
+import { copyForNextBlock, copyForNextGroup } from '@domain/rotations/rotationCopies';
 import {
-  copyForNextBlock,
-  copyForNextGroup,
   getNewRotationValues,
   getRotationFormValues,
   type RotationFormValues,
