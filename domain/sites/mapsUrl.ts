@@ -77,7 +77,7 @@ export function isShortUrl(url: string): boolean {
   return SHORT_URL_PATTERN.test(url);
 }
 
-/** Reads a Google, Apple, OpenStreetMap or Bing URL. A marked place wins over the map's center. */
+/** Reads a Google, Apple, OpenStreetMap or Bing URL. A marker takes precedence over the viewport. */
 export function parseMapsUrl(url: string): Coordinates | null {
   const decodedUrl = decodeUrl(url);
   return findPlace(decodedUrl) ?? findViewportCenter(decodedUrl);

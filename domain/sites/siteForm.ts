@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRangeSchema, createUniqueNameSchema } from '../program/formFields';
 import { type Site, siteSchema } from '../schemas/program';
 import { formatCoordinates } from './coordinateText';
-import { LOCATION_PROBLEM_TEXTS, parseLocation } from './siteLocation';
+import { LOCATION_ERROR_TEXTS, parseLocation } from './siteLocation';
 
 const DEFAULT_RADIUS_M = 100;
 
@@ -11,9 +11,9 @@ export type SiteFields = Omit<Site, 'id' | 'programId' | 'archived'>;
 export type SiteFormValues = Omit<SiteFields, 'lat' | 'lng'> & { location: string };
 
 const locationSchema = z.string().transform((text, context) => {
-  const { coordinates, problem } = parseLocation(text);
+  const { coordinates, errorCode } = parseLocation(text);
   if (coordinates) return coordinates;
-  context.addIssue({ code: 'custom', message: LOCATION_PROBLEM_TEXTS[problem] });
+  context.addIssue({ code: 'custom', message: LOCATION_ERROR_TEXTS[errorCode] });
   return z.NEVER;
 });
 

@@ -2,8 +2,8 @@ import { formatCoordinates } from './coordinateText';
 import { parseLocation } from './siteLocation';
 
 function parseToText(text: string) {
-  const { coordinates, problem } = parseLocation(text);
-  return coordinates ? formatCoordinates(coordinates) : problem;
+  const { coordinates, errorCode } = parseLocation(text);
+  return coordinates ? formatCoordinates(coordinates) : errorCode;
 }
 
 test.each([

@@ -4,7 +4,7 @@ import { extractUrl, isShortUrl, parseMapsUrl } from './mapsUrl';
 
 const MAX_INPUT_LENGTH = 4000;
 
-export const LOCATION_PROBLEM_TEXTS = {
+export const LOCATION_ERROR_TEXTS = {
   empty: 'Paste coordinates or a maps link, or use your location',
   unrecognized: 'Enter a latitude and a longitude, like 41.87810, -87.62980',
   short_url:
@@ -16,12 +16,13 @@ export const LOCATION_PROBLEM_TEXTS = {
   lng_out_of_range: 'The longitude must be from -180 to 180',
   zero: '0, 0 is in the Atlantic Ocean. Enter the site’s own coordinates.',
 } as const;
-type LocationProblem = keyof typeof LOCATION_PROBLEM_TEXTS;
+type LocationErrorCode = keyof typeof LOCATION_ERROR_TEXTS;
 
 type ParsedLocation =
-  { coordinates: Coordinates; problem: null } | { coordinates: null; problem: LocationProblem };
+  | { coordinates: Coordinates; errorCode: null }
+  | { coordinates: null; errorCode: LocationErrorCode };
 
-function findRangeProblem({ lat, lng }: Coordinates): LocationProblem | null {
+function findRangeError({ lat, lng }: Coordinates): LocationErrorCode | null {
   if (Math.abs(lat) > 90) {
     return Math.abs(lat) <= 180 && Math.abs(lng) <= 90 ? 'swapped' : 'lat_out_of_range';
   }
@@ -29,7 +30,7 @@ function findRangeProblem({ lat, lng }: Coordinates): LocationProblem | null {
   return lat === 0 && lng === 0 ? 'zero' : null;
 }
 
-function readCoordinates(text: string): Coordinates | LocationProblem {
+function readCoordinates(text: string): Coordinates | LocationErrorCode {
   if (text.trim() === '') return 'empty';
   if (text.length > MAX_INPUT_LENGTH) return 'unrecognized';
   const url = extractUrl(text);
@@ -40,7 +41,7 @@ function readCoordinates(text: string): Coordinates | LocationProblem {
 /** Parses what a coordinator typed or pasted: coordinates, or a maps URL. */
 export function parseLocation(text: string): ParsedLocation {
   const result = readCoordinates(text);
-  if (typeof result === 'string') return { coordinates: null, problem: result };
-  const problem = findRangeProblem(result);
-  return problem ? { coordinates: null, problem } : { coordinates: result, problem: null };
+  if (typeof result === 'string') return { coordinates: null, errorCode: result };
+  const errorCode = findRangeError(result);
+  return errorCode ? { coordinates: null, errorCode } : { coordinates: result, errorCode: null };
 }

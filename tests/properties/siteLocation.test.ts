@@ -26,7 +26,7 @@ test('degrees, minutes and seconds parse to the same point in either order', () 
   );
 });
 
-test('any text gives either a problem or coordinates within range', () => {
+test('any text gives either an errorCode or coordinates within range', () => {
   const fragment = fc.oneof(
     fc.constantFrom(
       'https://a.com/',
@@ -47,9 +47,9 @@ test('any text gives either a problem or coordinates within range', () => {
   );
   fc.assert(
     fc.property(fc.array(fragment, { maxLength: 8 }), (fragments) => {
-      const { coordinates, problem } = parseLocation(fragments.join(''));
+      const { coordinates, errorCode } = parseLocation(fragments.join(''));
       return (
-        problem !== null || (Math.abs(coordinates.lat) <= 90 && Math.abs(coordinates.lng) <= 180)
+        errorCode !== null || (Math.abs(coordinates.lat) <= 90 && Math.abs(coordinates.lng) <= 180)
       );
     }),
     OPTIONS,
