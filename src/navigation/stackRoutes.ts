@@ -1,5 +1,5 @@
-import { ACCOUNT_ROUTES, type AccountParams } from './routes/account';
 import { ATTENDANCE_ROUTES, type AttendanceParams } from './routes/attendance';
+import { CHAT_ROUTES, type ChatParams } from './routes/chat';
 import { CHECK_IN_ROUTES, type CheckInParams } from './routes/checkIn';
 import { MEMBER_ROUTES, type MembersParams } from './routes/members';
 import { PROGRAM_ROUTES, type ProgramParams } from './routes/program';
@@ -9,7 +9,7 @@ import { REVIEW_ROUTES, type ReviewParams } from './routes/review';
 import { WALLET_ROUTES, type WalletParams } from './routes/wallet';
 import type { RouteDefinition } from './routeTable';
 
-export type StackParams = AccountParams &
+export type StackParams = ChatParams &
   AttendanceParams &
   CheckInParams &
   MembersParams &
@@ -21,7 +21,7 @@ export type StackParams = AccountParams &
 
 /** Every screen that opens above the tabs. */
 export const STACK_ROUTES: Record<keyof StackParams, RouteDefinition> = {
-  ...ACCOUNT_ROUTES,
+  ...CHAT_ROUTES,
   ...ATTENDANCE_ROUTES,
   ...CHECK_IN_ROUTES,
   ...MEMBER_ROUTES,

@@ -5,12 +5,12 @@ import { ThreadsScreen } from '@/screens/chat/ThreadsScreen';
 
 import type { RouteTable } from '../routeTable';
 
-export type AccountParams = {
+export type ChatParams = {
   Threads: { userId?: string } | undefined;
   Thread: { userId: string };
 };
 
-export const ACCOUNT_ROUTES: RouteTable<AccountParams> = {
+export const CHAT_ROUTES: RouteTable<ChatParams> = {
   Threads: {
     path: 'threads',
     title: 'Chat',
