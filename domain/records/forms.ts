@@ -51,7 +51,7 @@ export function createAttemptFieldsSchema(latestDate: string): typeof attemptFie
 }
 
 /** Has no length limits, so that text over a limit is restored too. */
-export const sbarTypingSchema = z.object({
+export const sbarInputSchema = z.object({
   assignmentId: sbarSchema.shape.assignmentId,
   situation: z.string(),
   background: z.string(),
@@ -59,7 +59,7 @@ export const sbarTypingSchema = z.object({
   recommendation: z.string(),
   isSubmission: z.boolean(),
 });
-export type SbarValues = z.infer<typeof sbarTypingSchema>;
+export type SbarValues = z.infer<typeof sbarInputSchema>;
 
 export const sbarFormSchema: FormSchema<SbarValues> = sbarSchema
   .pick({

@@ -94,7 +94,7 @@ test('the Logbook lists a queued form while the server does not respond', async 
 });
 
 describe('SBAR form', () => {
-  test('restores typing after the app restarts', async () => {
+  test('restores unsaved input after the app restarts', async () => {
     const { openPath } = await createFixture();
     const { unmount } = await openPath('sbar');
     await enterText('Situation', 'Chest pain');

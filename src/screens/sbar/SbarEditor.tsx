@@ -21,7 +21,7 @@ import type { RecordState } from '../logbook/useRecord';
 import { useRecordWriter } from '../logbook/useRecordWriter';
 import { SbarFields } from './SbarFields';
 import { useOpenAssignments } from './useOpenAssignments';
-import { useStoredTyping } from './useStoredTyping';
+import { useUnsavedInput } from './useUnsavedInput';
 
 /** Includes the saved form's assignment, which may have been archived since. */
 function listAssignmentOptions(assignments: SbarAssignment[], saved: Sbar | null): Option[] {
@@ -56,11 +56,11 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
     },
   });
   const { control, handleSubmit, setValue, formState } = form;
-  // Leaving needs no confirmation, because the typing is still there on the next visit.
-  const typing = useStoredTyping(form, `sbar/${record?.id ?? params.assignmentId ?? 'new'}`);
+  // Leaving needs no confirmation, because the next visit restores the unsaved input.
+  const unsavedInput = useUnsavedInput(form, `sbar/${record?.id ?? params.assignmentId ?? 'new'}`);
 
   async function closeForm(): Promise<void> {
-    await typing.clearTyping();
+    await unsavedInput.clearInput();
     navigation.goBack();
   }
 
@@ -85,7 +85,7 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
     { worksOffline: true },
   );
 
-  async function confirmDiscardTyping(): Promise<void> {
+  async function confirmDiscardInput(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Discard your unsaved typing?',
       message: record ? 'The form goes back to its last saved version.' : 'The form starts over.',
@@ -93,7 +93,7 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) await typing.discardTyping();
+    if (isConfirmed) await unsavedInput.discardInput();
   }
 
   return (
@@ -106,12 +106,12 @@ export function SbarEditor({ record, previous }: RecordState<Sbar>): ReactElemen
       hasFieldErrors={Object.keys(formState.errors).length > 0}
       closeForm={closeForm}
     >
-      {typing.isRestored && (
+      {unsavedInput.isRestored && (
         <Notice
           icon="refresh-circle"
           title="Picked up where you left off"
           message="This typing hasn’t been saved or submitted yet."
-          link={{ label: 'Discard typing', onPress: confirmDiscardTyping }}
+          link={{ label: 'Discard typing', onPress: confirmDiscardInput }}
         />
       )}
       <SbarFields

@@ -7,12 +7,12 @@ function getKey(userId: string, formName: string): string {
   return `wardmark/typing/v1/${userId}/${formName}`;
 }
 
-export function saveTyping(userId: string, formName: string, values: object): Promise<void> {
+export function saveUnsavedInput(userId: string, formName: string, values: object): Promise<void> {
   return AsyncStorage.setItem(getKey(userId, formName), JSON.stringify(values));
 }
 
 /** Null when nothing is stored, or when the stored values no longer match `schema`. */
-export async function loadTyping<Values>(
+export async function loadUnsavedInput<Values>(
   userId: string,
   formName: string,
   schema: z.ZodType<Values>,
@@ -21,6 +21,6 @@ export async function loadTyping<Values>(
   return schema.safeParse(JSON.parse(value ?? 'null')).data ?? null;
 }
 
-export function removeTyping(userId: string, formName: string): Promise<void> {
+export function removeUnsavedInput(userId: string, formName: string): Promise<void> {
   return AsyncStorage.removeItem(getKey(userId, formName));
 }
