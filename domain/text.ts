@@ -2,10 +2,16 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** The plural of a regular English noun: "site" to "sites", "entry" to "entries". */
+/** The plural of "person" or a regular English noun: "site" to "sites", "entry" to "entries". */
 export function getPlural(noun: string): string {
+  if (noun === 'person') return 'people';
   if (/[^aeiou]y$/.test(noun)) return `${noun.slice(0, -1)}ies`;
   return /(s|x|ch|sh)$/.test(noun) ? `${noun}es` : `${noun}s`;
+}
+
+/** "a site", "an externship". */
+export function addArticle(noun: string): string {
+  return `${/^[aeiou]/i.test(noun) ? 'an' : 'a'} ${noun}`;
 }
 
 export function formatNumber(value: number): string {

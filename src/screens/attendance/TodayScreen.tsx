@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { dateSchema } from '@domain/schemas/fields';
+import { addArticle } from '@domain/text';
 import { addDays } from '@domain/time/dates';
 import { formatDate } from '@domain/time/format';
 
@@ -82,7 +83,7 @@ export function TodayScreen(): ReactElement {
       <EmptyState
         icon="today"
         title={date === today ? 'No shifts today' : 'No shifts on this day'}
-        message={`On a ${terms.rotation} day, you see here who is on site, late or missing.`}
+        message={`On ${addArticle(terms.rotation)} day, you see here who is on site, late or missing.`}
         action={{ label: 'See the next day', onPress: () => stepDay(1) }}
       />
     );

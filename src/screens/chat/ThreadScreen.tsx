@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getParticipants } from '@domain/chat/threads';
 import { getRoleLabel } from '@domain/roles';
 import type { Message } from '@domain/schemas/chat';
+import { addArticle } from '@domain/text';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
@@ -45,7 +46,7 @@ export function ThreadView({ otherUserId }: { otherUserId: string }): ReactEleme
   useMarkRead(participants.id, page.data);
 
   const isClosed = contacts !== undefined && !contact?.canReceiveMessages;
-  const closedText = `You no longer share a ${program.terms.rotation}, so this chat is read-only.`;
+  const closedText = `You no longer share ${addArticle(program.terms.rotation)}, so this chat is read-only.`;
   return (
     <Screen
       title={contact?.name ?? (contacts ? FORMER_CONTACT_NAME : 'Chat')}

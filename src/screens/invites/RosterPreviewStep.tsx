@@ -44,7 +44,7 @@ export function RosterPreviewStep(props: RosterPreviewStepProps): ReactElement {
     value,
     label: `${label} ${formatNumber(rowsByGroup[value].length)}`,
   }));
-  const peopleText = newCount === 1 ? '1 person' : `${formatNumber(newCount)} people`;
+  const peopleText = formatCount(newCount, 'person');
 
   const header = (
     <>

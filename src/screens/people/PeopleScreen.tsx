@@ -5,7 +5,7 @@ import { filterPeople } from '@domain/members/peopleFilter';
 import { getRoleLabel } from '@domain/roles';
 import type { Invite, User } from '@domain/schemas/members';
 import type { Cohort, ProgramTerms } from '@domain/schemas/program';
-import { formatCount, formatNumber } from '@domain/text';
+import { formatCount } from '@domain/text';
 
 import { Badge } from '@/components/Badge';
 import type { Column } from '@/components/DataTable';
@@ -80,11 +80,7 @@ function PeopleList({ users, cohorts, invites }: PeopleListProps): ReactElement 
     <>
       <InvitesSummary invites={invites} />
       <PeopleFilters {...{ filter, cohorts }} onSearch={setSearchText} onChange={setParams} />
-      {people.length > 0 && (
-        <SectionHeader
-          title={people.length === 1 ? '1 person' : `${formatNumber(people.length)} people`}
-        />
-      )}
+      {people.length > 0 && <SectionHeader title={formatCount(people.length, 'person')} />}
     </>
   );
   const firstInvitePrompt = users.length === 1 && people.length === 1 && invites.length === 0 && (

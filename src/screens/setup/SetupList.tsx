@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getPlural } from '@domain/text';
+import { addArticle, getPlural } from '@domain/text';
 
 import { type Column, DataTable } from '@/components/DataTable';
 import { EmptyState } from '@/components/EmptyState';
@@ -49,8 +49,8 @@ export function SetupList<T extends { id: string; archived: boolean }>(
   const { title, noun, getRow, openForm } = props;
   const isWide = useIsWide();
   const filter = useListFilter();
-  const article = /^[aeiou]/i.test(noun) ? 'an' : 'a';
-  const addAction = { label: `Add ${article} ${noun}`, onPress: () => openForm() };
+
+  const addAction = { label: `Add ${addArticle(noun)}`, onPress: () => openForm() };
   const nameColumn: Column<T> = {
     title: 'Name',
     flex: 2.2,

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { addArticle } from '@domain/text';
+
 import { EmptyState } from '@/components/EmptyState';
 import { useMember } from '@/contexts/MemberContext';
 
@@ -9,7 +11,7 @@ export function NoStudentsState(): ReactElement {
     <EmptyState
       icon="people"
       title="No students yet"
-      message={`Ask your coordinator to add you to a ${program.terms.rotation}. Its students and their work then appear here.`}
+      message={`Ask your coordinator to add you to ${addArticle(program.terms.rotation)}. Its students and their work then appear here.`}
     />
   );
 }
