@@ -5,6 +5,7 @@ import { STACK_ROUTES } from '@/navigation/stackRoutes';
 import { createDemoProgram, type TestDemoProgram } from '../support/demoProgram';
 import { InMemoryDatabase } from '../support/InMemoryDatabase';
 import { listScreenPaths, ROLES } from '../support/screenPaths';
+import { listNativeTreeProblems } from './nativeTreeProblems';
 import { renderApp } from './renderApp';
 
 const TIMEOUT_MS = 400_000;
@@ -38,6 +39,7 @@ test.each(ROLES)(
       const { unmount } = await renderApp({ database, user: demo[role], path });
       await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
       if (screen.queryAllByText(FAILURE_TEXT).length > 0) failedScreens.push(name);
+      failedScreens.push(...listNativeTreeProblems().map((problem) => `${name}: ${problem}`));
       unmount();
     }
     expect(failedScreens).toEqual([]);
