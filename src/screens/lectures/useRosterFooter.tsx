@@ -14,11 +14,10 @@ import { useShowToast } from '@/components/ToastProvider';
 import { playSuccessHaptic } from '@/device/haptics';
 import { useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useNow';
-import { submitEvaluations } from '@/services/review';
 
 import { describeRosterEntry, getDayTarget } from '../attendance/rosterText';
 import type { DayActions } from '../attendance/useDayActions';
-import { useRequestIds } from '../review/useRequestIds';
+import { useVerifyCheckIns } from '../review/useVerifyCheckIns';
 import type { LectureRosterData } from './useLectureRoster';
 
 /** The coordinator's actions for the whole lecture, or null when there are none. */
@@ -28,19 +27,11 @@ export function useRosterFooter(
 ): ReactElement | null {
   const now = useNow();
   const showToast = useShowToast();
-  const { getId, releaseId } = useRequestIds();
+  const verifyCheckIns = useVerifyCheckIns();
   const [isPicking, setIsPicking] = useState(false);
 
   const verification = useAction(async (checkIns: CheckIn[]) => {
-    const results = await submitEvaluations(
-      checkIns.map(({ id }) => ({
-        id: getId(id),
-        targetType: 'checkin',
-        targetId: id,
-        decision: 'verify',
-      })),
-    );
-    checkIns.forEach(({ id }) => releaseId(id));
+    const results = await verifyCheckIns(checkIns.map(({ id }) => id));
     const verifiedCount = results.filter(({ refusal }) => !refusal).length;
     if (verifiedCount > 0) {
       playSuccessHaptic();

@@ -5,9 +5,8 @@ import { listBulkWarnings } from '@domain/review/bulkWarnings';
 import type { CheckInItem } from '@domain/review/queue';
 
 import { type Action, useAction } from '@/hooks/useAction';
-import { submitEvaluations } from '@/services/review';
 
-import { useRequestIds } from './useRequestIds';
+import { useVerifyCheckIns } from './useVerifyCheckIns';
 
 export interface BulkFailure {
   item: CheckInItem;
@@ -26,7 +25,7 @@ export function useBulkVerification(
   items: readonly CheckInItem[],
   onFinished: (verifiedCount: number, failureCount: number) => void,
 ): BulkVerification {
-  const { getId, releaseId } = useRequestIds();
+  const verifyCheckIns = useVerifyCheckIns();
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
   const [failures, setFailures] = useState<BulkFailure[]>([]);
 
@@ -41,15 +40,7 @@ export function useBulkVerification(
 
   const verification = useAction(async () => {
     setFailures([]);
-    const results = await submitEvaluations(
-      selectedItems.map(({ record }) => ({
-        id: getId(record.id),
-        targetType: 'checkin',
-        targetId: record.id,
-        decision: 'verify',
-      })),
-    );
-    selectedItems.forEach(({ record }) => releaseId(record.id));
+    const results = await verifyCheckIns(selectedItems.map(({ record }) => record.id));
     const newFailures = selectedItems.flatMap((item, index) => {
       const refusal = results[index]?.refusal;
       return refusal ? [{ item, text: getRefusalText(refusal.reason, refusal.parameters) }] : [];
