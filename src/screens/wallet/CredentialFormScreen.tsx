@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { formatDate } from '@domain/time/format';
@@ -11,62 +11,25 @@ import { ErrorNotice, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useShowToast } from '@/components/ToastProvider';
-import { useDevice } from '@/contexts/DeviceContext';
 import { useMember } from '@/contexts/MemberContext';
-import { useSession } from '@/contexts/SessionContext';
-import { createId } from '@/device/createId';
 import { useAction } from '@/hooks/useAction';
-import { usePermission } from '@/hooks/usePermission';
 import { useRouteParams } from '@/navigation/params';
-import { stageAttachment } from '@/offline/attachments';
-import { saveCredentialOperation } from '@/offline/operations/wallet';
 
 import { FileFields, IdentityFields, ValidityFields } from './CredentialFields';
 import {
   credentialFormSchema,
   type CredentialFormValues,
   getFormValues,
-  getTypeName,
-  listAttachments,
   renewalFormSchema,
 } from './credentialForm';
-import { listKnownPaths, useCredentials, type WalletCredential } from './useCredentials';
+import { useCredentials, type WalletCredential } from './useCredentials';
+import { useSaveCredential } from './useSaveCredential';
 
 const MODES = {
   add: { title: 'Add credential', saveLabel: 'Add to wallet', toast: 'Added to your wallet' },
   edit: { title: 'Edit credential', saveLabel: 'Save changes', toast: 'Changes saved' },
   renew: { title: 'Renew credential', saveLabel: 'Save renewal', toast: 'Credential renewed' },
 };
-
-function useSaveCredential(
-  previous: WalletCredential | undefined,
-): (values: CredentialFormValues) => Promise<void> {
-  const { user } = useMember();
-  const { clock, media, notifications } = useDevice();
-  const { syncQueue } = useSession();
-  const { permission, requestPermission } = usePermission(notifications);
-  const [id] = useState(() => previous?.id ?? createId());
-
-  return async (values) => {
-    const { issuer, number, issuedOn, expiresOn } = values;
-    const type = getTypeName(values);
-    const filePaths = await Promise.all(
-      listAttachments(values).map((attachment) => stageAttachment(media, attachment)),
-    );
-    const identity = { id, programId: user.programId, studentId: user.id };
-    const details = { type, issuer, number, issuedOn, expiresOn };
-    await syncQueue.enqueue(
-      saveCredentialOperation,
-      {
-        credential: { ...identity, ...details, filePaths, updatedAt: clock.now() },
-        removedPaths: listKnownPaths(previous).filter((path) => !filePaths.includes(path)),
-      },
-      { subjectId: id, title: `Credential · ${type}` },
-      { replacesRefused: true },
-    );
-    if (expiresOn !== null && permission !== 'granted') void requestPermission();
-  };
-}
 
 interface CredentialFormProps {
   mode: keyof typeof MODES;
