@@ -1,16 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { indexById, removeDuplicates, sortBy } from '@domain/data/lists';
-import {
-  formatScheduleDays,
-  formatScheduleTimes,
-  getRotationPhase,
-  type RotationPhase,
-} from '@domain/rotations/describeRotation';
-import { listPlacedInvitees } from '@domain/rotations/doubleBooking';
-import { listPlacements } from '@domain/rotations/placementChanges';
-import type { ProgramTerms, Site } from '@domain/schemas/program';
-import type { Rotation } from '@domain/schemas/rotations';
+import { formatScheduleDays, formatScheduleTimes } from '@domain/rotations/describeRotation';
 import { capitalizeFirst, formatCount, getPlural } from '@domain/text';
 import { formatDateRange } from '@domain/time/format';
 
@@ -26,46 +16,8 @@ import { useAppNavigation } from '@/navigation/params';
 
 import { SetupList } from '../setup/SetupList';
 import { PHASE_BADGES } from './phaseBadges';
-import { type RotationSetup, useRotationSetup } from './useRotationSetup';
-
-const PHASE_ORDER: RotationPhase[] = ['current', 'upcoming', 'ended', 'archived'];
-
-interface RotationItem extends Rotation {
-  phase: RotationPhase;
-  site: Site | undefined;
-  cohortName: string;
-  /** Includes pending invitees, and leaves out students who were removed. */
-  studentCount: number;
-  evaluatorText: string;
-}
-
-function listItems(setup: RotationSetup, today: string, terms: ProgramTerms): RotationItem[] {
-  const { users, pendingInvites } = setup;
-  const [sitesById, cohortsById] = [indexById(setup.sites), indexById(setup.cohorts)];
-  const usersById = indexById(users);
-  const items = setup.rotations.map((rotation) => {
-    const lastDate = today < rotation.endDate ? today : rotation.endDate;
-    const placements = listPlacements(rotation, users).filter(({ endDate }) => endDate >= lastDate);
-    const evaluatorNames = [
-      ...rotation.evaluatorIds.map((id) => usersById.get(id)?.name),
-      ...pendingInvites
-        .filter(({ role, rotationIds }) => role !== 'student' && rotationIds.includes(rotation.id))
-        .map(({ name, email }) => `${name ?? email} (invited)`),
-    ];
-    return {
-      ...rotation,
-      phase: getRotationPhase(rotation, today),
-      site: sitesById.get(rotation.siteId),
-      cohortName: cohortsById.get(rotation.cohortId)?.name ?? '',
-      studentCount:
-        removeDuplicates(placements.map(({ studentId }) => studentId)).length +
-        listPlacedInvitees(rotation, pendingInvites).length,
-      evaluatorText: evaluatorNames.join(', ') || `No ${terms.evaluator} yet`,
-    };
-  });
-  const itemsByName = sortBy(items, ({ name }) => name);
-  return sortBy(itemsByName, ({ phase }) => PHASE_ORDER.indexOf(phase));
-}
+import { listRotationItems, PHASE_ORDER, type RotationItem } from './rotationItems';
+import { useRotationSetup } from './useRotationSetup';
 
 function TwoLineCell({ text, detail }: { text: string; detail: string }): ReactElement {
   return (
@@ -131,7 +83,7 @@ export function RotationsScreen(): ReactElement {
     <SetupList
       title={capitalizeFirst(getPlural(terms.rotation))}
       noun={terms.rotation}
-      items={mapLoadable(loadable, (setup) => listItems(setup, today, terms))}
+      items={mapLoadable(loadable, (setup) => listRotationItems(setup, today, terms))}
       columns={COLUMNS}
       getRow={(item) => ({
         ...SITE_TYPE_STYLES[item.site?.type ?? 'clinical'],
