@@ -14,7 +14,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { useNow } from '@/hooks/useNow';
 import { SPACING } from '@/theme/metrics';
 
-import { EvaluationBadges, listEvaluationBadges } from './EvaluationCard';
+import { EvaluationBadges, listEvaluationBadges } from './EvaluationBadges';
 
 interface FeedbackRowProps {
   evaluation: Evaluation;

@@ -12,9 +12,10 @@ import { useMember } from '@/contexts/MemberContext';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useAppNavigation } from '@/navigation/params';
-import { getDecisionBadge } from '@/screens/feedback/EvaluationCard';
 import { TARGET_STYLES } from '@/screens/review/targetStyles';
 import { buildStudentHistoryQuery } from '@/services/reviewQueries';
+
+import { getDecisionBadge } from '../feedback/EvaluationBadges';
 
 function HistoryRow({ evaluation }: { evaluation: Evaluation }): ReactElement {
   const navigation = useAppNavigation();
