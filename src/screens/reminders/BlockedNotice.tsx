@@ -6,12 +6,6 @@ import { usePermission } from '@/hooks/usePermission';
 
 export const BLOCKED_TEXT = 'off – notifications blocked';
 
-/** False until the permission has been read, so that the warning never flashes. */
-export function useAreNotificationsBlocked(): boolean {
-  const { permission } = usePermission(useDevice().notifications);
-  return permission === 'denied' || permission === 'undetermined';
-}
-
 /** Offers the system's prompt while it can still appear, and Settings afterward. */
 export function BlockedNotice(): ReactElement {
   const { notifications, openSettings } = useDevice();

@@ -8,7 +8,8 @@ import { Row, type RowProps } from '@/components/Row';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/params';
 
-import { BLOCKED_TEXT, useAreNotificationsBlocked } from './BlockedNotice';
+import { BLOCKED_TEXT } from './BlockedNotice';
+import { useAreNotificationsBlocked } from './useAreNotificationsBlocked';
 import { useReminders } from './useReminders';
 
 /** For a RowGroup. It always renders a row, so that the group's dividers stay correct. */

@@ -11,9 +11,10 @@ import { useMember } from '@/contexts/MemberContext';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/params';
 
-import { BlockedNotice, useAreNotificationsBlocked } from './BlockedNotice';
+import { BlockedNotice } from './BlockedNotice';
 import { NoRotationState } from './NoRotationState';
 import { ReminderCard } from './ReminderCard';
+import { useAreNotificationsBlocked } from './useAreNotificationsBlocked';
 import { type ReminderData, useReminders } from './useReminders';
 
 interface ReminderListProps {
