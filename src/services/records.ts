@@ -8,9 +8,6 @@ import { buildProgramQuery, buildStudentQuery } from './queries';
 /** As many as the sync queue keeps synced entries, so that each one finds its stored attempt. */
 const LATEST_ATTEMPT_COUNT = 30;
 
-/** Limits the reads of Home, and therefore the count on the unread badge. */
-const MAX_UNREAD_FEEDBACK_COUNT = 30;
-
 export function buildLogbookQuery<C extends 'activities' | 'sbar'>(
   student: User,
   collection: C,
@@ -38,39 +35,11 @@ export function buildSkillAttemptsQuery(student: User, skillId: string): QuerySp
   });
 }
 
-export function buildSkillEvaluationsQuery(
-  student: User,
-  skillId: string,
-): QuerySpec<'evaluations'> {
-  return buildStudentQuery(student, 'evaluations', student.id, {
-    where: [
-      ['targetType', '==', 'attempt'],
-      ['skillIds', 'array-contains', skillId],
-    ],
-  });
-}
-
 export function buildCheckInsSinceQuery(student: User, startDate: string): QuerySpec<'checkins'> {
   return buildStudentQuery(student, 'checkins', student.id, {
     where: [['date', '>=', startDate]],
     orderBy: ['date', 'desc'],
   });
-}
-
-export function buildFeedbackQuery(student: User): QuerySpec<'evaluations'> {
-  return buildStudentQuery(student, 'evaluations', student.id, {
-    where: [['isFeedback', '==', true]],
-    orderBy: ['createdAt', 'desc'],
-  });
-}
-
-export function buildUnreadFeedbackQuery(student: User): QuerySpec<'evaluations'> {
-  const query = buildFeedbackQuery(student);
-  return {
-    ...query,
-    where: [...query.where, ['readAt', '==', null]],
-    limit: MAX_UNREAD_FEEDBACK_COUNT,
-  };
 }
 
 export function buildOpenAssignmentsQuery(student: User): QuerySpec<'sbarAssignments'> {
@@ -102,10 +71,4 @@ export function buildSubmissionsQuery(coordinator: User, assignmentId: string): 
 
 export function saveSbarAssignment(assignment: SbarAssignment): Promise<void> {
   return commitWrites((writer) => writer.set('sbarAssignments', assignment));
-}
-
-export function markEvaluationsRead(ids: readonly string[], readAt: number): Promise<void> {
-  return commitWrites((writer) =>
-    ids.forEach((id) => writer.update('evaluations', id, { readAt })),
-  );
 }

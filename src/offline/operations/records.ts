@@ -11,9 +11,9 @@ import {
   sbarSchema,
 } from '@domain/schemas/records';
 
+import { markEvaluationsRead } from '@/services/feedback';
 import { deleteDocumentOnce, setDocumentOnce } from '@/services/firestoreWrites';
 import { callFunction } from '@/services/functions';
-import { markEvaluationsRead } from '@/services/records';
 
 import { removeAttachments, uploadAttachments } from '../attachments';
 import type { QueuedChanges } from '../queuedDocuments';

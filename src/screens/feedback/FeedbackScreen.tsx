@@ -12,7 +12,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { useCachedFallback } from '@/hooks/useCachedFallback';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
-import { buildFeedbackQuery } from '@/services/records';
+import { buildFeedbackQuery } from '@/services/feedback';
 
 import { FeedbackRow } from './FeedbackRow';
 import { FeedbackSheet } from './FeedbackSheet';

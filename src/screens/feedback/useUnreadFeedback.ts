@@ -6,7 +6,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useLiveQuery } from '@/hooks/useLiveData';
 import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { markFeedbackReadOperation } from '@/offline/operations/records';
-import { buildUnreadFeedbackQuery } from '@/services/records';
+import { buildUnreadFeedbackQuery } from '@/services/feedback';
 
 interface UnreadFeedback {
   /** Newest first. Undefined until it has loaded. */

@@ -22,7 +22,8 @@ import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import { useAppNavigation } from '@/navigation/params';
 import { ATTEMPT_CHANGES } from '@/offline/operations/records';
 import type { WithSync } from '@/offline/queuedDocuments';
-import { buildSkillAttemptsQuery, buildSkillEvaluationsQuery } from '@/services/records';
+import { buildSkillEvaluationsQuery } from '@/services/feedback';
+import { buildSkillAttemptsQuery } from '@/services/records';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
