@@ -18,11 +18,11 @@ import { FormShortcuts } from '../logbook/FormShortcuts';
 import { RequiredSkillsCard } from '../skills/RequiredSkillsCard';
 import { AutoClosedNotices } from './AutoClosedNotices';
 import { CheckInSection, findFeaturedItem } from './CheckInSection';
-import { ComingUp } from './ComingUp';
 import { FinishedCheckIns } from './FinishedCheckIns';
-import { GetReadyList } from './GetReadyList';
 import { Greeting } from './Greeting';
 import { HoursCard } from './HoursCard';
+import { OnboardingSteps } from './OnboardingSteps';
+import { UpcomingSessions } from './UpcomingSessions';
 
 function HomeSkeleton(): ReactElement {
   return (
@@ -57,7 +57,7 @@ function HomeContent({ schedule }: { schedule: CheckInSchedule }): ReactElement 
         <Greeting schedule={schedule} isNewStudent />
         <NoSessionState hasRotation={false} />
         <LatestFeedbackCard />
-        <GetReadyList />
+        <OnboardingSteps />
       </>
     );
   }
@@ -75,7 +75,7 @@ function HomeContent({ schedule }: { schedule: CheckInSchedule }): ReactElement 
       </Grid>
       {!openCheckIn && hasRotation && <FormShortcuts />}
       <LatestFeedbackCard />
-      <ComingUp
+      <UpcomingSessions
         schedule={schedule}
         featuredSessionId={openCheckIn ? undefined : item?.session.id}
       />

@@ -15,20 +15,20 @@ import { NextReminderRow } from '../reminders/NextReminderRow';
 
 const MAX_ROW_COUNT = 2;
 
-interface ComingUpProps {
+interface UpcomingSessionsProps {
   schedule: CheckInSchedule;
   /** The session on the hero card, which is not repeated. */
   featuredSessionId: string | undefined;
 }
 
 /** The next sessions, and always the next lecture, however many shifts come before it. */
-function listNextItems({ schedule, featuredSessionId }: ComingUpProps): AgendaItem[] {
+function listNextItems({ schedule, featuredSessionId }: UpcomingSessionsProps): AgendaItem[] {
   const items = schedule.upcoming.filter(({ session }) => session.id !== featuredSessionId);
   const nextLecture = items.find(({ session }) => session.kind === 'lecture');
   return items.filter((item, index) => index < MAX_ROW_COUNT || item === nextLecture);
 }
 
-export function ComingUp(props: ComingUpProps): ReactElement {
+export function UpcomingSessions(props: UpcomingSessionsProps): ReactElement {
   const { terms } = useMember().program;
   const navigation = useAppNavigation();
   const { available, hasRotation, today, now } = props.schedule;
