@@ -33,7 +33,7 @@ function LocationRow(): ReactElement {
 }
 
 /** What a student can do before the first rotation. */
-export function GetReadyList(): ReactElement {
+export function OnboardingSteps(): ReactElement {
   const { program } = useMember();
   const navigation = useAppNavigation();
   const credentialCount = program.credentialTypes.filter(({ required }) => required).length;
