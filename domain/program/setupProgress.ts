@@ -17,8 +17,8 @@ export function listRemainingSteps(progress: SetupProgress): SetupStep[] {
 }
 
 /**
- * The step that stands between the program and its first check-in, or null once there is none.
- * Skills never do, and either a rotation or a lecture is enough.
+ * The first missing step that a check-in depends on, or null when there is none.
+ * It needs no skills, and either a rotation or a lecture is enough.
  */
 export function findBlockingStep(progress: SetupProgress): BlockingStep | null {
   const step = (['sites', 'cohorts', 'invites'] as const).find((name) => !progress[name]);

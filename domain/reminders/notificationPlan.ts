@@ -12,7 +12,7 @@ import { listUpcomingFirings, type ReminderContext, type ReminderFiring } from '
 const MAX_PENDING_NOTIFICATIONS = 60;
 
 const EXPIRY_NOTICE_TIME = '09:00';
-/** Longer than the warning period, after which a credential gets no notice in any case. */
+/** Longer than the warning period, after which a credential gets no notice. */
 const HISTORY_RETENTION_MS = 2 * EXPIRY_WARNING_DAYS * DAY_MS;
 
 /** The screen that a tap opens. */

@@ -1,4 +1,4 @@
-/** Server data on its way to a screen. `data` is undefined until it has loaded. */
+/** The state of a read from the server. `data` is undefined until it has loaded. */
 export interface Loadable<T> {
   data: T | undefined;
   error: unknown;

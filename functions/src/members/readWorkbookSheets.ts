@@ -4,7 +4,7 @@ const MAX_EXPANDED_BYTES = 20 * 1024 * 1024;
 const MAX_CELL_COUNT = 2_000_000;
 const ROW_OR_CELL_ADDRESS = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*\s)?r=["']([A-Z]*)(\d+)["']/g;
 
-function refuseSize(message: string): never {
+function throwSheetTooLarge(message: string): never {
   throw new RefusalError('roster_sheet_too_large', message);
 }
 
@@ -29,13 +29,15 @@ async function requireBoundedWorkbook(bytes: Buffer): Promise<void> {
   const entries = unzipSync(bytes, {
     filter({ name, originalSize }) {
       byteCount += originalSize;
-      if (byteCount > MAX_EXPANDED_BYTES) refuseSize(`Expands past ${MAX_EXPANDED_BYTES} bytes`);
+      if (byteCount > MAX_EXPANDED_BYTES)
+        throwSheetTooLarge(`Expands past ${MAX_EXPANDED_BYTES} bytes`);
       return name.endsWith('.xml');
     },
   });
   let cellCount = 0;
   for (const entry of Object.values(entries)) cellCount += countSpannedCells(strFromU8(entry));
-  if (cellCount > MAX_CELL_COUNT) refuseSize(`Spans ${cellCount} cells, over ${MAX_CELL_COUNT}`);
+  if (cellCount > MAX_CELL_COUNT)
+    throwSheetTooLarge(`Spans ${cellCount} cells, over ${MAX_CELL_COUNT}`);
 }
 
 export function isZipArchive(bytes: Buffer): boolean {

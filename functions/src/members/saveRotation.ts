@@ -22,7 +22,7 @@ async function requireNoCheckIns(reader: Reader, rotationId: string): Promise<vo
   }
 }
 
-async function listCheckedInIds(
+async function listCheckedInStudentIds(
   reader: Reader,
   rotationId: string,
   date: string,
@@ -81,7 +81,9 @@ export const saveRotationHandler = defineHandler(
       if (stored && stored.cohortId !== request.cohortId) {
         await requireNoCheckIns(database, stored.id);
       }
-      const checkedInIds = stored ? await listCheckedInIds(database, stored.id, today) : [];
+      const checkedInStudentIds = stored
+        ? await listCheckedInStudentIds(database, stored.id, today)
+        : [];
       const placedInvites = stored ? await listPlacedInvites(database, stored.id) : [];
       const invites = request.inviteCodes
         ? await requireInvites(database, caller, request.inviteCodes)
@@ -93,7 +95,8 @@ export const saveRotationHandler = defineHandler(
         users,
         invites,
         today,
-        getLastDate: (studentId) => (checkedInIds.includes(studentId) ? today : addDays(today, -1)),
+        getLastDate: (studentId) =>
+          checkedInStudentIds.includes(studentId) ? today : addDays(today, -1),
       });
       return {
         rotations: [rotation],

@@ -14,9 +14,14 @@ function updatePendingInvites(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const invites = await requireInvites(transaction, caller, codes);
-    const settled = invites.find(({ status }) => status !== 'pending' && status !== fields.status);
-    if (settled) {
-      throw new RefusalError('invite_not_pending', `status must be pending, is ${settled.status}`);
+    const nonPending = invites.find(
+      ({ status }) => status !== 'pending' && status !== fields.status,
+    );
+    if (nonPending) {
+      throw new RefusalError(
+        'invite_not_pending',
+        `status must be pending, is ${nonPending.status}`,
+      );
     }
     invites.forEach(({ id }) => transaction.update('invites', id, fields));
   });

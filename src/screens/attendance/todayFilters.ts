@@ -31,7 +31,7 @@ export interface TodayData {
   filter: string;
 }
 
-/** A cancelled day or a holiday lists only those who came anyway. */
+/** A cancelled day or a holiday lists only the students with a check-in. */
 export function filterEntries({ entries, session }: ShiftRoster, filter: string): RosterEntry[] {
   const isMatch = TODAY_FILTERS[filter]?.isMatch ?? (() => true);
   return entries.filter(

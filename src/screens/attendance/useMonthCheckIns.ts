@@ -14,17 +14,17 @@ import { buildCheckInRangeQuery } from '@/services/attendance';
 
 const NO_CHECK_INS: CheckIn[] = [];
 
-/** Offline, a student's current month has whatever the phone holds, so queued taps always show. */
+/** Offline, a student's current month uses the cached check-ins, so queued taps always show. */
 export function useMonthCheckIns(studentId: string, month: string): Loadable<LocalCheckIn[]> {
   const { user } = useMember();
   const isConnected = useIsConnected();
-  const isStored = getMonth(useToday()) === month && user.id === studentId;
+  const isCached = getMonth(useToday()) === month && user.id === studentId;
   const isInMonth = (checkIn: CheckIn): boolean => getMonth(checkIn.date) === month;
   const live = useLiveQuery(
     buildCheckInRangeQuery(user, studentId, getMonthRange(month)),
-    isStored ? { isAvailableOffline: true, resultName: 'timesheet' } : {},
+    isCached ? { isAvailableOffline: true, resultName: 'timesheet' } : {},
   );
   const cached = useCachedFallback(live, 'checkins', isInMonth);
-  const stored = isStored && !isConnected ? { ...cached, data: cached.data ?? NO_CHECK_INS } : live;
+  const stored = isCached && !isConnected ? { ...cached, data: cached.data ?? NO_CHECK_INS } : live;
   return mapLoadable(useQueuedCheckIns(stored), (checkIns) => checkIns.filter(isInMonth));
 }

@@ -21,7 +21,7 @@ import { enqueueCheckIn, enqueueCheckOut } from '@/offline/operations/checkIn';
 import type { CheckInSchedule } from './useCheckInSchedule';
 import { useReadLocation } from './useLocation';
 
-/** The button changes with the first tap, so the second half of a double tap would undo it. */
+/** The button changes with the first tap, so the second tap of a double tap would undo it. */
 const DOUBLE_TAP_MS = 400;
 /** A reason explains the position on the screen, so that position is reused while it is valid. */
 const EXPLAINED_POSITION_MAX_AGE_MS = 60_000;

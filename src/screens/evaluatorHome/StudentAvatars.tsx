@@ -40,7 +40,7 @@ interface StudentAvatarsProps {
   onSiteStudentIds: ReadonlySet<string>;
 }
 
-/** One row of students, those who are checked in first. The last cell leads to the rest. */
+/** One row of students, those who are checked in first. The last cell links to the full list. */
 export function StudentAvatars({ students, onSiteStudentIds }: StudentAvatarsProps): ReactElement {
   const navigation = useAppNavigation();
   const styles = useStyles();

@@ -8,7 +8,7 @@ export interface RosterSource {
   contentBase64: string;
 }
 
-/** Systems label CSV files inconsistently, so any file can be picked and the server judges it. */
+/** Systems label CSV files inconsistently, so any file can be picked and the server validates it. */
 const CONTENT_TYPES = ['*/*'];
 
 export async function pickRosterFile(filePicker: FilePicker): Promise<RosterSource | null> {

@@ -10,7 +10,7 @@ interface TimeColumnProps {
   caption?: string;
 }
 
-/** One of the times that sit side by side in a check-in's or a correction's card. */
+/** One labelled time in the card of a check-in or a correction. */
 export function TimeColumn({ label, value, caption }: TimeColumnProps): ReactElement {
   return (
     <Stack gap="none">

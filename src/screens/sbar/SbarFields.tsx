@@ -19,7 +19,7 @@ import { useToday } from '@/hooks/useNow';
 import { PrivacyHint } from '../logbook/PrivacyHint';
 import { getDueBadge } from './dueBadge';
 
-/** Stands for a null `assignmentId`. No id starts with an underscore. */
+/** The option value for a null `assignmentId`. No id starts with an underscore. */
 const GENERAL_VALUE = '_general';
 
 interface SbarFieldsProps {

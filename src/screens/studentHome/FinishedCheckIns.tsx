@@ -13,7 +13,7 @@ import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
 /** Keeps a night shift, which has the previous date, on Home for the rest of the morning. */
 const RECENT_CHECK_OUT_MS = 6 * HOUR_MS;
 
-/** The receipts for today's finished check-ins. */
+/** Today's check-ins that have a check-out. */
 export function FinishedCheckIns({ schedule }: { schedule: CheckInSchedule }): ReactElement | null {
   const navigation = useAppNavigation();
   const { today, now } = schedule;

@@ -19,7 +19,13 @@ import type { WalletCredential } from './useCredentials';
 
 const PHOTO_HEIGHT = 220;
 
-function Fact({ label, value }: { label: string; value: string | null }): ReactElement | null {
+function LabelledValue({
+  label,
+  value,
+}: {
+  label: string;
+  value: string | null;
+}): ReactElement | null {
   if (!value) return null;
   return (
     <Inline gap="lg" justify="space-between" align="baseline">
@@ -72,10 +78,10 @@ export function CredentialDetails({ credential }: { credential: WalletCredential
           </Stack>
         </Inline>
         {[issuer, number, issuedOn, expiresOn].some(Boolean) && <Divider />}
-        <Fact label="Issuer" value={issuer} />
-        <Fact label="Number" value={number} />
-        <Fact label="Issued" value={issuedOn && formatDate(issuedOn, 'full')} />
-        <Fact label="Valid through" value={expiresOn && formatDate(expiresOn, 'full')} />
+        <LabelledValue label="Issuer" value={issuer} />
+        <LabelledValue label="Number" value={number} />
+        <LabelledValue label="Issued" value={issuedOn && formatDate(issuedOn, 'full')} />
+        <LabelledValue label="Valid through" value={expiresOn && formatDate(expiresOn, 'full')} />
       </Card>
       <CredentialFiles credential={credential} />
     </>

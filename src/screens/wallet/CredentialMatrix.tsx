@@ -23,7 +23,7 @@ const PAGE_SIZE = 50;
 const NAME_COLUMN_WIDTH = 190;
 const MIN_CELL_WIDTH = 78;
 
-/** Current cells have no fill, so that the problems stand out. */
+/** Only a cell that is not current has a fill. */
 function StatusCell({ status, credential }: Requirement): ReactElement {
   const styles = useStyles();
   const { label, tone, icon } = STATUS_BADGES[status];
@@ -52,7 +52,7 @@ interface CredentialMatrixProps {
   onPressStudent: (studentId: string) => void;
 }
 
-/** Students by required credentials. It scrolls sideways when the columns exceed the window. */
+/** Students by required credentials. It scrolls horizontally when the columns exceed the window. */
 export function CredentialMatrix(props: CredentialMatrixProps): ReactElement {
   const { typeNames, wallets, onPressStudent } = props;
   const styles = useStyles();
