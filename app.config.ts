@@ -1,6 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#4F46E5';
+
+/** expo-notifications adds the entitlement for remote push. The app has only local notifications. */
+const withoutPushEntitlement: ConfigPlugin = (appConfig) =>
+  withEntitlementsPlist(appConfig, (plistConfig) => {
+    delete plistConfig.modResults['aps-environment'];
+    return plistConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Wardmark',
@@ -10,6 +18,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   ios: { bundleIdentifier: 'app.wardmark', config: { usesNonExemptEncryption: false } },
   android: {
@@ -22,11 +31,11 @@ const config: ExpoConfig = {
     },
     // Without this, Android can deliver a check-in reminder after the shift has started.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // WRITE_EXTERNAL_STORAGE stays: on Android 9 and earlier, the camera does not open without it.
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -58,4 +67,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(config);

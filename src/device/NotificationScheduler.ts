@@ -6,7 +6,7 @@ export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
 export interface NotificationScheduler {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Afterward exactly these are pending. Unchanged ones keep their triggers. */
+  /** Afterward exactly these are pending. */
   replaceAll(notifications: readonly LocalNotification[]): Promise<void>;
   /** Also removes the delivered ones from the notification center. */
   cancelAll(): Promise<void>;

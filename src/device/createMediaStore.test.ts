@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { backend } from '@tests/phone/backend';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
+import { createJpeg } from '@tests/support/jpeg';
 import { createTestProgram } from '@tests/support/testProgram';
 
 import { clearLocalMedia } from '@/offline/attachments';
@@ -11,7 +12,7 @@ import { createMediaStore } from './createMediaStore';
 
 /* expo-file-system's own Jest mock is an in-memory file system. The callables are the real ones. */
 
-const JPEG = '/9j/4AEC';
+const JPEG = createJpeg();
 
 function writePickedFile(contentBase64 = JPEG) {
   const file = new File(Paths.cache, 'picked');

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './NetworkMonitor';
 
@@ -13,6 +14,10 @@ export function createNetworkMonitor(): NetworkMonitor {
     if (isNowConnected === isConnected) return;
     isConnected = isNowConnected;
     listeners.forEach((listener) => listener());
+  });
+  // iOS sends no network events to a suspended app, which could otherwise stay offline.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     isConnected: () => isConnected,

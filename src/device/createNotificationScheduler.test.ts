@@ -44,12 +44,13 @@ test('shows a notification that fires in the foreground', async () => {
   expect(behavior).toMatchObject({ shouldShowBanner: true });
 });
 
-test('keeps the trigger of an unchanged notification', async () => {
+test('sets the alarm of an unchanged notification again, without a duplicate', async () => {
   const scheduler = createNotificationScheduler();
   await scheduler.replaceAll([NOTICE]);
   const [request] = notificationCenter.pending;
   await scheduler.replaceAll([NOTICE]);
-  expect(notificationCenter.pending[0]).toBe(request);
+  expect(notificationCenter.pending).toEqual([request]);
+  expect(notificationCenter.pending[0]).not.toBe(request);
 });
 
 test('reschedules a changed notification and cancels an omitted one', async () => {

@@ -27,17 +27,12 @@ function convertPermission(
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
-/** The platforms return a trigger in different forms, so `version` in the data detects a change. */
-function getVersion({ firesAt, title, body }: LocalNotification): string {
-  return JSON.stringify([firesAt, title, body]);
-}
-
 async function scheduleNotification(notification: LocalNotification): Promise<void> {
   const { id, firesAt, title, body, target } = notification;
   const { DATE } = Notifications.SchedulableTriggerInputTypes;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { ...target, version: getVersion(notification) } },
+    content: { title, body, sound: true, data: target },
     trigger:
       firesAt === null
         ? { channelId: CHANNEL_ID }
@@ -45,15 +40,18 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
   });
 }
 
+/**
+ * Schedules an unchanged notification again, under the same id. After a force stop, Android still
+ * lists a notification whose alarm it has deleted.
+ */
 async function replaceAll(notifications: readonly LocalNotification[]): Promise<void> {
   await createChannel();
-  const unscheduled = new Map(notifications.map((notification) => [notification.id, notification]));
-  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-    const planned = unscheduled.get(identifier);
-    if (planned && getVersion(planned) === content.data?.version) unscheduled.delete(identifier);
-    else await Notifications.cancelScheduledNotificationAsync(identifier);
+  const plannedIds = new Set(notifications.map(({ id }) => id));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!plannedIds.has(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  await Promise.all([...unscheduled.values()].map(scheduleNotification));
+  await Promise.all(notifications.map(scheduleNotification));
 }
 
 function subscribeToTaps(listener: (target: NotificationTarget) => void): () => void {
