@@ -32,14 +32,14 @@ export function App({ firebaseConfig, device, children }: AppProps): ReactElemen
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <StatusBar style="auto" />
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <ToastProvider>
+          <ToastProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
               <ConfirmProvider>
                 <RootNavigator />
               </ConfirmProvider>
-            </ToastProvider>
-          </ErrorBoundary>
-          {children}
+            </ErrorBoundary>
+            {children}
+          </ToastProvider>
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

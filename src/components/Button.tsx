@@ -9,6 +9,7 @@ import { useColors } from '@/theme/useTheme';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type ButtonVariant =
   | 'primary'
@@ -26,7 +27,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   size?: 'large' | 'small';
-  /** Shares a row's width with its siblings. */
+  /** Shares the width of an `<Inline wrap>`. With large text it takes a whole line. */
   grow?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -65,6 +66,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { color, ...variantStyle } = getVariantStyles(useColors())[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={accessibilityLabel}
@@ -75,7 +77,7 @@ export function Button({
         styles.button,
         size === 'small' && styles.small,
         variantStyle,
-        grow && styles.grow,
+        grow && [styles.grow, { flexBasis: isLargeText ? '100%' : 0 }],
         disabled && styles.disabled,
       ]}
     >
@@ -91,6 +93,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     minWidth: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
@@ -101,6 +104,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   small: { minHeight: MIN_TARGET_SIZE, gap: 6 },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },
 });

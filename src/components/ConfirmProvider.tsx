@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { createRequiredContext } from '@/contexts/createRequiredContext';
 
@@ -23,10 +24,11 @@ export { useConfirm };
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<Request | null>(null);
-  const confirm = useCallback<Confirm>(
-    (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((confirmation) => {
+    // A sheet learns only of a keyboard that opens after it.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+  }, []);
 
   function answerRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);

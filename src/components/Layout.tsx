@@ -1,4 +1,4 @@
-import { Children, type ReactElement, useState } from 'react';
+import { Children, type ReactElement, type Ref, useState } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING, type Spacing } from '@/theme/metrics';
@@ -10,6 +10,7 @@ interface LayoutProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the remaining space of its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 /** Children from top to bottom. */

@@ -8,6 +8,8 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -31,11 +33,12 @@ export function Notice({
   link,
 }: NoticeProps): ReactElement {
   const { tint, border } = useColors().tones[tone];
+  const isLargeText = useIsLargeText();
   return (
     <Inline
       gap="md"
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={tone === 'danger' ? undefined : 'polite'}
       style={{
         backgroundColor: tint,
         borderColor: border,
@@ -44,7 +47,7 @@ export function Notice({
         padding: 14,
       }}
     >
-      <Icon name={icon} size={24} color={tone} />
+      {!isLargeText && <Icon name={icon} size={24} color={tone} />}
       <Stack grow gap="none" align="flex-start">
         <Text variant={message ? 'row' : 'label'}>{title}</Text>
         {message ? <Text variant="secondary">{message}</Text> : null}
@@ -60,6 +63,7 @@ export function Notice({
 
 /** The `errorText` of a useAction. Renders nothing for null. */
 export function ErrorNotice({ text }: { text: string | null }): ReactElement | null {
+  useAnnouncement(text);
   return text ? <Notice tone="danger" title={text} /> : null;
 }
 

@@ -13,9 +13,12 @@ import { IconTile } from './IconTile';
 import { Divider, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 /** On a small phone or with large text, a badge beside the title would leave it too little room. */
 const MIN_WIDTH_FOR_SIDE_BADGE = 350;
+
+const TRAILING_BELOW_STYLE = { marginTop: SPACING.xs, alignItems: 'flex-start' } as const;
 
 export interface RowProps {
   title: string;
@@ -46,6 +49,8 @@ function RowContent(props: RowProps): ReactElement {
   const hasChevron = props.onPress && !badge && !trailing && !props.action && !isCheckbox;
   const { width, fontScale } = useWindowDimensions();
   const isBadgeBelow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE;
+  // Large text takes the room of the decorative icon or avatar, and of `trailing`.
+  const isLargeText = useIsLargeText();
   return (
     <>
       {isCheckbox && (
@@ -56,8 +61,8 @@ function RowContent(props: RowProps): ReactElement {
         />
       )}
       {props.leading}
-      {icon && <IconTile icon={icon} tone={props.tone} />}
-      {avatarName !== undefined && <Avatar name={avatarName} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={props.tone} />}
+      {avatarName !== undefined && !isLargeText && <Avatar name={avatarName} />}
       <Stack grow gap="none">
         <Text variant="row">{title}</Text>
         {subtitle ? (
@@ -70,13 +75,14 @@ function RowContent(props: RowProps): ReactElement {
             <Badge {...badge} />
           </View>
         )}
+        {trailing && isLargeText ? <View style={TRAILING_BELOW_STYLE}>{trailing}</View> : null}
       </Stack>
       {badge && !isBadgeBelow && (
         <View style={{ maxWidth: '38%' }}>
           <Badge {...badge} />
         </View>
       )}
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
     </>
   );

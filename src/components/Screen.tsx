@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
+import { FormScrollView } from './form/FormScrollView';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import {
   type ScreenFrame,
   ScreenFrameContext,
@@ -12,6 +15,7 @@ import {
   useScreenFrame,
 } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastOutlet } from './ToastProvider';
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -27,6 +31,11 @@ export interface ScreenProps extends ScreenHeaderProps {
 /** A browser scrolls a region by keyboard only if the region can take focus. */
 const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
+/** Above the footer, the tab bar and the keyboard. */
+function ScreenToast({ bottomInset }: { bottomInset: number }): ReactElement | null {
+  return useIsFocused() ? <ToastOutlet bottom={bottomInset + SPACING.md} /> : null;
+}
+
 function ScreenLayout({
   children,
   footer,
@@ -40,31 +49,30 @@ function ScreenLayout({
   const styles = useStyles();
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
-    // Android needs padding too: edge-to-edge stops the keyboard from resizing the window.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoider bottomInset={paddingBottom} style={styles.screen}>
       <ScreenHeader {...header} />
       {banner}
       <View style={[styles.body, !footer && { paddingBottom }]}>
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
             tabIndex={SCROLL_TAB_INDEX}
-            keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={[contentStyle, styles.content]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}
+        <ScreenToast bottomInset={footer ? 0 : paddingBottom} />
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom }]}>
           <View style={[contentStyle, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -14,6 +14,9 @@ import { useContentStyle, useScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 import { Wordmark } from './Wordmark';
 
+/** The header does not scroll, so larger text would take the content's room. */
+const MAX_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -56,12 +59,13 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
               role="heading"
               aria-level={1}
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
             </Text>
           )}
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {subtitle}
             </Text>
           ) : null}

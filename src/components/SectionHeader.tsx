@@ -6,6 +6,7 @@ import { SPACING } from '@/theme/metrics';
 import { Button } from './Button';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -14,8 +15,13 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, link, trailing }: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Inline justify="space-between" style={{ marginTop: SPACING.xs, marginBottom: -2 }}>
+    <Inline
+      wrap={isLargeText}
+      justify="space-between"
+      style={{ marginTop: SPACING.xs, marginBottom: -2 }}
+    >
       <Text variant="section" role="heading" aria-level={2}>
         {title}
       </Text>

@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
+import { FormScrollerContext, FormScrollView } from './form/FormScrollView';
 import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastProvider';
+import { useSheetEntrance } from './useSheetEntrance';
 
 interface SheetProps {
   title: string;
@@ -29,56 +33,83 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  const { top, bottom } = useSafeAreaInsets();
+  const { animationType, progress, translateY } = useSheetEntrance();
+
+  /** A number pad has no return key, so a tap outside the sheet must not discard the input. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={animationType}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, isWide && styles.centered]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          style={[styles.sheet, isWide && styles.dialog, !scroll && styles.tall, { paddingBottom }]}
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+        <Pressable
+          testID="sheet-backdrop"
+          tabIndex={-1}
+          onPress={handleBackdropPress}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <KeyboardAvoider
+        bottomInset={bottom}
+        style={[styles.overlay, isWide && styles.centered, { paddingTop: top }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isWide && styles.dialog,
+            !scroll && styles.tall,
+            { paddingBottom: bottom + SPACING.lg, transform: [{ translateY }] },
+          ]}
         >
           <Inline justify="space-between" style={styles.header}>
-            <Text variant="section" role="heading" aria-level={2}>
+            <Text variant="section" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
           </Inline>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer ? (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
-          ) : null}
-        </View>
-      </KeyboardAvoidingView>
+          {/* The screen that renders this sheet must not scroll to the sheet's inputs. */}
+          <FormScrollerContext value={null}>
+            {scroll ? (
+              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+            ) : (
+              children
+            )}
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </FormScrollerContext>
+        </Animated.View>
+      </KeyboardAvoider>
+      <ToastOutlet top={top + SPACING.sm} />
     </Modal>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  overlay: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
-    maxHeight: '88%',
+    maxHeight: '92%',
     backgroundColor: colors.card,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
   dialog: { width: 520, borderRadius: RADIUS.sheet },
-  tall: { height: '88%' },
+  tall: { height: '92%' },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: 2, gap: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },

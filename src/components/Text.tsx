@@ -5,6 +5,8 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { insertNoBreakSpaces } from '@domain/lineBreaks';
+
 import type { Colors, Tone } from '@/theme/colors';
 import { FONTS, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
@@ -43,6 +45,7 @@ export function Text({
   align,
   tabular = variant === 'display' || variant === 'figure',
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -57,6 +60,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </NativeText>
   );
 }

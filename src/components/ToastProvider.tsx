@@ -1,95 +1,60 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useId, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createRequiredContext } from '@/contexts/createRequiredContext';
-import { RADIUS, SPACING } from '@/theme/metrics';
-import { createStylesHook } from '@/theme/useTheme';
+import { SPACING } from '@/theme/metrics';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { type Toast, type ToastPosition, ToastView } from './ToastView';
+import { announceText } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4000;
 
-interface Toast {
-  message: string;
-  icon?: IconName;
-  onPress?: () => unknown;
+interface ToastState {
+  toast: Toast | null;
+  activeOutletId: string | undefined;
+  setOutletIds: (update: (ids: string[]) => string[]) => void;
 }
 
 /** Confirms something that succeeded. An error stays on the screen, in an ErrorNotice. */
-const [ToastContext, useShowToast] = createRequiredContext<(toast: Toast) => void>('ToastContext');
+const [ToastContext, useShowToast] =
+  createRequiredContext<(toast: Toast | null) => void>('ToastContext');
 export { useShowToast };
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
-  const styles = useStyles();
-  const top = useSafeAreaInsets().top + SPACING.sm;
-  const { message, icon = 'checkmark-circle', onPress } = toast;
-  const content = (
-    <>
-      <Icon name={icon} color="onSolid" />
-      <Text variant="label" color="onSolid">
-        {message}
-      </Text>
-    </>
-  );
-  return (
-    <View role="status" style={[styles.container, { top }]}>
-      {onPress ? (
-        <Touchable
-          label={message}
-          style={styles.toast}
-          onPress={() => {
-            onDismiss();
-            onPress();
-          }}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={[styles.toast, styles.passive]}>{content}</View>
-      )}
-    </View>
-  );
+const [ToastStateContext, useToastState] = createRequiredContext<ToastState>('ToastStateContext');
+
+/** The outlet that mounted last shows the toast, so an open sheet never covers it. */
+export function ToastOutlet(position: ToastPosition): ReactElement | null {
+  const id = useId();
+  const showToast = useShowToast();
+  const { toast, activeOutletId, setOutletIds } = useToastState();
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, id]);
+    return () => setOutletIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setOutletIds]);
+  if (!toast || activeOutletId !== id) return null;
+  return <ToastView toast={toast} position={position} onDismiss={() => showToast(null)} />;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const bottom = useSafeAreaInsets().bottom + SPACING.md;
+  const activeOutletId = outletIds.at(-1);
+  const state = useMemo(() => ({ toast, activeOutletId, setOutletIds }), [toast, activeOutletId]);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceText(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastStateContext value={state}>{children}</ToastStateContext>
+      {toast && !activeOutletId && (
+        <ToastView toast={toast} position={{ bottom }} onDismiss={() => setToast(null)} />
+      )}
     </ToastContext>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  container: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.banner,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
-  },
-  passive: { pointerEvents: 'none' },
-}));

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ScreenFrameContext, useScreenFrame } from '@/components/ScreenFrame';
+import { TabList } from '@/components/TabList';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useMember } from '@/contexts/MemberContext';
 import { useUnreadMessageCount } from '@/screens/chat/useUnreadMessageCount';
 import { createStylesHook } from '@/theme/useTheme';
@@ -23,32 +23,35 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const { user } = useMember();
   const styles = useStyles();
   const unreadMessageCount = useUnreadMessageCount();
+  const tabs = TAB_ROUTES[user.role].map(({ name, icon }) => {
+    const unreadCount = name === 'Chat' ? unreadMessageCount : 0;
+    const label = unreadCount > 0 ? `${name}, ${unreadCount} unread` : name;
+    return { value: name, label, icon, unreadCount };
+  });
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TAB_ROUTES[user.role].map(({ name, icon }, index) => {
-        const isSelected = index === state.index;
+    <TabList
+      options={tabs}
+      value={tabs[state.index]?.value ?? 'Home'}
+      onChange={(name) =>
+        navigation.navigate(name, state.routes.find((route) => route.name === name)?.params)
+      }
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      tabStyle={styles.tab}
+      renderTab={({ value, icon, unreadCount }, isSelected) => {
         const color = isSelected ? 'primary' : 'secondary';
-        const unreadCount = name === 'Chat' ? unreadMessageCount : 0;
         return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, state.routes[index]?.params)}
-            style={styles.tab}
-          >
+          <>
             <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
             <Text variant="badge" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
-              {name}
+              {value}
             </Text>
             <View style={styles.badge}>
               <CountBadge count={unreadCount} />
             </View>
-          </Touchable>
+          </>
         );
-      })}
-    </View>
+      }}
+    />
   );
 }
 

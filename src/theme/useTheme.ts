@@ -3,14 +3,20 @@ import { Appearance, StyleSheet } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
+// In Chromium, reading the scheme between a change and its event cancels the event. So it is read
+// once, and not on every render as react-native-web's useColorScheme does.
+let colorScheme = Appearance.getColorScheme();
+Appearance.addChangeListener((preferences) => {
+  colorScheme = preferences.colorScheme;
+});
+
 function subscribeToAppearance(listener: () => void): () => void {
   const subscription = Appearance.addChangeListener(listener);
   return () => subscription.remove();
 }
 
-/** react-native-web's useColorScheme subscribes again on every render, and can miss a change. */
 export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
+  return useSyncExternalStore(subscribeToAppearance, () => colorScheme === 'dark');
 }
 
 export function useColors(): Colors {

@@ -4,6 +4,8 @@ import '@/device/intlPolyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { setWindow } from './window';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -32,3 +34,5 @@ jest.mock('@/services/firestoreWrites', () => jest.requireActual('./backend').fa
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
+// The preset's `fontScale` is 2, which selects the large-text layouts.
+beforeEach(() => setWindow({ fontScale: 1 }));

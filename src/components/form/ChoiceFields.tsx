@@ -22,7 +22,7 @@ export function SelectField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output> & { placeholder?: string }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame {...labels} errorText={fieldState.error?.message}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={fieldState.error?.message}>
       <Select
         label={labels.label}
         options={options}
@@ -44,7 +44,7 @@ export function ChipField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame {...labels} errorText={fieldState.error?.message}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={fieldState.error?.message}>
       <ChipGroup
         wrap
         label={labels.label}
@@ -70,7 +70,7 @@ export function WeekdayField<Values extends FieldValues, Output>({
     field.onChange(selected.includes(weekday) ? others : [...others, weekday].sort());
   }
   return (
-    <FieldFrame {...labels} errorText={fieldState.error?.message}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={fieldState.error?.message}>
       <Inline wrap gap="none" style={{ columnGap: 6 }}>
         {weekdays.map((weekday) => (
           <Chip

@@ -14,7 +14,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & Pick<DateTimeInputProps, 'mode'>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame {...labels} errorText={fieldState.error?.message}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={fieldState.error?.message}>
       <DateTimeInput
         mode={mode}
         label={labels.label}

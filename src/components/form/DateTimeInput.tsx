@@ -7,6 +7,7 @@ import { Keyboard, Platform } from 'react-native';
 import { formatDate, formatTimeOfDay } from '@domain/time/format';
 
 import { useDevice } from '@/contexts/DeviceContext';
+import { useColors } from '@/theme/useTheme';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -39,6 +40,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
   const { pattern, icon, parseValue, formatValue } = MODES[mode];
   const { clock } = useDevice();
   const styles = useInputStyles();
+  const accentColor = useColors().tones.primary.text;
   const [iosDraft, setIosDraft] = useState<Date | null>(null);
   const valueText = value ? formatValue(value) : 'Choose';
 
@@ -90,6 +92,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
             <DateTimePicker
               mode={mode}
               display={mode === 'date' ? 'inline' : 'spinner'}
+              accentColor={accentColor}
               value={iosDraft}
               onValueChange={(_event, date) => setIosDraft(date)}
             />

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useContext, useImperativeHandle, useRef } from 'react';
+import type { Control, FieldPath, FieldValues, RefCallBack } from 'react-hook-form';
+import type { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
@@ -7,6 +8,8 @@ import { createStylesHook } from '@/theme/useTheme';
 
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { FormScrollerContext } from './FormScrollView';
 
 interface FieldLabels {
   label: string;
@@ -24,6 +27,8 @@ interface FieldFrameProps extends FieldLabels {
   errorText?: string;
   /** Shown opposite the label, such as a character count. */
   note?: string;
+  /** `field.ref` of a control without a text input. A failed submit then scrolls to it. */
+  fieldRef?: RefCallBack;
   children: ReactNode;
 }
 
@@ -34,20 +39,22 @@ export function FieldFrame({
   isOptional,
   errorText,
   note = isOptional ? 'Optional' : undefined,
+  fieldRef,
   children,
 }: FieldFrameProps): ReactElement {
+  const scroller = useContext(FormScrollerContext);
+  const frameRef = useRef<View>(null);
+  useImperativeHandle(fieldRef, () => ({
+    focus: () => frameRef.current && scroller?.scrollToField(frameRef.current),
+  }));
   return (
-    <Stack style={{ gap: 6 }}>
-      <Inline justify="space-between">
+    <Stack ref={frameRef} collapsable={false} style={{ gap: 6 }}>
+      <Inline wrap gap="xs" justify="space-between">
         <Text variant="label">{label}</Text>
         {note ? <Text variant="caption">{note}</Text> : null}
       </Inline>
       {children}
-      {errorText ? (
-        <Text variant="secondary" color="danger" role="alert" aria-live="polite">
-          {errorText}
-        </Text>
-      ) : null}
+      {errorText ? <FieldError label={label} text={errorText} /> : null}
       {hint && !errorText ? <Text variant="caption">{hint}</Text> : null}
     </Stack>
   );
@@ -70,6 +77,7 @@ export const useInputStyles = createStylesHook((colors) => ({
     boxShadow: `0 0 0 3px ${colors.tones.primary.border}`,
   },
   invalid: { borderColor: colors.tones.danger.fill },
+  invalidFocused: { boxShadow: `0 0 0 3px ${colors.tones.danger.border}` },
   text: {
     flex: 1,
     minWidth: 0,

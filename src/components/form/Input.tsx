@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColors } from '@/theme/useTheme';
@@ -6,6 +14,10 @@ import { useColors } from '@/theme/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputStyles } from './FieldFrame';
+import { FormScrollerContext } from './FormScrollView';
+
+/** Longer text scrolls inside the box, which keeps the caret above the keyboard. */
+const MULTILINE_STYLE = { minHeight: 104, maxHeight: 200, lineHeight: 22 };
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -22,27 +34,43 @@ export function Input({
   trailing,
   isInvalid,
   style,
+  ref,
   ...props
 }: InputProps): ReactElement {
   const styles = useInputStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const scroller = useContext(FormScrollerContext);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+        isFocused && isInvalid && styles.invalidFocused,
+      ]}
+    >
       {icon && <Icon name={icon} size={18} color="secondary" />}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        cursorColor={colors.tones.primary.text}
+        selectionHandleColor={colors.tones.primary.text}
         placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        style={[styles.text, props.multiline && { minHeight: 104, lineHeight: 22 }, style]}
+        style={[styles.text, props.multiline && MULTILINE_STYLE, style]}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);
+          scroller?.setFocusedInput(inputRef.current);
           props.onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          scroller?.setFocusedInput(null);
           props.onBlur?.(event);
         }}
       />

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
 
 import { Button } from '../Button';
@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsLargeText } from '../useIsLargeText';
 import { useInputStyles } from './FieldFrame';
 
 interface SelectProps {
@@ -31,11 +32,13 @@ export function Select(props: SelectProps): ReactElement {
   const colors = useColors();
   const [isActive, setIsActive] = useState(false);
   const selected = options.find((option) => option.value === value);
+  const isLargeText = useIsLargeText();
   const isIos = Platform.OS === 'ios';
 
   const picker = (
     <Picker
-      aria-label={label}
+      // On a phone the picker drops `aria-label`, and on the web it drops `accessibilityLabel`.
+      {...(Platform.OS === 'web' ? { 'aria-label': label } : { accessibilityLabel: label })}
       prompt={label}
       selectedValue={selected?.value ?? ''}
       onValueChange={(newValue) => {
@@ -65,7 +68,7 @@ export function Select(props: SelectProps): ReactElement {
         variant={shape === 'pill' ? 'secondary' : 'input'}
         weight={shape === 'pill' ? 'medium' : 'regular'}
         color={selected ? 'text' : 'secondary'}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? undefined : 1}
         style={styles.text}
       >
         {selected?.label ?? placeholder}
@@ -82,13 +85,17 @@ export function Select(props: SelectProps): ReactElement {
       </View>
     );
   }
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsActive(true);
+  }
   const closeSheet = (): void => setIsActive(false);
   return (
     <>
       <Touchable
         label={label}
-        aria-valuetext={selected?.label}
-        onPress={() => setIsActive(true)}
+        aria-valuetext={selected?.label ?? placeholder}
+        onPress={openSheet}
         style={boxStyle}
       >
         {content}
@@ -108,7 +115,15 @@ export function Select(props: SelectProps): ReactElement {
 
 const styles = StyleSheet.create({
   pill: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', borderRadius: RADIUS.pill },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, paddingVertical: SPACING.xs },
   // The invisible picker covers the box, so that a press opens the platform's own menu.
-  overlay: { position: 'absolute', left: 0, top: 0, width: '100%', height: '100%', opacity: 0 },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

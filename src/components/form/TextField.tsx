@@ -37,6 +37,7 @@ export function TextField<Values extends FieldValues, Output>({
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message ?? hint}
         {...inputProps}
       />
     </FieldFrame>
@@ -71,6 +72,7 @@ export function NumberField<Values extends FieldValues, Output>(
         }}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message ?? hint}
         {...inputProps}
       />
     </FieldFrame>

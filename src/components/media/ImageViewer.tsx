@@ -36,7 +36,7 @@ export function ImageViewer({ url, label, onClose }: ImageViewerProps): ReactEle
       onRequestClose={onClose}
     >
       {/* On Android a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
         <StatusBar style="light" />
         <Inline gap="none" style={[styles.toolbar, { paddingTop: top + SPACING.xs }]}>
           <IconButton icon="close" label="Close" color="onSolid" onPress={onClose} />

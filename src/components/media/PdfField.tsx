@@ -41,7 +41,7 @@ export function PdfField<Values extends FieldValues, Output>({
   const errorText = pick.errorText ?? fieldState.error?.message;
 
   return (
-    <FieldFrame {...labels} errorText={errorText}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={errorText}>
       {pdf ? (
         <RowGroup>
           <Row

@@ -34,7 +34,7 @@ export function PhotoField<Values extends FieldValues, Output>({
 
   if (photo) {
     return (
-      <FieldFrame {...labels} errorText={errorText}>
+      <FieldFrame {...labels} fieldRef={field.ref} errorText={errorText}>
         <PhotoPreview photo={photo} label={label} />
         <Inline>
           <Button
@@ -50,7 +50,7 @@ export function PhotoField<Values extends FieldValues, Output>({
     );
   }
   return (
-    <FieldFrame {...labels} errorText={errorText}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={errorText}>
       <UploadArea isBusy={picker.isPending} isInvalid={Boolean(errorText)}>
         {surface === 'phone' && (
           <UploadChoice

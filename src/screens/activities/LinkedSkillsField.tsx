@@ -24,6 +24,7 @@ export function LinkedSkillsField({ control }: { control: Control<ActivityValues
 
   return (
     <FieldFrame
+      fieldRef={field.ref}
       label="Linked skills"
       isOptional
       hint="A linked skill is evidence of practice. To complete a skill, log an attempt."

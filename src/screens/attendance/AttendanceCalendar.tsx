@@ -7,7 +7,6 @@ import { DAY_STATUSES, type StudentDay } from '@domain/attendance/studentDays';
 import { formatCount, formatPercent } from '@domain/text';
 import { isWithinRange } from '@domain/time/dates';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Divider, Grid, Inline, Stack } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
@@ -17,7 +16,7 @@ import { Text } from '@/components/Text';
 import { combineLoadables } from '@/hooks/loadable';
 import { useToday } from '@/hooks/useNow';
 import { useStudentAttendance } from '@/hooks/useStudentAttendance';
-import { useStudent } from '@/hooks/useStudentHours';
+import { useStudent } from '@/hooks/useProgramData';
 import { SPACING } from '@/theme/metrics';
 
 import { CalendarGrid } from './CalendarGrid';
@@ -93,11 +92,10 @@ export function AttendanceCalendar({ studentId, header }: AttendanceCalendarProp
         <Loaded loadable={sources} skeleton={<Skeleton rowCount={5} />}>
           {({ student, attendance: { days } }) => (
             <Grid minColumnWidth={310}>
-              <Card style={{ paddingHorizontal: SPACING.sm }}>
-                <CalendarGrid {...{ range, days, selectedDate }} onSelect={selectDate} />
+              <CalendarGrid {...{ range, days, selectedDate }} onSelect={selectDate}>
                 <Divider />
                 <Legend days={days} />
-              </Card>
+              </CalendarGrid>
               {student && (
                 <SelectedDay
                   student={student}

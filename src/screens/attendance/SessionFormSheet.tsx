@@ -47,7 +47,7 @@ export function SessionFormSheet(props: SessionFormSheetProps): ReactElement {
   const footer = isDiscarding ? (
     <>
       <Notice tone="warning" title="Discard what you entered?" />
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           variant="secondary"

@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/form/FormScrollView';
 import { Icon, type IconName } from '@/components/Icon';
+import { KeyboardAvoider } from '@/components/KeyboardAvoider';
 import { Inline, Stack } from '@/components/Layout';
 import { LogoMark } from '@/components/LogoMark';
 import { Text } from '@/components/Text';
@@ -54,10 +56,10 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps): R
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoider role="main" bottomInset={bottom} style={styles.screen}>
       {isWide && <BrandPanel />}
       <View style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <Inline gap="md">
             <LogoMark size={48} />
             <Wordmark />
@@ -69,9 +71,9 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps): R
             <Text color="secondary">{description}</Text>
           </Stack>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Inline, Stack } from '@/components/Layout';
 import { MediaImage } from '@/components/media/MediaImage';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useMember } from '@/contexts/MemberContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
@@ -27,6 +28,7 @@ export function MessageBubble({ message, dayLabel, outbox }: MessageBubbleProps)
   const styles = useStyles();
   const { text, imagePath, delivery } = message;
   const isOwn = message.senderId === user.id;
+  useAnnouncement(delivery?.errorText && `Not sent. ${delivery.errorText}`);
   return (
     <Stack gap="xs" align={isOwn ? 'flex-end' : 'flex-start'} style={styles.container}>
       {dayLabel && (
@@ -43,7 +45,11 @@ export function MessageBubble({ message, dayLabel, outbox }: MessageBubbleProps)
       )}
       {text ? (
         <View style={[styles.bubble, isOwn ? styles.own : styles.incoming]}>
-          <Text selectable color={isOwn ? 'onSolid' : 'text'}>
+          <Text
+            selectable
+            color={isOwn ? 'onSolid' : 'text'}
+            accessibilityHint={isOwn ? 'Sent by you' : 'Received'}
+          >
             {text}
           </Text>
         </View>

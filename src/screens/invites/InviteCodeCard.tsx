@@ -14,6 +14,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { Inline } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { announceText } from '@/components/useAnnouncement';
 import { useMember } from '@/contexts/MemberContext';
 import { useAction } from '@/hooks/useAction';
 
@@ -38,7 +39,11 @@ export function InviteCodeCard({ invite }: { invite: SharedInvite }): ReactEleme
   const message = buildInvitation(invite, program, expiryText);
   const share = useAction(() => Share.share({ message }), { worksOffline: true });
   const copy = useAction(
-    async (text: string) => setCopiedText((await setStringAsync(text)) ? text : null),
+    async (text: string) => {
+      const isCopied = await setStringAsync(text);
+      setCopiedText(isCopied ? text : null);
+      if (isCopied) announceText('Copied');
+    },
     { worksOffline: true },
   );
 
@@ -62,7 +67,7 @@ export function InviteCodeCard({ invite }: { invite: SharedInvite }): ReactEleme
         <Text selectable variant="figure" color="onSolid" style={{ letterSpacing: 2 }}>
           {code}
         </Text>
-        <Inline align="stretch">
+        <Inline wrap align="stretch">
           {renderCopyButton('Copy', code)}
           {/* Most desktop browsers have no share sheet. */}
           {Platform.OS === 'web' ? (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -38,7 +39,9 @@ function RosterImport({ cohorts }: { cohorts: Cohort[] }): ReactElement {
     },
   });
   const hasPastedText = Boolean(form.formState.dirtyFields.pastedText);
-  useDiscardGuard(step.name === 'preview' || (step.name === 'source' && hasPastedText));
+  useDiscardGuard(step.name === 'source' && hasPastedText);
+  // A swipe and Android Back return to the previous step, as the header's Back does.
+  usePreventRemove(step.name === 'preview', () => setStep({ name: 'source' }));
 
   async function loadPreview(source: RosterSource, emailDomain?: string): Promise<void> {
     const request = { ...source, emailDomain, role: form.getValues('role') };

@@ -28,7 +28,7 @@ export function RecordFormFooter({
           Check the fields marked in red.
         </Text>
       )}
-      <Inline gap="md" align="stretch">
+      <Inline wrap gap="md" align="stretch">
         {hasDrafts && (
           <Button
             grow

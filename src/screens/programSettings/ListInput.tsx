@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { FieldError } from '@/components/form/FieldError';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { Input, type InputProps } from '@/components/form/Input';
 import { Stack } from '@/components/Layout';
-import { Text } from '@/components/Text';
 
 /** A text field in a list of similar ones. Only a screen reader announces its label. */
 export function ListInput<Values extends FieldValues, Output>({
@@ -24,11 +24,9 @@ export function ListInput<Values extends FieldValues, Output>({
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
       />
-      {fieldState.error && (
-        <Text variant="secondary" color="danger" role="alert">
-          {fieldState.error.message}
-        </Text>
-      )}
+      {fieldState.error?.message ? (
+        <FieldError label={inputProps.label} text={fieldState.error.message} />
+      ) : null}
     </Stack>
   );
 }

@@ -94,7 +94,7 @@ export function DecisionForm(props: DecisionFormProps): ReactElement {
   const decisionButtons = (
     <>
       <ErrorNotice text={saving.errorText} />
-      <Inline gap="md" align="stretch">
+      <Inline wrap gap="md" align="stretch">
         <Button
           grow
           variant="secondary"

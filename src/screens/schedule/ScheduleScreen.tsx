@@ -6,7 +6,6 @@ import { addDays, type DateRange, getWeekStart, listDates } from '@domain/time/d
 import { formatDate, formatDateRange, formatRelativeDate } from '@domain/time/format';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Stack } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
@@ -18,7 +17,6 @@ import { useMember } from '@/contexts/MemberContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/params';
-import { SPACING } from '@/theme/metrics';
 
 import { CalendarGrid } from '../attendance/CalendarGrid';
 import { DAY_BADGES } from '../attendance/dayBadges';
@@ -82,14 +80,12 @@ function ScheduleWeek({ range, schedule, onNextWeek }: ScheduleWeekProps): React
   const dates = selectedDate ? [selectedDate] : busyDates;
   return (
     <>
-      <Card style={{ padding: SPACING.sm, paddingTop: SPACING.md }}>
-        <CalendarGrid
-          range={range}
-          days={schedule.days}
-          selectedDate={selectedDate}
-          onSelect={(date) => setSelectedDate(date === selectedDate ? null : date)}
-        />
-      </Card>
+      <CalendarGrid
+        range={range}
+        days={schedule.days}
+        selectedDate={selectedDate}
+        onSelect={(date) => setSelectedDate(date === selectedDate ? null : date)}
+      />
       {dates.map((date) => (
         <ScheduleDay key={date} date={date} schedule={schedule} />
       ))}

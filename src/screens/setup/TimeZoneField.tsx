@@ -46,7 +46,7 @@ export function TimeZoneField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame {...labels} errorText={fieldState.error?.message}>
+    <FieldFrame {...labels} fieldRef={field.ref} errorText={fieldState.error?.message}>
       <Touchable
         label={`${labels.label}, ${valueText}`}
         onPress={() => setIsOpen(true)}

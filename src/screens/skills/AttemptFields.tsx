@@ -51,7 +51,12 @@ function SkillField({ control, skillItems }: AttemptFieldsProps): ReactElement {
       ? 'Already complete'
       : item && `${item.verifiedCount} of ${item.skill.minAttempts} verified so far`;
   return (
-    <FieldFrame label="Skill" hint={progressText} errorText={fieldState.error?.message}>
+    <FieldFrame
+      label="Skill"
+      hint={progressText}
+      fieldRef={field.ref}
+      errorText={fieldState.error?.message}
+    >
       <Touchable
         label={`Skill: ${text}`}
         onPress={() => setIsPickerOpen(true)}

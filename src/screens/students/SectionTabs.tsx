@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { Option } from '@/components/Chip';
 import { useContentStyle } from '@/components/ScreenFrame';
+import { TabList, type TabsProps } from '@/components/TabList';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/hooks/useIsWide';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
-interface SectionTabsProps {
-  options: readonly Option[];
-  value: string;
-  onChange: (value: string) => void;
-}
-
 /** Underlined tabs below a screen's header, for more sections than a SegmentedControl holds. */
-export function SectionTabs({ options, value, onChange }: SectionTabsProps): ReactElement {
+export function SectionTabs(props: TabsProps<string>): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
   const contentStyle = useContentStyle();
@@ -28,26 +21,19 @@ export function SectionTabs({ options, value, onChange }: SectionTabsProps): Rea
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.scrollerContent}
         >
-          <View role="tablist" style={styles.tabs}>
-            {options.map((option) => {
-              const isSelected = option.value === value;
-              return (
-                <Touchable
-                  key={option.value}
-                  role="tab"
-                  label={option.label}
-                  aria-selected={isSelected}
-                  onPress={() => onChange(option.value)}
-                  style={styles.tab}
-                >
-                  <Text variant="label" color={isSelected ? 'primary' : 'secondary'}>
-                    {option.label}
-                  </Text>
-                  {isSelected && <View style={styles.underline} />}
-                </Touchable>
-              );
-            })}
-          </View>
+          <TabList
+            {...props}
+            style={styles.tabs}
+            tabStyle={styles.tab}
+            renderTab={({ label }, isSelected) => (
+              <>
+                <Text variant="label" color={isSelected ? 'primary' : 'secondary'}>
+                  {label}
+                </Text>
+                {isSelected && <View style={styles.underline} />}
+              </>
+            )}
+          />
         </ScrollView>
       </View>
     </View>

@@ -22,7 +22,7 @@ export function SkillPicker({ control, items }: SkillPickerProps): ReactElement 
   const [isOpen, setIsOpen] = useState(false);
   const selected = items.find(({ skill }) => skill.id === field.value);
   return (
-    <FieldFrame label="Skill" errorText={fieldState.error?.message}>
+    <FieldFrame label="Skill" fieldRef={field.ref} errorText={fieldState.error?.message}>
       <RowGroup>
         <Row
           icon="ribbon"
@@ -69,7 +69,7 @@ export function StudentPicker({ control, students }: StudentPickerProps): ReactE
   }
 
   return (
-    <FieldFrame label="Students" errorText={fieldState.error?.message}>
+    <FieldFrame label="Students" fieldRef={field.ref} errorText={fieldState.error?.message}>
       <RowGroup>
         <Row
           icon={onlyName ? undefined : 'people'}

@@ -79,7 +79,7 @@ export function RefusedEntryCard({ entry }: { entry: SyncEntry }): ReactElement 
         <ErrorNotice text={retry.errorText ?? discard.errorText} />
         <Stack gap="sm">
           {repairButton && <Button size="small" {...repairButton} />}
-          <Inline>
+          <Inline wrap>
             <Button grow size="small" variant="secondary" label="Try again" onPress={retry.run} />
             <Button grow size="small" variant="dangerPlain" label="Discard" onPress={discard.run} />
           </Inline>

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { formatCount } from '@domain/text';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useNow } from '@/hooks/useNow';
 import { useAllSyncEntries } from '@/hooks/useSyncEntries';
@@ -30,17 +31,19 @@ function Strip({ icon, text, isError, hasEntries = true }: StripProps): ReactEle
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isLink = useRoute().name !== 'Sync' && hasEntries;
+  // Every mounted screen has a strip. Only an error is worth repeating on each one that opens.
+  useAnnouncement(useIsFocused() && isError ? text : null);
   const style = [styles.strip, isError && styles.error];
   const content = (
     <>
       <Icon name={icon} size={16} color="onSolid" />
-      <Text variant="secondary" color="onSolid" style={styles.text}>
+      <Text variant="secondary" color="onSolid" maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </Text>
     </>
   );
   return (
-    <View role="status" aria-live="polite">
+    <View role="status" aria-live={isError ? undefined : 'polite'}>
       {isLink ? (
         <Touchable
           label={text}

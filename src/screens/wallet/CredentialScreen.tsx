@@ -79,7 +79,7 @@ function OwnCredential({ credential }: { credential: WalletCredential }): ReactE
         <IconButton icon="trash-outline" label="Delete credential" size={22} onPress={remove.run} />
       }
       footer={
-        <Inline gap="md" align="stretch">
+        <Inline wrap gap="md" align="stretch">
           <Button
             grow
             label="Edit"
