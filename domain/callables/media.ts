@@ -7,7 +7,7 @@ import { defineCallable, emptyResponseSchema } from './definition';
 /** Shorter than an id, because a chunk's id adds its index. */
 const pathSchema = idSchema.max(100);
 
-/** Stores one chunk. Chunk 0 comes first and creates the file. Repeating a chunk does nothing. */
+/** Stores one chunk. Chunks come in order, and chunk 0 creates the file. Repeating a chunk does nothing. */
 export const uploadMediaCallable = defineCallable(
   'uploadMedia',
   z.object({

@@ -5,7 +5,7 @@ export type MediaContentType = Media['contentType'];
 export const JPEG_CONTENT_TYPE = 'image/jpeg';
 export const PDF_CONTENT_TYPE = 'application/pdf';
 
-const MAX_IMAGE_SIDE_PX = 1600;
+export const MAX_IMAGE_SIDE_PX = 1600;
 
 const MEGABYTE = 1024 * 1024;
 export const MAX_MEDIA_BYTES: Record<MediaContentType, number> = {

@@ -11,6 +11,8 @@ export const mediaSchema = documentSchema.extend({
   byteCount: z.number().int(),
   chunkCount: z.number().int(),
   createdAt: instantSchema,
+  /** When an incomplete upload is deleted. Null on a file that is kept. */
+  expiresAt: instantSchema.nullable().default(null),
 });
 export type Media = z.infer<typeof mediaSchema>;
 

@@ -4,6 +4,7 @@ import {
   uploadMediaCallable,
 } from '@domain/callables/media';
 import { countBase64Bytes, splitBase64 } from '@domain/media/chunks';
+import { RefusalError } from '@domain/refusals/refusal';
 
 import { callFunction } from './functions';
 
@@ -27,15 +28,24 @@ export interface MediaServer {
   remove(path: string): Promise<void>;
 }
 
+async function uploadChunks(upload: UploadRequest): Promise<void> {
+  const { path, contentBase64, threadId, onProgress } = upload;
+  const byteCount = countBase64Bytes(contentBase64);
+  const chunks = splitBase64(contentBase64);
+  for (const [chunkIndex, chunk] of chunks.entries()) {
+    const request = { path, threadId, byteCount, chunkIndex, contentBase64: chunk };
+    await callFunction(uploadMediaCallable, request, UPLOAD_TIMEOUT_MS);
+    onProgress((chunkIndex + 1) / chunks.length);
+  }
+}
+
 export const callableMediaServer: MediaServer = {
-  async upload({ path, contentBase64, threadId, onProgress }) {
-    const byteCount = countBase64Bytes(contentBase64);
-    const chunks = splitBase64(contentBase64);
-    for (const [chunkIndex, chunk] of chunks.entries()) {
-      const request = { path, threadId, byteCount, chunkIndex, contentBase64: chunk };
-      await callFunction(uploadMediaCallable, request, UPLOAD_TIMEOUT_MS);
-      onProgress((chunkIndex + 1) / chunks.length);
-    }
+  async upload(request) {
+    await uploadChunks(request).catch((error: unknown) => {
+      if (!(error instanceof RefusalError) || error.reason !== 'file_unavailable') throw error;
+      // The server deletes an expired upload, also between two chunks of a suspended app.
+      return uploadChunks(request);
+    });
   },
   async download(path) {
     return (await callFunction(downloadMediaCallable, { path }, DOWNLOAD_TIMEOUT_MS)).contentBase64;

@@ -35,6 +35,14 @@ test('keeps the name and removes the email of the member', async () => {
   });
 });
 
+test('removes the email from the invite that the member used', async () => {
+  const { id, email } = testProgram.student;
+  const { invites } = buildSampleDocuments(testProgram);
+  await saveDocuments(database, 'invites', { ...invites, email, status: 'used', usedBy: id });
+  await deleteStudentAccount();
+  expect(await database.get('invites', invites.id)).toMatchObject({ email: null });
+});
+
 test('deletes the wallet', async () => {
   const credential = buildCredential(testProgram.student);
   await saveDocuments(database, 'credentials', credential);

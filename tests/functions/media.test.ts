@@ -9,10 +9,11 @@ import {
 } from '@functions/media/handlers';
 
 import { callHandler } from '../support/handlers';
+import { createJpeg } from '../support/jpeg';
 import { createTestProgram, saveDocuments, type TestProgram } from '../support/testProgram';
 import { database, expectRefusal } from './support';
 
-const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2]).toString('base64');
+const JPEG = createJpeg();
 
 let fixture: TestProgram;
 let path: string;
@@ -29,7 +30,7 @@ function createPdf(byteCount: number) {
 }
 
 function buildUpload(fields: object = {}) {
-  return { path, byteCount: 6, chunkIndex: 0, contentBase64: JPEG, ...fields };
+  return { path, byteCount: 21, chunkIndex: 0, contentBase64: JPEG, ...fields };
 }
 
 function uploadChunk(caller: User, fields: object = {}) {
@@ -72,7 +73,7 @@ describe('uploadMedia', () => {
   });
 
   test.each([
-    ['content longer than byteCount', { byteCount: 5 }],
+    ['content longer than byteCount', { byteCount: 20 }],
     ['a chunk past the end of the file', { chunkIndex: 1 }],
     ['content that is not base64', { contentBase64: '/9j/ !!!' }],
     ['a path with a slash', { path: 'users/a' }],
@@ -80,9 +81,36 @@ describe('uploadMedia', () => {
     expectUploadRefusal('invalid_input', fixture.student, fields),
   );
 
+  test.each([
+    [1601, 1600],
+    [1600, 1601],
+  ])('refuses a photo of %i × %i px', (width, height) =>
+    expectUploadRefusal('file_too_large', fixture.student, {
+      contentBase64: createJpeg({ width, height }),
+    }),
+  );
+
+  test('stores a photo of 1600 × 1600 px', async () => {
+    const contentBase64 = createJpeg({ width: 1600, height: 1600 });
+    await expect(uploadChunk(fixture.student, { contentBase64 })).resolves.toEqual({});
+  });
+
+  test('refuses a JPEG that has no frame header', () =>
+    expectUploadRefusal('file_type_unsupported', fixture.student, {
+      byteCount: 3,
+      contentBase64: '/9j/',
+    }));
+
+  test('refuses a chunk whose previous chunk is missing', async () => {
+    const contentBase64 = createJpeg({ byteCount: 300_000 });
+    await uploadChunk(fixture.student, { byteCount: 600_021, contentBase64 });
+    const fields = { byteCount: 600_021, chunkIndex: 2 };
+    await expectUploadRefusal('file_unavailable', fixture.student, fields);
+  });
+
   test('keeps the first content when a chunk is sent again', async () => {
     await uploadChunk(fixture.student);
-    await uploadChunk(fixture.student, { contentBase64: '/9j/AAAA' });
+    await uploadChunk(fixture.student, { contentBase64: createJpeg({ width: 1 }) });
     expect(await downloadFile(fixture.student)).toBe(JPEG);
   });
 
@@ -93,7 +121,7 @@ describe('uploadMedia', () => {
 
   test('refuses a later chunk of a file that was not started', async () => {
     await expectUploadRefusal('file_unavailable', fixture.student, {
-      byteCount: 300_006,
+      byteCount: 300_021,
       chunkIndex: 1,
     });
   });

@@ -10,6 +10,7 @@ import * as handlers from '@functions/handlers';
 
 import type { CallerName } from './callers';
 import { callHandler } from './handlers';
+import { createJpeg } from './jpeg';
 import { saveDocuments, type TestProgram } from './testProgram';
 
 /** A program in which `student` has no records yesterday. */
@@ -38,7 +39,7 @@ const ANY_COORDINATOR: CallerName[] = ['coordinator', 'otherProgramCoordinator']
 const STUDENT: CallerName[] = ['student'];
 const EDUCATORS: CallerName[] = ['evaluator', 'coordinator'];
 const RECORD_READERS: CallerName[] = ['student', 'evaluator', 'coordinator'];
-const JPEG_CHUNK = { byteCount: 3, chunkIndex: 0, contentBase64: '/9j/' };
+const JPEG_CHUNK = { byteCount: 21, chunkIndex: 0, contentBase64: createJpeg() };
 
 function runAs(caller: User, handler: Handler, { database, now }: CaseContext, input: unknown) {
   return callHandler(handler, { database, caller, now }, input);

@@ -120,6 +120,7 @@ export function buildSampleDocuments(testProgram: TestProgram): SampleDocuments 
       byteCount: 3,
       chunkCount: 1,
       createdAt: INSTANT,
+      expiresAt: null,
     },
     mediaChunks: { ...base, contentBase64: '/9j/' },
     reminders: {

@@ -32,24 +32,25 @@ async function endMembership(context: MemberContext): Promise<void> {
   });
 }
 
-/** Deletes the wallet, reminders and every uploaded file that is not an attempt's evidence. */
+/** Deletes the email address, wallet, reminders and every uploaded file that is not an attempt's evidence. */
 async function deletePersonalData(database: Database, { id }: User): Promise<void> {
-  const [credentials, reminders, threadReads, files, attempts] = await Promise.all([
+  const [credentials, reminders, threadReads, invites, files, attempts] = await Promise.all([
     database.list({ collection: 'credentials', where: [['studentId', '==', id]] }),
     database.list({ collection: 'reminders', where: [['userId', '==', id]] }),
     database.list({ collection: 'threadReads', where: [['userId', '==', id]] }),
+    database.list({ collection: 'invites', where: [['usedBy', '==', id]] }),
     database.list({ collection: 'media', where: [['uploaderId', '==', id]] }),
     database.list({ collection: 'attempts', where: [['studentId', '==', id]] }),
   ]);
   const evidencePaths = new Set(attempts.map(({ evidencePath }) => evidencePath));
+  for (const file of files) {
+    if (!evidencePaths.has(file.id)) await deleteMediaDocuments(database, file);
+  }
   await database.runBatch((writer) => {
-    deleteMediaDocuments(
-      writer,
-      files.filter((file) => !evidencePaths.has(file.id)),
-    );
     credentials.forEach((credential) => writer.delete('credentials', credential.id));
     reminders.forEach((reminder) => writer.delete('reminders', reminder.id));
     threadReads.forEach((threadRead) => writer.delete('threadReads', threadRead.id));
+    invites.forEach((invite) => writer.update('invites', invite.id, { email: null }));
     writer.update('users', id, { email: '' });
   });
 }

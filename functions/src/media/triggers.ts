@@ -1,4 +1,7 @@
-import { createCallable } from '../core/triggers';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { createCallable, getDatabase } from '../core/triggers';
+import { deleteExpiredUploads as deleteExpired } from './deleteExpiredUploads';
 import { deleteMediaHandler, downloadMediaHandler, uploadMediaHandler } from './handlers';
 
 export const uploadMedia = createCallable(uploadMediaHandler);
@@ -8,3 +11,8 @@ export const downloadMedia = createCallable(downloadMediaHandler, {
   concurrency: 10,
 });
 export const deleteMedia = createCallable(deleteMediaHandler);
+
+export const deleteExpiredUploads = onSchedule(
+  { schedule: 'every 24 hours', timeoutSeconds: 540 },
+  () => deleteExpired(getDatabase(), Date.now()),
+);

@@ -7,18 +7,21 @@ import { requireAllowedSize, requireSignature } from '@domain/media/validation';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { Media } from '@domain/schemas/media';
 import { ALL_ROLES, type User } from '@domain/schemas/members';
-import { MINUTE_MS } from '@domain/time/dates';
+import { DAY_MS, MINUTE_MS } from '@domain/time/dates';
 
 import { findProgramDocument } from '../core/authorization';
-import type { Reader } from '../core/database';
-import { defineHandler } from '../core/handler';
+import type { Reader, Transaction } from '../core/database';
+import { defineHandler, type MemberContext } from '../core/handler';
 import { consumeRateLimit } from '../core/rateLimit';
 import { getChunkId } from './mediaDocuments';
+import { requireImageDimensions } from './requireImageDimensions';
 
 type Upload = z.output<typeof uploadMediaCallable.request>;
 
 /** Counts new files, so a retry and a file's later chunks are free. */
 const UPLOAD_RATE_LIMIT = { operation: 'uploadMedia', maxCount: 40, windowMs: 10 * MINUTE_MS };
+/** A device that resumes later sends the whole file again. */
+const INCOMPLETE_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
 
 /** The first message creates the thread document, so the caller's own lists are the evidence. */
 function requireChatImage(caller: User, path: string, threadId: string): void {
@@ -39,7 +42,9 @@ function requireValidChunk({ path, byteCount, chunkIndex, contentBase64 }: Uploa
     const message = `Chunk ${chunkIndex} has the wrong length for byteCount ${byteCount}`;
     throw new RefusalError('invalid_input', message);
   }
-  if (chunkIndex === 0) requireSignature(contentBase64, contentType);
+  if (chunkIndex > 0) return;
+  requireSignature(contentBase64, contentType);
+  if (!isPdfPath(path)) requireImageDimensions(contentBase64);
 }
 
 /** Returns null when the upload starts a new file. */
@@ -54,37 +59,53 @@ async function findStartedUpload(
   throw new RefusalError('file_unavailable', `${caller.id} has no upload at media/${path}`);
 }
 
+function buildMedia({ caller, now }: MemberContext, { path, threadId, byteCount }: Upload): Media {
+  const chunkCount = countChunks(byteCount);
+  return {
+    id: path,
+    programId: caller.programId,
+    uploaderId: caller.id,
+    threadId: threadId ?? null,
+    contentType: getPathContentType(path),
+    byteCount,
+    chunkCount,
+    createdAt: now,
+    expiresAt: chunkCount === 1 ? null : now + INCOMPLETE_UPLOAD_LIFETIME_MS,
+  };
+}
+
+/** Refuses a gap, so that a file is complete once it has its last chunk. */
+async function storeChunk(
+  transaction: Transaction,
+  context: MemberContext,
+  upload: Upload,
+): Promise<void> {
+  const { path, chunkIndex, contentBase64 } = upload;
+  const chunk = { id: getChunkId(path, chunkIndex), programId: context.caller.programId };
+  const media = await findStartedUpload(transaction, context.caller, upload);
+  // A stored chunk never changes, so evidence stays what the evaluator saw.
+  if (media && (await transaction.get('mediaChunks', chunk.id))) return;
+  if (chunkIndex > 0 && !(await transaction.get('mediaChunks', getChunkId(path, chunkIndex - 1)))) {
+    throw new RefusalError('file_unavailable', `media/${path} lacks chunk ${chunkIndex - 1}`);
+  }
+  transaction.set('mediaChunks', { ...chunk, contentBase64 });
+  if (!media) transaction.set('media', buildMedia(context, upload));
+  else if (chunkIndex === media.chunkCount - 1) {
+    transaction.update('media', path, { expiresAt: null });
+  }
+}
+
 export const uploadMediaHandler = defineHandler(
   uploadMediaCallable,
   ALL_ROLES,
-  async (context, input) => {
-    const { database, caller, now } = context;
-    const { path, threadId, byteCount, chunkIndex, contentBase64 } = input;
-    const { programId } = caller;
-    requireValidChunk(input);
-    if (threadId) requireChatImage(caller, path, threadId);
-    if (!(await findStartedUpload(database, caller, input))) {
+  async (context, upload) => {
+    const { database, caller } = context;
+    requireValidChunk(upload);
+    if (upload.threadId) requireChatImage(caller, upload.path, upload.threadId);
+    if (!(await findStartedUpload(database, caller, upload))) {
       await consumeRateLimit(context, UPLOAD_RATE_LIMIT);
     }
-
-    await database.runTransaction(async (transaction) => {
-      const chunkId = getChunkId(path, chunkIndex);
-      const media = await findStartedUpload(transaction, caller, input);
-      // A stored chunk never changes, so evidence stays what the evaluator saw.
-      if (media && (await transaction.get('mediaChunks', chunkId))) return;
-      transaction.set('mediaChunks', { id: chunkId, programId, contentBase64 });
-      if (media) return;
-      transaction.set('media', {
-        id: path,
-        programId,
-        uploaderId: caller.id,
-        threadId: threadId ?? null,
-        contentType: getPathContentType(path),
-        byteCount,
-        chunkCount: countChunks(byteCount),
-        createdAt: now,
-      });
-    });
+    await database.runTransaction((transaction) => storeChunk(transaction, context, upload));
     return {};
   },
 );
