@@ -59,27 +59,53 @@ service cloud.firestore {
       return resource == null || !getChangedFields().hasAny(names);
     }
 
+    // Schemas count code points, and `size()` counts an emoji's two UTF-16 units.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && value.replace('(?s).', '.').size() <= maxLength;
+    }
+
+    // The characters that JavaScript's `trim` removes. The rules' `trim` removes a different set.
+    function getWhitespaceClass() {
+      return '\\t-\\r\\p{Z}\\x{FEFF}';
     }
 
     function isRequiredText(value, maxLength) {
-      return isText(value, maxLength) && value.trim().size() > 0;
+      return isText(value, maxLength) && !value.matches('[' + getWhitespaceClass() + ']*');
+    }
+
+    function getIdPattern() {
+      return '[A-Za-z0-9][A-Za-z0-9_-]{0,199}';
     }
 
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+      return value is string && value.matches(getIdPattern());
     }
 
-    function isIdList(value, maxCount) {
-      return value is list && value.size() <= maxCount
-        && (value.size() == 0
-          || (value.join(',') + ',').matches('([A-Za-z0-9][A-Za-z0-9_-]{0,199},)+'));
+    // The calendar dates from 2000 to 2099.
+    function getDatePattern() {
+      return '20[0-9]{2}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)'
+        + '|(0[13578]|1[02])-31)|20([02468][048]|[13579][26])-02-29';
     }
 
     function isDate(value) {
-      return value is string
-        && value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string && value.matches(getDatePattern());
+    }
+
+    function isInstant(value) {
+      return value is timestamp && isNumberBetween(value.toMillis(), 0, 4102444800000);
+    }
+
+    // Rules have no loops, so one pattern checks the joined items. `join` also converts a number
+    // to a string, which splitting the result reveals.
+    function isStringList(value, maxCount, itemPattern) {
+      return value is list && value.size() <= maxCount
+        && (value.size() == 0
+          || (value.join('\n').split('\n') == value
+            && (value.join('\n') + '\n').matches('((' + itemPattern + ')\n)+')));
+    }
+
+    function isAgeGroup(value) {
+      return value.matches('neonate|infant|child|adolescent|adult|older_adult|none');
     }
 
     function isNumberBetween(value, min, max) {
@@ -92,6 +118,13 @@ service cloud.firestore {
 
     function isInProgram(collection, id, programId) {
       return isId(id) && getData(collection, id).programId == programId;
+    }
+
+    // A file can be absent, because its uploader can delete it.
+    function isAttachable(path) {
+      return isId(path)
+        && (!exists(/databases/$(database)/documents/media/$(path))
+          || getData('media', path).uploaderId == request.auth.uid);
     }
 
     // ---- Members ----
@@ -121,23 +154,52 @@ service cloud.firestore {
     }
 
     match /programs/{programId} {
+      // One trimmed line. It takes fewer expressions than `isRequiredText`.
+      function getLabelPattern() {
+        return '[^' + getWhitespaceClass() + '].{0,99}';
+      }
+      function isAgeGroupAt(groups, index) {
+        return groups.size() <= index
+          || (groups[index].size() == 2 && isAgeGroup(groups[index].value)
+            && groups[index].label.matches(getLabelPattern()));
+      }
+      function isAgeGroupList(groups) {
+        return groups is list && groups.size() <= 7
+          && isAgeGroupAt(groups, 0) && isAgeGroupAt(groups, 1) && isAgeGroupAt(groups, 2)
+          && isAgeGroupAt(groups, 3) && isAgeGroupAt(groups, 4) && isAgeGroupAt(groups, 5)
+          && isAgeGroupAt(groups, 6);
+      }
+      function isCredentialType(type) {
+        return hasFields(type, ['name', 'required', 'validityMonths'])
+          && isRequiredText(type.name, 100) && type.required is bool
+          && (type.validityMonths == null || isIntegerBetween(type.validityMonths, 1, 240));
+      }
+      // Checking 50 types would exceed the 1,000 expressions of a request, so a write can add or
+      // change only one.
+      function isCredentialTypeList(types) {
+        let newTypes = types.removeAll(resource.data.credentialTypes);
+        return types is list && types.size() <= 50
+          && (newTypes.size() == 0 || (newTypes.size() == 1 && isCredentialType(newTypes[0])));
+      }
+      function areValidTerms(terms) {
+        return terms.size() == 3 && isRequiredText(terms.evaluator, 100)
+          && isRequiredText(terms.rotation, 100) && isRequiredText(terms.patient, 100);
+      }
+      // The costly checks skip an unchanged field, to stay within the expression limit.
       function isValid(data) {
-        return getChangedFields().hasOnly([
+        let changed = getChangedFields();
+        return changed.hasOnly([
             'name', 'timeZone', 'terms', 'activityTypes', 'ageGroups', 'credentialTypes',
             'targetHours', 'holidays', 'lateThresholdMin', 'simulationLimitPercent',
             'dailyHourLimit', 'minElectiveSkills', 'allowsEvidencePhotos'])
           && isRequiredText(data.name, 100)
-          && isRequiredText(data.timeZone, 64)
-          && hasFields(data.terms, ['evaluator', 'rotation', 'patient'])
-          && isRequiredText(data.terms.evaluator, 100)
-          && isRequiredText(data.terms.rotation, 100)
-          && isRequiredText(data.terms.patient, 100)
-          && data.activityTypes is list && data.activityTypes.size() <= 50
-          && data.activityTypes.join('').size() <= 5000
-          && data.ageGroups is list && data.ageGroups.size() <= 7
-          && data.credentialTypes is list && data.credentialTypes.size() <= 50
-          && data.holidays is list && data.holidays.size() <= 500
-          && data.holidays.join('').matches('(20[0-9]{2}-[0-9]{2}-[0-9]{2})*')
+          && hasValidTimeZone(data)
+          && (!('terms' in changed) || areValidTerms(data.terms))
+          && (!('activityTypes' in changed)
+            || isStringList(data.activityTypes, 50, getLabelPattern()))
+          && (!('ageGroups' in changed) || isAgeGroupList(data.ageGroups))
+          && (!('credentialTypes' in changed) || isCredentialTypeList(data.credentialTypes))
+          && (!('holidays' in changed) || isStringList(data.holidays, 500, getDatePattern()))
           && (data.targetHours == null || isNumberBetween(data.targetHours, 0, 10000))
           && isIntegerBetween(data.lateThresholdMin, 0, 240)
           && (data.simulationLimitPercent == null
@@ -173,7 +235,7 @@ service cloud.firestore {
           && isText(data.address, 200)
           && isNumberBetween(data.lat, -90, 90) && isNumberBetween(data.lng, -180, 180)
           && isIntegerBetween(data.radiusM, 50, 500)
-          && (data.timeZone == null || isRequiredText(data.timeZone, 64))
+          && (data.timeZone == null || hasValidTimeZone(data))
           && data.archived is bool;
       }
       allow get: if isMissingDocument();
@@ -189,7 +251,7 @@ service cloud.firestore {
           && isRequiredText(data.title, 120)
           && isInProgram('cohorts', data.cohortId, data.programId)
           && isInProgram('sites', data.siteId, data.programId)
-          && data.startsAt is timestamp && data.endsAt is timestamp
+          && isInstant(data.startsAt) && isInstant(data.endsAt)
           && data.startsAt < data.endsAt
           && data.endsAt <= data.startsAt + duration.value(16, 'h')
           && data.cancelled is bool
@@ -210,7 +272,7 @@ service cloud.firestore {
         return hasFields(data, ['programId', 'code', 'title', 'referenceCode', 'order', 'archived'])
           && isRequiredText(data.code, 30) && isRequiredText(data.title, 120)
           && isText(data.referenceCode, 30)
-          && data.order is number && data.archived is bool;
+          && isNumberBetween(data.order, 0, 1000000) && data.archived is bool;
       }
       allow get: if isMissingDocument();
       allow read: if isMemberOf(resource.data.programId);
@@ -257,7 +319,7 @@ service cloud.firestore {
 
     match /evaluations/{id} {
       allow update: if isCaller(resource.data.studentId) && getChangedFields().hasOnly(['readAt'])
-        && request.resource.data.readAt is timestamp;
+        && isInstant(request.resource.data.readAt);
     }
 
     // ---- Records that the student writes ----
@@ -266,7 +328,7 @@ service cloud.firestore {
       return isId(id) && isCaller(data.studentId) && getCaller().role == 'student'
         && data.programId == getCaller().programId
         && keepsFields(['programId', 'studentId'])
-        && isId(data.mutationId) && data.updatedAt is timestamp;
+        && isId(data.mutationId) && isInstant(data.updatedAt);
     }
 
     function canReadForm() {
@@ -282,7 +344,7 @@ service cloud.firestore {
         && currentStatus in ['draft', 'returned']
         && data.status in [currentStatus, 'submitted']
         && isDate(data.date)
-        && (data.submittedAt is timestamp || (data.submittedAt == null && data.status == 'draft'));
+        && (isInstant(data.submittedAt) || (data.submittedAt == null && data.status == 'draft'));
     }
 
     function canDeleteDraft() {
@@ -296,9 +358,8 @@ service cloud.firestore {
             'status', 'mutationId', 'updatedAt', 'submittedAt'])
           && (data.siteId == null || isInProgram('sites', data.siteId, data.programId))
           && isText(data.type, 100)
-          && data.ageGroup in [
-            null, 'neonate', 'infant', 'child', 'adolescent', 'adult', 'older_adult', 'none']
-          && isText(data.notes, 2000) && isIdList(data.skillIds, 20)
+          && (data.ageGroup == null || isAgeGroup(data.ageGroup))
+          && isText(data.notes, 2000) && isStringList(data.skillIds, 20, getIdPattern())
           && (data.status != 'submitted'
             || (data.siteId != null && isRequiredText(data.type, 100) && data.ageGroup != null));
       }
@@ -319,7 +380,7 @@ service cloud.firestore {
           && data.setting in ['clinical', 'lab', 'simulation']
           && isText(data.notes, 2000)
           && (data.evidencePath == null
-            || (isId(data.evidencePath)
+            || (isAttachable(data.evidencePath)
               && getData('programs', data.programId).allowsEvidencePhotos));
       }
       allow get: if isMissingDocument();
@@ -359,7 +420,9 @@ service cloud.firestore {
           && isRequiredText(data.type, 100) && isText(data.issuer, 100) && isText(data.number, 100)
           && (data.issuedOn == null || isDate(data.issuedOn))
           && (data.expiresOn == null || isDate(data.expiresOn))
-          && isIdList(data.filePaths, 2);
+          && data.filePaths is list && data.filePaths.size() <= 2
+          && (data.filePaths.size() < 1 || isAttachable(data.filePaths[0]))
+          && (data.filePaths.size() < 2 || isAttachable(data.filePaths[1]));
       }
       allow get: if isMissingDocument();
       allow read: if canReadStudentRecord();
@@ -396,7 +459,7 @@ service cloud.firestore {
       function isValid(data) {
         return hasFields(data, ['programId', 'userId', 'threadId', 'readAt'])
           && isId(data.threadId) && id == data.userId + '_' + data.threadId
-          && data.readAt is timestamp;
+          && isInstant(data.readAt);
       }
       allow get: if isMissingDocument();
       allow read: if isCaller(resource.data.userId);
@@ -435,7 +498,9 @@ service cloud.firestore {
             && isId(messageId) && data.threadId == threadId
             && data.programId == getCaller().programId && data.senderId == request.auth.uid
             && isText(data.text, 2000)
-            && (isId(data.imagePath) || (data.imagePath == null && isRequiredText(data.text, 2000)))
+            && (data.imagePath == null
+              ? isRequiredText(data.text, 2000)
+              : isAttachable(data.imagePath))
             && data.sentAt == request.time;
         }
         // A participant listens before the first message has created the thread.
@@ -445,6 +510,66 @@ service cloud.firestore {
         allow create: if canSend(getAfter(/databases/$(database)/documents/threads/$(threadId)).data)
           && isValidMessage(request.resource.data);
       }
+    }
+
+    // ---- Time zones ----
+
+    // A zone that the server stored can be missing from the list.
+    function hasValidTimeZone(data) {
+      return (resource != null && data.timeZone == resource.data.timeZone)
+        || data.timeZone.matches(getTimeZonePattern());
+    }
+
+    // The zones of domain/program/timeZones.json. A document with an unknown zone cannot be read.
+    function getTimeZonePattern() {
+      return (
+        'Africa/(Abidjan|Accra|Addis_Ababa|Algiers|Asmara|Bamako|Bangui|Banjul|Bissau|Blantyre|'
+        + 'Brazzaville|Bujumbura|Cairo|Casablanca|Ceuta|Conakry|Dakar|Dar_es_Salaam|Djibouti|'
+        + 'Douala|El_Aaiun|Freetown|Gaborone|Harare|Johannesburg|Juba|Kampala|Khartoum|Kigali|'
+        + 'Kinshasa|Lagos|Libreville|Lome|Luanda|Lubumbashi|Lusaka|Malabo|Maputo|Maseru|Mbabane|'
+        + 'Mogadishu|Monrovia|Nairobi|Ndjamena|Niamey|Nouakchott|Ouagadougou|Porto-Novo|Sao_Tome|'
+        + 'Tripoli|Tunis|Windhoek)|America/(Adak|Anchorage|Anguilla|Antigua|Araguaina|'
+        + 'Argentina/Buenos_Aires|Argentina/Catamarca|Argentina/Cordoba|Argentina/Jujuy|'
+        + 'Argentina/La_Rioja|Argentina/Mendoza|Argentina/Rio_Gallegos|Argentina/Salta|'
+        + 'Argentina/San_Juan|Argentina/San_Luis|Argentina/Tucuman|Argentina/Ushuaia|Aruba|'
+        + 'Asuncion|Atikokan|Bahia|Bahia_Banderas|Barbados|Belem|Belize|Blanc-Sablon|Boa_Vista|'
+        + 'Bogota|Boise|Cambridge_Bay|Campo_Grande|Cancun|Caracas|Cayenne|Cayman|Chicago|Chihuahua|'
+        + 'Ciudad_Juarez|Costa_Rica|Creston|Cuiaba|Curacao|Danmarkshavn|Dawson|Dawson_Creek|Denver|'
+        + 'Detroit|Dominica|Edmonton|Eirunepe|El_Salvador|Fort_Nelson|Fortaleza|Glace_Bay|'
+        + 'Goose_Bay|Grand_Turk|Grenada|Guadeloupe|Guatemala|Guayaquil|Guyana|Halifax|Havana|'
+        + 'Hermosillo|Indiana/Indianapolis|Indiana/Knox|Indiana/Marengo|Indiana/Petersburg|'
+        + 'Indiana/Tell_City|Indiana/Vevay|Indiana/Vincennes|Indiana/Winamac|Inuvik|Iqaluit|'
+        + 'Jamaica|Juneau|Kentucky/Louisville|Kentucky/Monticello|Kralendijk|La_Paz|Lima|'
+        + 'Los_Angeles|Lower_Princes|Maceio|Managua|Manaus|Marigot|Martinique|Matamoros|Mazatlan|'
+        + 'Menominee|Merida|Metlakatla|Mexico_City|Miquelon|Moncton|Monterrey|Montevideo|'
+        + 'Montserrat|Nassau|New_York|Nome|Noronha|North_Dakota/Beulah|North_Dakota/Center|'
+        + 'North_Dakota/New_Salem|Nuuk|Ojinaga|Panama|Paramaribo|Phoenix|Port-au-Prince|'
+        + 'Port_of_Spain|Porto_Velho|Puerto_Rico|Punta_Arenas|Rankin_Inlet|Recife|Regina|Resolute|'
+        + 'Rio_Branco|Santarem|Santiago|Santo_Domingo|Sao_Paulo|Scoresbysund|Sitka|St_Barthelemy|'
+        + 'St_Johns|St_Kitts|St_Lucia|St_Thomas|St_Vincent|Swift_Current|Tegucigalpa|Thule|Tijuana|'
+        + 'Toronto|Tortola|Vancouver|Whitehorse|Winnipeg|Yakutat)|Arctic/(Longyearbyen)|Asia/(Aden|'
+        + 'Almaty|Amman|Anadyr|Aqtau|Aqtobe|Ashgabat|Atyrau|Baghdad|Bahrain|Baku|Bangkok|Barnaul|'
+        + 'Beirut|Bishkek|Brunei|Chita|Colombo|Damascus|Dhaka|Dili|Dubai|Dushanbe|Famagusta|Gaza|'
+        + 'Hebron|Ho_Chi_Minh|Hong_Kong|Hovd|Irkutsk|Jakarta|Jayapura|Jerusalem|Kabul|Kamchatka|'
+        + 'Karachi|Kathmandu|Khandyga|Kolkata|Krasnoyarsk|Kuala_Lumpur|Kuching|Kuwait|Macau|'
+        + 'Magadan|Makassar|Manila|Muscat|Nicosia|Novokuznetsk|Novosibirsk|Omsk|Oral|Phnom_Penh|'
+        + 'Pontianak|Pyongyang|Qatar|Qostanay|Qyzylorda|Riyadh|Sakhalin|Samarkand|Seoul|Shanghai|'
+        + 'Singapore|Srednekolymsk|Taipei|Tashkent|Tbilisi|Tehran|Thimphu|Tokyo|Tomsk|Ulaanbaatar|'
+        + 'Urumqi|Ust-Nera|Vientiane|Vladivostok|Yakutsk|Yangon|Yekaterinburg|Yerevan)|'
+        + 'Atlantic/(Azores|Bermuda|Canary|Cape_Verde|Faroe|Madeira|Reykjavik|South_Georgia|'
+        + 'St_Helena|Stanley)|Australia/(Adelaide|Brisbane|Broken_Hill|Darwin|Eucla|Hobart|'
+        + 'Lindeman|Lord_Howe|Melbourne|Perth|Sydney)|Europe/(Amsterdam|Andorra|Astrakhan|Athens|'
+        + 'Belgrade|Berlin|Bratislava|Brussels|Bucharest|Budapest|Busingen|Chisinau|Copenhagen|'
+        + 'Dublin|Gibraltar|Guernsey|Helsinki|Isle_of_Man|Istanbul|Jersey|Kaliningrad|Kirov|Kyiv|'
+        + 'Lisbon|Ljubljana|London|Luxembourg|Madrid|Malta|Mariehamn|Minsk|Monaco|Moscow|Oslo|'
+        + 'Paris|Podgorica|Prague|Riga|Rome|Samara|San_Marino|Sarajevo|Saratov|Simferopol|Skopje|'
+        + 'Sofia|Stockholm|Tallinn|Tirane|Ulyanovsk|Vaduz|Vatican|Vienna|Vilnius|Volgograd|Warsaw|'
+        + 'Zagreb|Zurich)|Indian/(Antananarivo|Chagos|Christmas|Cocos|Comoro|Kerguelen|Mahe|'
+        + 'Maldives|Mauritius|Mayotte|Reunion)|Pacific/(Apia|Auckland|Bougainville|Chatham|Chuuk|'
+        + 'Easter|Efate|Fakaofo|Fiji|Funafuti|Galapagos|Gambier|Guadalcanal|Guam|Honolulu|Kanton|'
+        + 'Kiritimati|Kosrae|Kwajalein|Majuro|Marquesas|Midway|Nauru|Niue|Norfolk|Noumea|Pago_Pago|'
+        + 'Palau|Pitcairn|Pohnpei|Port_Moresby|Rarotonga|Saipan|Tahiti|Tarawa|Tongatapu|Wake|'
+        + 'Wallis)');
     }
   }
 }

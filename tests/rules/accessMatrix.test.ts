@@ -1,66 +1,15 @@
+import { readFileSync } from 'node:fs';
+
 import { serverTimestamp } from 'firebase/firestore';
 
-import { COLLECTION_SCHEMAS, type CollectionName } from '@domain/data/collections';
+import type { CollectionName } from '@domain/data/collections';
+import type { User } from '@domain/schemas/members';
 
 import { type CallerName, createCallers } from '../support/callers';
 import { buildSampleDocuments, type SampleDocuments } from '../support/sampleDocuments';
+import { saveDocuments } from '../support/testProgram';
+import { COLLECTION_NAMES, EXPECTED_ACCESS, type Operation, OPERATIONS } from './expectedAccess';
 import { database, deleteAs, isAllowed, queryAs, readAs, writeAs } from './support';
-
-const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
-type Operation = (typeof OPERATIONS)[number];
-type Access = Partial<Record<Operation, CallerName[]>>;
-
-const OWNER: CallerName[] = ['student'];
-const COORDINATOR: CallerName[] = ['coordinator'];
-const PARTICIPANTS: CallerName[] = ['student', 'evaluator'];
-const RECORD_READERS: CallerName[] = ['student', 'evaluator', 'coordinator'];
-const MEMBERS: CallerName[] = [
-  'student',
-  'otherStudent',
-  'evaluator',
-  'unassignedEvaluator',
-  'coordinator',
-];
-
-const SETUP: Access = { get: MEMBERS, list: MEMBERS, create: COORDINATOR, update: COORDINATOR };
-const SERVER_RECORD: Access = { get: RECORD_READERS, list: COORDINATOR };
-const COORDINATOR_ONLY: Access = { get: COORDINATOR, list: COORDINATOR };
-
-/**
- * Who may do what; everyone else is denied. `list` is a query of the whole program, and `update`
- * rewrites the sample's own fields. The sample forms are submitted, so they are locked.
- */
-const EXPECTED_ACCESS: Record<CollectionName, Access> = {
-  activities: { get: RECORD_READERS, create: OWNER },
-  attempts: { ...SERVER_RECORD, create: OWNER },
-  auditEvents: COORDINATOR_ONLY,
-  checkins: SERVER_RECORD,
-  cohorts: SETUP,
-  competencies: SETUP,
-  corrections: SERVER_RECORD,
-  credentials: { ...SERVER_RECORD, create: OWNER, update: OWNER, delete: OWNER },
-  evaluations: SERVER_RECORD,
-  excusedAbsences: SERVER_RECORD,
-  invites: COORDINATOR_ONLY,
-  lectures: SETUP,
-  media: {},
-  mediaChunks: {},
-  messages: { get: PARTICIPANTS, list: PARTICIPANTS, create: PARTICIPANTS },
-  monthlySummaries: SERVER_RECORD,
-  openCheckIns: {},
-  programs: { get: MEMBERS, update: COORDINATOR },
-  rateLimits: {},
-  reminders: { get: OWNER, create: OWNER, update: OWNER, delete: OWNER },
-  rotations: SERVER_RECORD,
-  sbar: { get: RECORD_READERS, create: OWNER },
-  sbarAssignments: SETUP,
-  sites: SETUP,
-  skills: { get: MEMBERS, list: MEMBERS },
-  studentSkills: SERVER_RECORD,
-  threadReads: { get: OWNER, create: OWNER, update: OWNER },
-  threads: { get: PARTICIPANTS, create: PARTICIPANTS, update: PARTICIPANTS },
-  users: { ...SERVER_RECORD, update: OWNER },
-};
 
 let callers: Awaited<ReturnType<typeof createCallers>>['callers'];
 let samples: SampleDocuments;
@@ -91,7 +40,11 @@ function sendRequest(operation: Operation, name: CollectionName, callerName: Cal
   });
 }
 
-async function listAllowedCallers(operation: Operation, name: CollectionName) {
+async function listAllowedCallers(
+  operation: Operation,
+  name: CollectionName,
+  callerNames = Object.keys(callers) as CallerName[],
+) {
   const arrangeSample = () =>
     operation === 'create'
       ? database.runBatch((writer) =>
@@ -100,7 +53,7 @@ async function listAllowedCallers(operation: Operation, name: CollectionName) {
       : restoreSample(name);
   const allowedCallers: CallerName[] = [];
   await arrangeSample();
-  for (const callerName of Object.keys(callers) as CallerName[]) {
+  for (const callerName of callerNames) {
     if (!(await isAllowed(sendRequest(operation, name, callerName)))) continue;
     allowedCallers.push(callerName);
     await arrangeSample();
@@ -109,19 +62,68 @@ async function listAllowedCallers(operation: Operation, name: CollectionName) {
   return allowedCallers;
 }
 
-const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
-
-beforeAll(async () => {
+async function arrangePrograms() {
   const result = await createCallers(database);
   callers = result.callers;
   samples = buildSampleDocuments(result.testProgram);
   await Promise.all(COLLECTION_NAMES.map(restoreSample));
-});
+}
+
+beforeAll(arrangePrograms);
 
 describe.each(COLLECTION_NAMES)('%s', (name) => {
   test.each(OPERATIONS)('allows %s to exactly the expected callers', async (operation) => {
     expect(await listAllowedCallers(operation, name)).toEqual(
       EXPECTED_ACCESS[name][operation] ?? [],
     );
+  });
+});
+
+test('the rules match no collection that the matrix lacks', () => {
+  const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \/(\w+)\/\{\w+\} /g);
+  const unlistedNames = [...matches].map(([, name]) => name).filter((name) => !(name in samples));
+  expect(unlistedNames).toEqual([]);
+});
+
+describe('a member who loses access', () => {
+  /** What the member can still do, of what the matrix allows them. */
+  async function listRemainingAccess(callerName: CallerName, changes: Partial<User>) {
+    const member = callers[callerName] as User;
+    const remainingAccess: string[] = [];
+    samples.users = callerName === 'student' ? { ...member, ...changes } : samples.users;
+    await saveDocuments(database, 'users', { ...member, ...changes });
+    for (const name of COLLECTION_NAMES) {
+      for (const operation of OPERATIONS) {
+        if (!EXPECTED_ACCESS[name][operation]?.includes(callerName)) continue;
+        const allowedCallers = await listAllowedCallers(operation, name, [callerName]);
+        if (allowedCallers.length > 0) remainingAccess.push(`${operation} ${name}`);
+      }
+    }
+    return remainingAccess;
+  }
+
+  beforeEach(arrangePrograms);
+
+  test('can read only their own user document as a deactivated student', async () => {
+    expect(await listRemainingAccess('student', { status: 'deactivated' })).toEqual(['get users']);
+  });
+
+  test('can do nothing as a deactivated evaluator', async () => {
+    expect(await listRemainingAccess('evaluator', { status: 'deactivated' })).toEqual([]);
+  });
+
+  test('keeps only the setup and the chat history as an unassigned evaluator', async () => {
+    samples.users = { ...samples.users, evaluatorIds: [] };
+    samples.rotations = { ...samples.rotations, evaluatorIds: [] };
+    const remainingAccess = await listRemainingAccess('evaluator', { studentIds: [] });
+    const isGrantedToMembers = (access: string) => {
+      const [operation, name] = access.split(' ') as [Operation, CollectionName];
+      return EXPECTED_ACCESS[name][operation]?.includes('unassignedEvaluator');
+    };
+    expect(remainingAccess.filter((access) => !isGrantedToMembers(access))).toEqual([
+      'get messages',
+      'list messages',
+      'get threads',
+    ]);
   });
 });

@@ -1,10 +1,12 @@
 import { serverTimestamp } from 'firebase/firestore';
 
 import type { CollectionName } from '@domain/data/collections';
+import { TIME_ZONES } from '@domain/program/timeZones';
 
 import { createTestProgram, saveDocuments, type TestProgram } from '../support/testProgram';
 import { buildSampleDocuments, type SampleDocuments } from '../support/sampleDocuments';
 import {
+  commitAs,
   database,
   deleteAs,
   expectAllowed,
@@ -28,19 +30,27 @@ beforeEach(async () => {
 
 const createText = (length: number) => 'a'.repeat(length);
 
+const AGE_GROUP = { value: 'none', label: createText(100) };
+const CREDENTIAL_TYPE = { name: 'Hepatitis A', required: true, validityMonths: 240 };
+
 type Case = [collection: CollectionName, field: string, validValue: unknown, invalidValue: unknown];
 
 const STUDENT_CASES: Case[] = [
   ['users', 'name', createText(100), createText(101)],
+  ['users', 'name', '😀'.repeat(100), '😀'.repeat(101)],
+  ['users', 'name', 'é'.repeat(100), 'é'.repeat(101)],
   ['users', 'role', 'student', 'coordinator'],
   ['users', 'studentIds', [], ['someone']],
   ['activities', 'notes', createText(2000), createText(2001)],
+  ['activities', 'notes', '😀\n'.repeat(1000), '😀'.repeat(2001)],
   ['activities', 'skillIds', Array(20).fill('id'), Array(21).fill('id')],
   ['activities', 'ageGroup', 'child', 'toddler'],
   ['activities', 'status', 'submitted', 'verified'],
   ['attempts', 'status', 'submitted', 'verified'],
   ['attempts', 'setting', 'lab', 'home'],
   ['attempts', 'date', '2027-03-09', '03/09/2027'],
+  ['attempts', 'date', '2028-02-29', '2027-02-29'],
+  ['attempts', 'date', '2027-05-31', '2027-04-31'],
   ['sbar', 'assessment', 'Stable', ' '],
   ['sbar', 'situation', createText(2000), createText(2001)],
   ['sbar', 'status', 'submitted', 'reviewed'],
@@ -55,6 +65,16 @@ const COORDINATOR_CASES: Case[] = [
   ['programs', 'discipline', 'nursing', 'dental'],
   ['programs', 'holidays', ['2027-03-15'], ['spring break']],
   ['programs', 'activityTypes', Array(50).fill('a'), Array(51).fill('a')],
+  ['programs', 'activityTypes', ['😀'.repeat(100)], [createText(101)]],
+  ['programs', 'holidays', Array(500).fill('2027-12-31'), Array(501).fill('2027-12-31')],
+  ['programs', 'timeZone', 'Asia/Tokyo', 'America/Atlantis'],
+  ['programs', 'ageGroups', Array(7).fill(AGE_GROUP), Array(8).fill(AGE_GROUP)],
+  ['programs', 'ageGroups', [], [...Array(6).fill(AGE_GROUP), { ...AGE_GROUP, label: 7 }]],
+  ['programs', 'ageGroups', [AGE_GROUP], [{ ...AGE_GROUP, value: 'toddler' }]],
+  ['programs', 'credentialTypes', [CREDENTIAL_TYPE], [{ ...CREDENTIAL_TYPE, name: ' ' }]],
+  ['programs', 'credentialTypes', [], [{ ...CREDENTIAL_TYPE, validityMonths: 241 }]],
+  ['programs', 'credentialTypes', [CREDENTIAL_TYPE], [CREDENTIAL_TYPE, 'Flu shot']],
+  ['sites', 'timeZone', 'Asia/Tokyo', 'America/Atlantis'],
   ['sites', 'radiusM', 50, 49],
   ['sites', 'radiusM', 500, 501],
   ['sites', 'lat', 90, 91],
@@ -120,6 +140,60 @@ describe.each([
     await saveDocuments(database, name, { ...samples[name], status: lockedStatus } as never);
     await expectPermissionDenied(writeAs(testProgram.student, name, samples[name]));
   });
+});
+
+test('a coordinator can change one of 50 credential types', async () => {
+  const types = Array.from({ length: 50 }, (_, index) => ({
+    ...CREDENTIAL_TYPE,
+    name: `${index}`,
+  }));
+  await saveDocuments(database, 'programs', { ...samples.programs, credentialTypes: types });
+  const program = { ...samples.programs, credentialTypes: [CREDENTIAL_TYPE, ...types.slice(1)] };
+  await expectAllowed(writeAs(testProgram.coordinator, 'programs', program));
+});
+
+test('a change to every list of a program fits the expression limit', () =>
+  expectAllowed(
+    writeAs(testProgram.coordinator, 'programs', {
+      ...samples.programs,
+      timeZone: 'Asia/Tokyo',
+      activityTypes: Array(50).fill(createText(100)),
+      ageGroups: Array(7).fill(AGE_GROUP),
+      credentialTypes: [CREDENTIAL_TYPE],
+      holidays: Array(500).fill('2027-12-31'),
+    }),
+  ));
+
+test('a site can have every time zone that the app offers', () => {
+  const sites = TIME_ZONES.map(({ id }) => ({
+    ...samples.sites,
+    id: database.createId(),
+    timeZone: id,
+  }));
+  return expectAllowed(commitAs(testProgram.coordinator, 'sites', sites));
+});
+
+test('a program keeps a stored time zone that the app does not offer', async () => {
+  const program = { ...samples.programs, timeZone: 'US/Central' };
+  await saveDocuments(database, 'programs', program);
+  await expectAllowed(writeAs(testProgram.coordinator, 'programs', { ...program, name: 'New' }));
+});
+
+describe.each([
+  ['attempts', (path: string) => ({ evidencePath: path })],
+  ['credentials', (path: string) => ({ filePaths: ['front', path] })],
+  ['messages', (path: string) => ({ imagePath: path, sentAt: serverTimestamp() })],
+] as const)('a document in %s', (name, buildFields) => {
+  async function attachFile(uploader: { id: string }) {
+    await saveDocuments(database, 'threads', samples.threads);
+    await saveDocuments(database, 'media', { ...samples.media, uploaderId: uploader.id });
+    const document = { ...samples[name], ...buildFields(samples.media.id) };
+    return writeAs(testProgram.student, name, document);
+  }
+
+  test('can attach a file of its writer', () => expectAllowed(attachFile(testProgram.student)));
+  test('cannot attach a file of another member', () =>
+    expectPermissionDenied(attachFile(testProgram.otherStudent)));
 });
 
 test('an attempt cannot name a skill of another program', async () => {

@@ -9,6 +9,7 @@ import {
   getDoc,
   getDocs,
   query,
+  runTransaction,
   setDoc,
   setLogLevel,
   where,
@@ -68,6 +69,19 @@ export function writeAs<T extends { id: string }>(
   document: T,
 ) {
   return setDoc(getReference(caller, name, document), serializeFields(document));
+}
+
+/** As `writeAs`, but not through the client's one write stream, so that many can run at once. */
+export function commitAs<T extends { id: string }>(
+  caller: Caller,
+  name: CollectionName,
+  documents: T[],
+) {
+  return runTransaction(getClient(caller), async (transaction) => {
+    for (const document of documents) {
+      transaction.set(getReference(caller, name, document), serializeFields(document));
+    }
+  });
 }
 
 export function deleteAs(caller: Caller, name: CollectionName, document: { id: string }) {
