@@ -6,6 +6,7 @@ import { skillSchema } from '../schemas/skills';
 import { defineCallable, emptyResponseSchema } from './definition';
 
 const MAX_REORDERED_SKILLS = 400;
+const MAX_ORDER = 1_000_000;
 
 export const createProgramCallable = defineCallable(
   'createProgram',
@@ -24,7 +25,9 @@ export const createProgramCallable = defineCallable(
 
 export const saveSkillCallable = defineCallable(
   'saveSkill',
-  skillSchema.omit({ programId: true }),
+  skillSchema
+    .omit({ programId: true, changedAt: true })
+    .extend({ order: z.number().min(0).max(MAX_ORDER) }),
   emptyResponseSchema,
 );
 

@@ -34,7 +34,7 @@ export const activitySchema = studentFormSchema.extend({
   type: createTextSchema(TEXT_LIMITS.name),
   ageGroup: ageGroupSchema.nullable(),
   notes: notesSchema,
-  skillIds: z.array(idSchema).max(MAX_LINKED_SKILLS),
+  skillIds: z.array(idSchema).max(MAX_LINKED_SKILLS, `Link up to ${MAX_LINKED_SKILLS} skills`),
   status: z.enum(['draft', 'submitted', 'verified', 'returned']),
 });
 export type Activity = z.infer<typeof activitySchema>;

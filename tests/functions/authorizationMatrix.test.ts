@@ -1,5 +1,6 @@
 import { RefusalError } from '@domain/refusals/refusal';
 import type { Handler } from '@functions/core/handler';
+import * as deployedFunctions from '@functions/index';
 
 import { ALL_HANDLERS, CALLABLE_CASES } from '../support/callableCases';
 import { type CallerName, createCallers } from '../support/callers';
@@ -34,6 +35,15 @@ async function sendRequest(handler: Handler, callerName: CallerName) {
   );
   return { callerName, isAllowed, writtenCollections: [...database.usage.writtenCollections] };
 }
+
+const SCHEDULED_FUNCTION_NAMES = ['closeExpiredCheckIns', 'deleteExpiredUploads'];
+
+test('the matrix has a handler for every deployed callable', () => {
+  const handlerNames = ALL_HANDLERS.map(({ definition }) => definition.name);
+  expect(Object.keys(deployedFunctions).sort()).toEqual(
+    [...handlerNames, ...SCHEDULED_FUNCTION_NAMES].sort(),
+  );
+});
 
 describe.each(ALL_HANDLERS.map((handler) => [handler.definition.name, handler] as const))(
   '%s',

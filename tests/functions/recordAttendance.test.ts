@@ -52,6 +52,17 @@ test('appends one audit event when the request is repeated', async () => {
   ]);
 });
 
+test('refuses the checkInId of another student', async () => {
+  const { id } = await saveShiftCheckIn(setup, { status: 'closed' });
+  const input = buildInput({ checkInId: id, studentId: setup.otherStudent.id });
+  await expectRefusal(
+    'not_found',
+    recordAttendanceHandler,
+    getCallOptions(setup.coordinator),
+    input,
+  );
+});
+
 test('with no outAt, opens a check-in that the student can close', async () => {
   const input = buildInput({ outAt: null });
   const options = getCallOptions(setup.evaluator, getInstantAt('09:00'));

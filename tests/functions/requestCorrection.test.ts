@@ -54,6 +54,13 @@ test.each(['auto_closed', 'closed', 'rejected'] as const)(
   },
 );
 
+test('refuses the correctionId of another student', async () => {
+  const request = buildRefusedTapRequest();
+  await sendRequest(request);
+  const options = getCallOptions(setup.otherStudent);
+  await expectRefusal('not_found', requestCorrectionHandler, options, request);
+});
+
 test('auto-closes an expired check-in that the scheduled function has not reached', async () => {
   const checkIn = await saveShiftCheckIn(setup, { status: 'open' });
   await sendRequest(buildRequest({ checkInId: checkIn.id }));

@@ -8,9 +8,10 @@ import type { Actor } from '@domain/schemas/fields';
 import { EDUCATOR_ROLES } from '@domain/schemas/members';
 
 import { lockCheckInTimes, writeLockedCheckIn } from '../checkIn/checkInLock';
+import { findOwnCheckIn } from '../checkIn/findOwnCheckIn';
 import { requireSessionAccess } from '../checkIn/loadSession';
 import { appendAuditEvent } from '../core/audit';
-import { findProgramDocument, getActor, requireStudent } from '../core/authorization';
+import { getActor, requireStudent } from '../core/authorization';
 import { defineHandler } from '../core/handler';
 import { writeCheckIn } from '../core/summarizedWrites';
 import { describeSession, loadManagedSession } from './managedSession';
@@ -45,7 +46,7 @@ export const recordAttendanceHandler = defineHandler(
       const { caller, now } = context;
       const student = await requireStudent(transaction, caller, studentId);
       const loaded = await loadManagedSession(transaction, caller, sessionKey);
-      const isReplay = await findProgramDocument(transaction, caller, 'checkins', checkInId);
+      const isReplay = (await findOwnCheckIn(transaction, student, checkInId)) !== null;
       if (isReplay) return {};
 
       const { session, site } = loaded;

@@ -99,8 +99,9 @@ export const requestCorrectionHandler = defineHandler(
   (context, { correctionId, target, proposedInAt, proposedOutAt, reason }) =>
     context.database.runTransaction(async (transaction) => {
       const { caller, now } = context;
-      const isReplay = await findProgramDocument(transaction, caller, 'corrections', correctionId);
-      if (isReplay) return {};
+      const stored = await findProgramDocument(transaction, caller, 'corrections', correctionId);
+      if (stored?.studentId === caller.id) return {};
+      if (stored) throw new RefusalError('not_found', `${correctionId} is another student's`);
       const { checkIn, fields, position } = await loadSubject(transaction, context, target);
       requireValidTimes({ inAt: proposedInAt, outAt: proposedOutAt }, fields, now);
 
