@@ -1,6 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 
 import { COLLECTION_SCHEMAS, type CollectionName } from '@domain/data/collections';
+import type { Role } from '@domain/schemas/members';
 
 import { buildSampleDocuments } from '../support/sampleDocuments';
 import { createTestProgram, saveDocuments } from '../support/testProgram';
@@ -14,7 +15,7 @@ function findWriter(name: CollectionName) {
   // The matrix omits the one change that a student can make to an evaluation.
   if (name === 'evaluations') return 'student';
   const { create, update } = EXPECTED_ACCESS[name];
-  return (create ?? update)?.[0] as 'student' | 'coordinator' | undefined;
+  return (create ?? update)?.[0] as Role | undefined;
 }
 
 const YEAR_2200 = Date.parse('2200-01-01');
@@ -45,7 +46,7 @@ async function arrangeCollection(name: CollectionName) {
     threads: { lastMessageAt: serverTimestamp() },
   };
   const writeChanges = (changes: object) =>
-    commitAs(testProgram[findWriter(name)!], name, [
+    commitAs(testProgram[findWriter(name) as Role], name, [
       { ...samples[name], ...requiredChanges[name], ...changes },
     ]);
   return { sample: samples[name], writeChanges };
