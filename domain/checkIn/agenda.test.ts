@@ -4,12 +4,9 @@ import {
   buildTap,
   checkInToShift,
   checkOut,
-  cohort,
   OVERNIGHT_TIMES,
-  program,
-  site,
-  student,
 } from '@tests/support/checkInFixtures';
+import { cohort, program, site, student } from '@tests/support/scheduleFixture';
 import { parseLocalTime } from '@tests/support/testProgram';
 
 import type { CheckIn } from '../schemas/checkIns';

@@ -3,12 +3,10 @@ import {
   buildRotationContext,
   buildTap,
   checkInToShift,
-  cohort,
   matchRefusal,
   OVERNIGHT_TIMES,
-  site,
-  student,
 } from '@tests/support/checkInFixtures';
+import { cohort, site, student } from '@tests/support/scheduleFixture';
 import { parseLocalTime } from '@tests/support/testProgram';
 
 import { calculateClosesAt } from './record';

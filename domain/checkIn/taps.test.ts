@@ -7,8 +7,8 @@ import {
   checkOut,
   matchRefusal,
   OVERNIGHT_TIMES,
-  site,
 } from '@tests/support/checkInFixtures';
+import { site } from '@tests/support/scheduleFixture';
 import { parseLocalTime } from '@tests/support/testProgram';
 
 import { describeFlag } from './flagText';

@@ -1,11 +1,4 @@
-import {
-  buildCohort,
-  buildLecture,
-  buildProgram,
-  buildRotation,
-  buildSite,
-  buildUser,
-} from '@dev/seed/factories';
+import { buildLecture, buildRotation } from '@dev/seed/factories';
 import { movePositionNorth } from '@dev/settings';
 import { requireShift } from '@domain/checkIn/sessionRules';
 import { applyCheckInTap, applyCheckOutTap, type Tap } from '@domain/checkIn/taps';
@@ -13,15 +6,10 @@ import { getLectureSession } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { Rotation } from '@domain/schemas/rotations';
 
+import { cohort, program, site, student } from './scheduleFixture';
 import { parseLocalTime } from './testProgram';
 
-/* Documents and taps for the check-in rules' unit tests. Times are `YYYY-MM-DD HH:mm` local. */
-
-export const program = buildProgram();
-const { programId } = program;
-export const cohort = buildCohort({ programId, startDate: '2027-01-01', endDate: '2027-12-31' });
-export const site = buildSite({ programId });
-export const student = buildUser({ programId, role: 'student', name: 'Maya', cohortId: cohort.id });
+/* Taps for the check-in rules' unit tests. Times are `YYYY-MM-DD HH:mm` local. */
 
 export const OVERNIGHT_TIMES = { dailyStart: '19:00', dailyEnd: '07:00' };
 
