@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton } from '../fixtures';
 
-export interface TestFile {
+interface TestFile {
   name: string;
   mimeType: string;
   buffer: Buffer;
@@ -15,7 +15,7 @@ export function createPdfFile(byteCount = 1000): TestFile {
 }
 
 /** A 2400 × 1500 px PNG that looks like a certification card. */
-export async function drawCardImage(page: Page, title: string): Promise<TestFile> {
+async function drawCardImage(page: Page, title: string): Promise<TestFile> {
   const dataUrl = await page.evaluate((heading) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 2400, height: 1500 });
     const context = canvas.getContext('2d') as CanvasRenderingContext2D;
