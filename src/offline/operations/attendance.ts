@@ -11,3 +11,8 @@ export const requestCorrectionOperation = defineSyncOperation({
 });
 
 export const ATTENDANCE_OPERATIONS: SyncOperation[] = [requestCorrectionOperation];
+
+/** A correction has its own subject, so that a refused tap for its check-in cannot block it. */
+export function getCorrectionSubjectId(checkInId: string): string {
+  return `correction_${checkInId}`;
+}

@@ -6,7 +6,10 @@ import type { CheckIn } from '@domain/schemas/checkIns';
 import { useMember } from '@/contexts/MemberContext';
 import { useLiveQuery } from '@/hooks/useLiveData';
 import { useSyncEntries } from '@/hooks/useSyncEntries';
-import { requestCorrectionOperation } from '@/offline/operations/attendance';
+import {
+  getCorrectionSubjectId,
+  requestCorrectionOperation,
+} from '@/offline/operations/attendance';
 import { buildCheckInCorrectionsQuery } from '@/services/attendance';
 
 type Proposal = Pick<Correction, 'id' | 'proposedInAt' | 'proposedOutAt' | 'reason'>;
@@ -20,11 +23,6 @@ export interface CorrectionState {
   /** Why the server refused the latest request. */
   refusalText: string | null;
   correctionIds: string[];
-}
-
-/** A correction has its own subject, so that a refused tap for its check-in cannot block it. */
-export function getCorrectionSubjectId(checkInId: string): string {
-  return `correction_${checkInId}`;
 }
 
 export function useCorrectionState(checkIn: CheckIn): CorrectionState {

@@ -6,8 +6,8 @@ import { formatRelativeDate, formatTime } from '@domain/time/format';
 import { Notice } from '@/components/Notice';
 import { useAllSyncEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation } from '@/navigation/params';
+import { getCorrectionSubjectId } from '@/offline/operations/attendance';
 
-import { getCorrectionSubjectId } from '../attendance/useCorrectionState';
 import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
 
 /** Prompts for a correction of each recent check-in that has no check-out. */
