@@ -30,7 +30,7 @@ function buildInvitation(invite: SharedInvite, program: Program, expiryText: str
   ].join('\n');
 }
 
-/** A pending invite's code, with the ways to pass it on. */
+/** A pending invite's code, with its copy and share buttons. */
 export function InviteCodeCard({ invite }: { invite: SharedInvite }): ReactElement {
   const { program } = useMember();
   const [copiedText, setCopiedText] = useState<string | null>(null);

@@ -34,7 +34,7 @@ export interface DecisionProps<Type extends ReviewTarget['type'] = ReviewTarget[
   target: Extract<ReviewTarget, { type: Type }>;
   student: User;
   title: string;
-  /** Moves on to the next item. */
+  /** Opens the next item. */
   onFinished: () => void;
   onDirtyChange?: (isDirty: boolean) => void;
 }

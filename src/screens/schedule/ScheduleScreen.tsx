@@ -74,10 +74,10 @@ interface ScheduleWeekProps {
 function ScheduleWeek({ range, schedule, onNextWeek }: ScheduleWeekProps): ReactElement {
   const { holidays, terms } = useMember().program;
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const busyDates = listDates(range).filter(
+  const scheduledDates = listDates(range).filter(
     (date) => holidays.includes(date) || schedule.days.some(({ session }) => session.date === date),
   );
-  const dates = selectedDate ? [selectedDate] : busyDates;
+  const dates = selectedDate ? [selectedDate] : scheduledDates;
   return (
     <>
       <CalendarGrid

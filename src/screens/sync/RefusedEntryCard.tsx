@@ -29,7 +29,7 @@ const EDITORS: typeof RECORD_EDITORS = {
 };
 
 /** A tap cannot be edited, so its times go to an evaluator as a correction request. */
-function getRepairButton(entry: SyncEntry, navigation: AppNavigation): ButtonProps | null {
+function getRecoveryButton(entry: SyncEntry, navigation: AppNavigation): ButtonProps | null {
   const { kind, subjectId } = entry;
   if (findTapOperation(kind)) {
     return {
@@ -52,7 +52,7 @@ export function RefusedEntryCard({ entry }: { entry: SyncEntry }): ReactElement 
   const { timeZone } = useMember().program;
   const { syncQueue } = useSession();
   const confirm = useConfirm();
-  const repairButton = getRepairButton(entry, useAppNavigation());
+  const recoveryButton = getRecoveryButton(entry, useAppNavigation());
   const retry = useAction(() => syncQueue.retry(entry.id), { worksOffline: true });
   const discard = useAction(
     async () => {
@@ -78,7 +78,7 @@ export function RefusedEntryCard({ entry }: { entry: SyncEntry }): ReactElement 
         <Text>{entry.refusal?.text}</Text>
         <ErrorNotice text={retry.errorText ?? discard.errorText} />
         <Stack gap="sm">
-          {repairButton && <Button size="small" {...repairButton} />}
+          {recoveryButton && <Button size="small" {...recoveryButton} />}
           <Inline wrap>
             <Button grow size="small" variant="secondary" label="Try again" onPress={retry.run} />
             <Button grow size="small" variant="dangerPlain" label="Discard" onPress={discard.run} />
