@@ -37,7 +37,8 @@ test.each(ROLES)(
     const failedScreens = [];
     for (const [name, path] of Object.entries(screenPaths[role])) {
       const { unmount } = await renderApp({ database, user: demo[role], path });
-      await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+      // A failed matcher prints its value on every poll, which is slow for elements.
+      await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
       if (screen.queryAllByText(FAILURE_TEXT).length > 0) failedScreens.push(name);
       failedScreens.push(...listNativeTreeProblems().map((problem) => `${name}: ${problem}`));
       unmount();
