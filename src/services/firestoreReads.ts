@@ -5,12 +5,11 @@ import {
   documentId,
   type DocumentSnapshot,
   enableNetwork,
-  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
-  query,
   type Query,
+  query,
   type QueryConstraint,
   type QuerySnapshot,
   type SnapshotMetadata,
@@ -22,9 +21,8 @@ import { indexById } from '@domain/data/lists';
 import type { QuerySpec } from '@domain/data/query';
 import { parseDocument, serializeValue } from '@domain/data/serialization';
 
-import { enforceTimeout } from './errors';
 import { getFirebase } from './firebase';
-import { convertFirebaseError, rethrowFirebaseError } from './firebaseErrors';
+import { convertFirebaseError } from './firebaseErrors';
 
 export interface Observer<T> {
   next: (value: T) => void;
@@ -49,19 +47,17 @@ function parseSnapshot<C extends CollectionName>(
   return fields ? parseDocument(collectionName, snapshot.id, fields) : null;
 }
 
-/** Omits a malformed document, so that one student's bad write cannot block an educator's list. */
-function parseSnapshots<C extends CollectionName>(
+/** Null for a malformed document, so that one student's bad write cannot block an educator's list. */
+function parseValidSnapshot<C extends CollectionName>(
   collectionName: C,
-  snapshots: DocumentSnapshot[],
-): DocumentOf<C>[] {
-  return snapshots.flatMap((snapshot) => {
-    try {
-      return parseSnapshot(collectionName, snapshot) ?? [];
-    } catch (error) {
-      console.error(`${snapshot.ref.path} does not match its schema`, error);
-      return [];
-    }
-  });
+  snapshot: DocumentSnapshot,
+): DocumentOf<C> | null {
+  try {
+    return parseSnapshot(collectionName, snapshot);
+  } catch (error) {
+    console.error(`${snapshot.ref.path} does not match its schema`, error);
+    return null;
+  }
 }
 
 /**
@@ -95,7 +91,7 @@ function createIncrementalParser<C extends CollectionName>(
   return (snapshot) => {
     snapshot.docChanges().forEach((change) => documentsById.delete(change.doc.id));
     const documents = snapshot.docs.flatMap(
-      (stored) => documentsById.get(stored.id) ?? parseSnapshots(collectionName, [stored]),
+      (stored) => documentsById.get(stored.id) ?? parseValidSnapshot(collectionName, stored) ?? [],
     ) as DocumentOf<C>[];
     documentsById = indexById(documents);
     return documents;
@@ -123,14 +119,6 @@ export function subscribeToDocument<C extends CollectionName>(
     { includeMetadataChanges: true },
     createSnapshotObserver(observer, (snapshot) => parseSnapshot(collectionName, snapshot)),
   );
-}
-
-/** One read from the server, for an action that needs current documents. */
-export async function fetchQuery<C extends CollectionName>(
-  spec: QuerySpec<C>,
-): Promise<DocumentOf<C>[]> {
-  const request = getDocsFromServer(buildQuery(spec)).catch(rethrowFirebaseError);
-  return parseSnapshots(spec.collection, (await enforceTimeout(request)).docs);
 }
 
 export function disconnectFirestore(): Promise<void> {

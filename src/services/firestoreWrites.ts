@@ -8,7 +8,7 @@ import { enforceTimeout } from './errors';
 import { getFirebase } from './firebase';
 import { rethrowFirebaseError } from './firebaseErrors';
 
-export interface BatchWriter {
+interface BatchWriter {
   /** The server replaces each of `serverTimeFields` with its own time. */
   set<C extends CollectionName>(
     collection: C,
@@ -18,7 +18,7 @@ export interface BatchWriter {
   update<C extends CollectionName>(collection: C, id: string, fields: Partial<DocumentOf<C>>): void;
 }
 
-export type QueuedCollection = 'activities' | 'attempts' | 'sbar' | 'credentials' | 'reminders';
+type QueuedCollection = 'activities' | 'attempts' | 'sbar' | 'credentials' | 'reminders';
 
 /**
  * Commits atomically. Rejects with RefusalError or NetworkError. Without a timeout, it stays

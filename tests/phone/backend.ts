@@ -49,10 +49,7 @@ export const fakeFirestoreReads: typeof FirestoreReads = {
     subscribeToQuery({ collection, where: [['id', '==', id]] }, ([document]) =>
       observer.next(document ?? null),
     ),
-  fetchQuery: async (spec) => {
-    requireNetwork();
-    return backend.database.list(spec);
-  },
+
   disconnectFirestore: async () => undefined,
   reconnectFirestore: async () => snapshotPublishers.forEach((publish) => publish()),
 };
