@@ -10,6 +10,10 @@ export interface AccessState {
   rotations: Rotation[];
 }
 
+export function isActiveStudent(user: User): boolean {
+  return user.status === 'active' && user.role === 'student';
+}
+
 export function isActiveEducator(user: User): boolean {
   return user.status === 'active' && user.role !== 'student';
 }

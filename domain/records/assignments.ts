@@ -1,4 +1,5 @@
 import { groupBy, sortBy } from '../data/lists';
+import { isActiveStudent } from '../members/access';
 import type { User } from '../schemas/members';
 import type { Sbar, SbarAssignment } from '../schemas/records';
 import { formatDate } from '../time/format';
@@ -39,9 +40,9 @@ export function listSubmissions(
     ({ studentId }) => studentId,
   );
   const students = members.filter(
-    ({ id, role, status, cohortId }) =>
-      formsByStudentId.has(id) ||
-      (role === 'student' && status === 'active' && cohortId === assignment.cohortId),
+    (member) =>
+      formsByStudentId.has(member.id) ||
+      (isActiveStudent(member) && member.cohortId === assignment.cohortId),
   );
   return sortBy(students, ({ name }) => name).map((student) => {
     const ownForms = formsByStudentId.get(student.id) ?? [];

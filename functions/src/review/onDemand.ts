@@ -1,4 +1,5 @@
 import type { DecisionInput, Observation } from '@domain/callables/review';
+import { isActiveStudent } from '@domain/members/access';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { User } from '@domain/schemas/members';
 import type { Attempt } from '@domain/schemas/records';
@@ -18,7 +19,7 @@ async function loadStudentAndToday(
   studentId: string,
 ): Promise<{ student: User; today: string }> {
   const student = await requireStudent(reader, caller, studentId);
-  if (student.role !== 'student' || student.status !== 'active') {
+  if (!isActiveStudent(student)) {
     throw new RefusalError('not_found', `users/${studentId} is not an active student`);
   }
   const program = await requireProgramDocument(reader, caller, 'programs', caller.programId);
