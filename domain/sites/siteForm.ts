@@ -33,10 +33,11 @@ export function createSiteFormSchema(
     .transform(({ location, ...fields }) => ({ ...fields, ...location }));
 }
 
-export function getSiteFormValues(site: Site | undefined): SiteFormValues {
+/** `newSiteType` comes from a URL, so an unknown value is ignored. */
+export function getSiteFormValues(site: Site | undefined, newSiteType?: string): SiteFormValues {
   return {
     name: site?.name ?? '',
-    type: site?.type ?? 'clinical',
+    type: site?.type ?? siteSchema.shape.type.catch('clinical').parse(newSiteType),
     address: site?.address ?? '',
     location: site ? formatCoordinates(site) : '',
     radiusM: site?.radiusM ?? DEFAULT_RADIUS_M,

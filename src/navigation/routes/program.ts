@@ -20,7 +20,7 @@ export type ProgramParams = {
   HolidayForm: undefined;
   CredentialTypeForm: { typeName?: string } | undefined;
   Sites: { status?: string } | undefined;
-  SiteForm: { siteId?: string } | undefined;
+  SiteForm: { siteId?: string; type?: string } | undefined;
   Cohorts: { status?: string } | undefined;
   CohortForm: { cohortId?: string } | undefined;
   Competencies: { status?: string; competencyId?: string } | undefined;

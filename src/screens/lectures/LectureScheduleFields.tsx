@@ -14,6 +14,7 @@ import { Grid } from '@/components/Layout';
 import { Hint } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 
+import { ClassroomNotice } from './ClassroomNotice';
 import { SeriesPreview } from './SeriesPreview';
 
 interface LectureScheduleFieldsProps {
@@ -60,6 +61,7 @@ export function LectureScheduleFields(props: LectureScheduleFieldsProps): ReactE
           options={listOptions(sites, siteId)}
         />
       </Grid>
+      <ClassroomNotice sites={sites} selectedSiteId={siteId} />
       <DateTimeField
         control={control}
         name="date"
