@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import type { StudentDay } from '@domain/attendance/studentDays';
 import { formatDate, formatDuration } from '@domain/time/format';
 
 import { Badge } from '@/components/Badge';
@@ -13,15 +14,26 @@ import { SPACING } from '@/theme/metrics';
 import { DateTile } from './DateTile';
 import type { TimesheetItem } from './timesheetItems';
 
-export function TimesheetRow({ item }: { item: TimesheetItem }): ReactElement {
-  const { checkInId, date, title, subtitle, badges, durationMin } = item;
+interface TimesheetRowProps {
+  item: TimesheetItem;
+  onOpenMissedDay: (day: StudentDay) => void;
+}
+
+export function TimesheetRow({ item, onOpenMissedDay }: TimesheetRowProps): ReactElement {
+  const { source, date, title, subtitle, badges, durationMin } = item;
   const navigation = useAppNavigation();
   const duration = durationMin === null ? null : formatDuration(durationMin);
   const label = [formatDate(date), title, subtitle, duration, ...badges.map((badge) => badge.label)]
     .filter(Boolean)
     .join(', ');
-  const content = (
-    <>
+
+  function openItem(): void {
+    if ('missedDay' in source) onOpenMissedDay(source.missedDay);
+    else navigation.navigate('CheckInDetail', source);
+  }
+
+  return (
+    <Touchable label={label} onPress={openItem} style={styles.row}>
       <DateTile date={date} tone={item.tone} />
       <Stack grow gap="none">
         <Text variant="row">{title}</Text>
@@ -39,22 +51,6 @@ export function TimesheetRow({ item }: { item: TimesheetItem }): ReactElement {
           ))}
         </Inline>
       </Stack>
-    </>
-  );
-  if (!checkInId) {
-    return (
-      <View accessible role="group" aria-label={label} style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      label={label}
-      onPress={() => navigation.navigate('CheckInDetail', { checkInId })}
-      style={styles.row}
-    >
-      {content}
     </Touchable>
   );
 }

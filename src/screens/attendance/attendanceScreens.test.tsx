@@ -37,8 +37,26 @@ test('the timesheet shows verified and pending hours apart, and an extra day', a
   await saveCheckIn('2027-03-08', { status: 'verified' });
   await saveCheckIn('2027-03-06', { durationMin: 120 });
   await openPath(student, 'logbook');
-  expect(await screen.findByText('7.5 h verified · 2.0 h waiting')).toBeVisible();
+  expect(await screen.findByText('7.5 h verified · 2.0 h awaiting sign-off')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Sat, Mar 6.*Extra day$/ })).toBeVisible();
+});
+
+test('a student’s missed day leads to the evaluator’s chat', async () => {
+  const { student, openPath } = await createRotation();
+  await openPath(student, 'logbook');
+  await pressButton(/^Mon, Mar 8.*Absent$/);
+  await pressButton('Message your preceptor');
+  expect(await screen.findByText('Start a conversation')).toBeVisible();
+});
+
+test('an evaluator excuses a missed day from the timesheet', async () => {
+  const { evaluator, student, openPath } = await createRotation();
+  await openPath(evaluator, `students/${student.id}`);
+  await pressButton(/^Mon, Mar 8.*Absent$/);
+  await pressButton(/^Excuse absence/);
+  await pressControl('radio', 'Illness');
+  await pressButton('Excuse absence');
+  expect(await screen.findByRole('button', { name: /^Mon, Mar 8.*Excused$/ })).toBeVisible();
 });
 
 test('the timesheet shows an offline tap as Pending, then Synced', async () => {

@@ -15,7 +15,7 @@ import { CORRECTION_BADGE, DAY_BADGES } from './dayBadges';
 /** One row: a check-in, or an expected session that has none. */
 export interface TimesheetItem {
   id: string;
-  checkInId: string | null;
+  source: { checkInId: string } | { missedDay: StudentDay };
   date: string;
   startsAt: number;
   title: string;
@@ -50,7 +50,7 @@ function buildCheckInItem(
   const isCounted = checkIn.status !== 'rejected' && day?.status !== 'cancelled';
   return {
     id,
-    checkInId: id,
+    source: { checkInId: id },
     date: checkIn.date,
     startsAt: inAt,
     title: checkIn.sessionName,
@@ -64,10 +64,11 @@ function buildCheckInItem(
   };
 }
 
-function buildMissedItem({ session, status }: StudentDay): TimesheetItem {
+function buildMissedItem(missedDay: StudentDay): TimesheetItem {
+  const { session, status } = missedDay;
   return {
     id: session.id,
-    checkInId: null,
+    source: { missedDay },
     date: session.date,
     startsAt: session.startsAt,
     title: session.name,
