@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_DURATION_MIN } from '../attendance/expiry';
 import { lectureSchema } from '../schemas/attendance';
 import { dateSchema, timeSchema, weekdaysSchema } from '../schemas/fields';
-import { countDaysBetween, MINUTE_MS } from '../time/dates';
+import { countDaysBetween, countMinutesBetween } from '../time/dates';
 import { listSeriesDates, MAX_SERIES_DAY_COUNT, MAX_SERIES_LECTURE_COUNT } from './series';
 
 const lectureFieldsSchema = z.object({
@@ -24,9 +24,9 @@ export type LectureFormValues = z.infer<typeof lectureFieldsSchema>;
 type FieldError = [field: keyof LectureFormValues, message: string];
 
 function findTimeError({ startTime, endTime }: LectureFormValues): FieldError | null {
-  const durationMs = Date.parse(`2000-01-01T${endTime}Z`) - Date.parse(`2000-01-01T${startTime}Z`);
-  if (durationMs <= 0) return ['endTime', 'End after the start time'];
-  if (durationMs > MAX_DURATION_MIN * MINUTE_MS) return ['endTime', 'Keep it to 16 hours or less'];
+  const durationMin = countMinutesBetween(startTime, endTime);
+  if (durationMin <= 0) return ['endTime', 'End after the start time'];
+  if (durationMin > MAX_DURATION_MIN) return ['endTime', 'Keep it to 16 hours or less'];
   return null;
 }
 

@@ -19,6 +19,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** For two `HH:mm` times on one day. Negative when `endTime` is before `startTime`. */
+export function countMinutesBetween(startTime: string, endTime: string): number {
+  const parseTime = (time: string): number => Date.parse(`2000-01-01T${time}Z`);
+  return (parseTime(endTime) - parseTime(startTime)) / MINUTE_MS;
+}
+
 /** 0 (Sunday) to 6. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();

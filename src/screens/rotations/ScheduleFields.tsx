@@ -5,7 +5,8 @@ import { formatScheduleTimes } from '@domain/rotations/describeRotation';
 import type { RotationFormValues } from '@domain/rotations/rotationForm';
 import { isOvernight } from '@domain/schedule/sessions';
 import type { Rotation } from '@domain/schemas/rotations';
-import { formatDate } from '@domain/time/format';
+import { countMinutesBetween } from '@domain/time/dates';
+import { formatDate, formatDuration } from '@domain/time/format';
 
 import { WeekdayField } from '@/components/form/ChoiceFields';
 import { DateTimeField } from '@/components/form/DateTimeField';
@@ -18,7 +19,7 @@ import { useToday } from '@/hooks/useNow';
 import { FieldGroup } from './FieldGroup';
 
 export function ScheduleFields({ stored }: { stored: Rotation | undefined }): ReactElement {
-  const { terms } = useMember().program;
+  const { terms, dailyHourLimit } = useMember().program;
   const today = useToday();
   const { control } = useFormContext<RotationFormValues>();
   const [isFlexible, chosenWeekdays, dailyStart, dailyEnd] = useWatch({
@@ -26,6 +27,8 @@ export function ScheduleFields({ stored }: { stored: Rotation | undefined }): Re
     name: ['isFlexible', 'weekdays', 'dailyStart', 'dailyEnd'],
   });
   const schedule = { weekdays: isFlexible ? [] : chosenWeekdays, dailyStart, dailyEnd };
+  const shiftMin =
+    countMinutesBetween(dailyStart, dailyEnd) + (isOvernight(schedule) ? 24 * 60 : 0);
   const isRescheduled =
     stored !== undefined &&
     (stored.weekdays.join() !== schedule.weekdays.join() ||
@@ -57,6 +60,13 @@ export function ScheduleFields({ stored }: { stored: Rotation | undefined }): Re
           message={`${formatScheduleTimes(schedule)}. Its hours count on the day it starts.`}
         />
       ) : null}
+      {dailyHourLimit !== null && shiftMin > dailyHourLimit * 60 && (
+        <Notice
+          tone="warning"
+          title={`Longer than your ${dailyHourLimit} h daily limit`}
+          message={`Each student who works the full ${formatDuration(shiftMin)} will appear under Needs attention.`}
+        />
+      )}
       {isRescheduled && stored.startDate <= today && (
         <Notice
           tone="warning"

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
-import { createTestProgram, parseLocalTime } from '@tests/support/testProgram';
+import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
 
 async function renderForm(query = '') {
   const database = new InMemoryDatabase();
@@ -18,6 +18,12 @@ test('says that a change of days applies from the start', async () => {
   await renderForm();
   await pressControl('checkbox', 'Sun');
   expect(await screen.findByText('This change applies from its start, Jan 1')).toBeVisible();
+});
+
+test('warns when a shift is longer than dailyHourLimit', async () => {
+  const { database, program } = await renderForm();
+  await act(() => saveDocuments(database, 'programs', { ...program, dailyHourLimit: 6 }));
+  expect(await screen.findByText('Longer than your 6 h daily limit')).toBeVisible();
 });
 
 test('warns when a copy double-books a student', async () => {
