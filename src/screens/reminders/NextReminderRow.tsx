@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { listUpcomingFirings } from '@domain/reminders/firings';
+import { listRemindableRotations, listUpcomingFirings } from '@domain/reminders/firings';
 import { formatFiring } from '@domain/reminders/labels';
 import { capitalizeFirst } from '@domain/text';
 
 import { Row, type RowProps } from '@/components/Row';
-import { useNow } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/params';
 
 import { BLOCKED_TEXT } from './BlockedNotice';
@@ -17,11 +17,15 @@ export function NextReminderRow(): ReactElement {
   const navigation = useAppNavigation();
   const { data } = useReminders();
   const now = useNow();
+  const today = useToday();
   const isBlocked = useAreNotificationsBlocked();
   const next = useMemo(
     () => data && listUpcomingFirings(data.reminders, data, now, 1)[0],
     [data, now],
   );
+
+  const canAddFirst =
+    data?.reminders.length === 0 && listRemindableRotations(data, today).length > 0;
 
   function getContent(): RowProps {
     if (!data) return { title: 'Reminders', subtitle: 'A notification before each shift' };
@@ -40,7 +44,9 @@ export function NextReminderRow(): ReactElement {
       icon="alarm"
       tone="info"
       {...getContent()}
-      onPress={() => navigation.navigate('Reminders')}
+      onPress={() =>
+        canAddFirst ? navigation.navigate('ReminderForm') : navigation.navigate('Reminders')
+      }
     />
   );
 }

@@ -71,6 +71,12 @@ function returnToForeground() {
   );
 }
 
+test('Home opens the editor directly for the first reminder', async () => {
+  await launchApp('2027-01-11 18:00', '');
+  await pressButton(/^Set a reminder/);
+  expect(await screen.findByRole('button', { name: 'Save reminder' })).toBeVisible();
+});
+
 test('a 15-week, five-day reminder fires 75 times across launches and a clock change', async () => {
   const firstLaunch = await launchApp('2027-01-10 18:00');
   await pressButton('Set a reminder');
