@@ -78,7 +78,10 @@ export function SkillsScreen(): ReactElement {
                       progress={progress}
                       waitingCount={attempts.filter(isWaitingForReview).length}
                       chosenElectiveCount={
-                        items.filter(({ skill, optedIn }) => optedIn && !skill.required).length
+                        items.filter(
+                          ({ skill, optedIn, status }) =>
+                            !skill.required && (optedIn || status === 'complete'),
+                        ).length
                       }
                     />
                   ) : (

@@ -36,6 +36,23 @@ async function createFixture() {
 }
 
 describe('Skills', () => {
+  test('counts a completed optional skill as chosen', async () => {
+    const { database, program, student, competency, elective, openPath } = await createFixture();
+    await saveDocuments(database, 'programs', { ...program, minElectiveSkills: 2 });
+    await saveDocuments(database, 'skills', buildSkill(competency, { required: false }));
+    await saveDocuments(database, 'studentSkills', {
+      id: getStudentSkillId(student.id, elective.id),
+      programId: program.id,
+      studentId: student.id,
+      skillId: elective.id,
+      optedIn: false,
+      verifiedCount: elective.minAttempts,
+      status: 'complete',
+    });
+    await openPath('skills');
+    expect(await screen.findByText(/^Choose 1 more/)).toBeVisible();
+  });
+
   test('applies an offline opt-in at once, and sends it on reconnect', async () => {
     const { database, student, elective, openPath } = await createFixture();
     const { updateSettings } = await openPath('skills');
