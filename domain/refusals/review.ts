@@ -6,7 +6,7 @@ export const REVIEW_REFUSALS = {
   correction_awaiting_review: 'The student has asked for a correction. Review that first.',
   check_out_time_required: 'There is no check-out. Enter the times before you verify.',
   rating_required: 'Choose a rating',
-  rating_below_competent: 'A skill is verified only at Competent or Proficient.',
+  rating_below_competent: 'A skill is verified only at Competent or Proficient. Return it instead.',
   return_comment_required: 'Tell the student why you’re returning this.',
   unsafe_comment_required: 'Describe what was unsafe.',
   feedback_comment_required: 'Write a comment.',

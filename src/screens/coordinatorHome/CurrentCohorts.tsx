@@ -32,7 +32,7 @@ function CohortRow({ cohort, today }: { cohort: Cohort; today: string }): ReactE
     <Row
       leading={<ProgressRing size={40} ratio={weekNumber / weekCount} label="" />}
       title={cohort.name}
-      subtitle={`Week ${weekNumber} of ${weekCount} · Ends ${formatDate(cohort.endDate, 'short')}`}
+      subtitle={`Week ${weekNumber} of ${weekCount} · Ends ${formatDate(cohort.endDate, 'full')}`}
       onPress={() => openTab(navigation, 'Reports', { cohortId: cohort.id })}
     />
   );

@@ -61,7 +61,9 @@ export function RosterPreviewStep(props: RosterPreviewStepProps): ReactElement {
           link={{ label: 'See why', onPress: () => setGroup('skipped') }}
         />
       )}
-      <ChipGroup label="Rows" options={options} value={group} onChange={setGroup} />
+      {options.length > 1 && (
+        <ChipGroup label="Rows" options={options} value={group} onChange={setGroup} />
+      )}
     </>
   );
   const footer =

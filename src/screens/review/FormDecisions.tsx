@@ -47,9 +47,7 @@ export function AttemptDecision(props: DecisionProps<'attempt'>): ReactElement {
         badges={badges}
       >
         {attempt.notes ? <Text selectable>{attempt.notes}</Text> : null}
-        {attempt.evidencePath && (
-          <MediaImage path={attempt.evidencePath} label="Evidence photo" height={150} />
-        )}
+        {attempt.evidencePath && <MediaImage path={attempt.evidencePath} label="Evidence photo" />}
       </TargetCard>
     </DecisionForm>
   );
@@ -70,7 +68,7 @@ export function ActivityDecision(props: DecisionProps<'activity'>): ReactElement
     <DecisionForm {...props}>
       <TargetCard
         student={props.student}
-        title={activity.type}
+        title={`Activity: ${activity.type}`}
         statusBadge={RECORD_STATUS_BADGES[activity.status]}
         badges={badges}
       >

@@ -42,7 +42,7 @@ export function getQueueItemTitle(
     case 'sbar':
       return record.assignmentId ? `SBAR: ${record.assignmentTitle}` : GENERAL_SBAR_TITLE;
     case 'activity':
-      return record.type;
+      return `Activity: ${record.type}`;
   }
 }
 

@@ -100,7 +100,11 @@ export function VerifyCheckInsScreen(): ReactElement {
             <ErrorNotice text={verification.errorText} />
             <Button
               icon="checkmark-done"
-              label={`Verify ${formatCount(selectedCount, noun)}`}
+              label={
+                selectedCount > 0
+                  ? `Verify ${formatCount(selectedCount, noun)}`
+                  : 'Select what to verify'
+              }
               disabled={selectedCount === 0}
               isLoading={verification.isPending}
               onPress={verification.run}

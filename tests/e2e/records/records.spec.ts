@@ -81,7 +81,7 @@ test('a returned activity is edited and resubmitted, and keeps its feedback', as
   await saveDocuments(database, 'activities', activity);
   const studentPage = await openApp({ user: student });
   const evaluatorPage = await openApp({ user: evaluator });
-  await getButton(evaluatorPage, /^Medical-surgical, Maya Reyes/).click();
+  await getButton(evaluatorPage, /^Activity: Medical-surgical, Maya Reyes/).click();
   await evaluatorPage.getByRole('radio', { name: '2 Needs improvement' }).click();
   await getField(evaluatorPage, 'Comments').fill('Say which assessments you did.');
   await getButton(evaluatorPage, 'Return').click();
@@ -92,7 +92,7 @@ test('a returned activity is edited and resubmitted, and keeps its feedback', as
   await getButton(studentPage, 'Resubmit').click();
   await expect(getButton(studentPage, 'Feedback')).toBeVisible();
 
-  await getButton(evaluatorPage, /^Medical-surgical, Maya Reyes/).click();
+  await getButton(evaluatorPage, /^Activity: Medical-surgical, Maya Reyes/).click();
   await expect(getText(evaluatorPage, 'Neurovascular checks every two hours.')).toBeVisible();
   await expect(getText(evaluatorPage, 'Say which assessments you did.')).toBeVisible();
 });
