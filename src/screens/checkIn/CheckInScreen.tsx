@@ -4,7 +4,7 @@ import type { AgendaItem } from '@domain/checkIn/agenda';
 
 import { ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { Loaded } from '@/components/Loaded';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
@@ -96,9 +96,5 @@ function CheckInContent({ schedule }: { schedule: CheckInSchedule }): ReactEleme
 export function CheckInScreen(): ReactElement {
   const schedule = useCheckInSchedule();
   if (schedule.data) return <CheckInContent schedule={schedule.data} />;
-  return (
-    <Screen title="Check in">
-      <Loaded loadable={schedule}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title="Check in" loadable={schedule} />;
 }

@@ -6,8 +6,8 @@ import type { Competency, Skill } from '@domain/schemas/skills';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { Inline, Stack } from '@/components/Layout';
-import { Loaded, NotFound } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
@@ -65,11 +65,7 @@ export function CompetencyDetail({ competencyId }: { competencyId: string }): Re
   const [isReordering, setIsReordering] = useState(false);
   const competency = curriculum.data?.competencies.find(({ id }) => id === competencyId);
   if (!curriculum.data || !competency) {
-    return (
-      <Screen title="Competency">
-        <Loaded loadable={curriculum}>{() => <NotFound noun="competency" />}</Loaded>
-      </Screen>
-    );
+    return <FallbackScreen title="Competency" loadable={curriculum} noun="competency" />;
   }
 
   const skills = curriculum.data.skills.filter((skill) => skill.competencyId === competencyId);

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { moveItem } from '@domain/program/curriculum';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { IconButton } from '@/components/IconButton';
 import { Divider, Inline, Stack } from '@/components/Layout';
-import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useShowToast } from '@/components/ToastProvider';
@@ -34,12 +33,7 @@ export function ReorderSheet({ title, items, onSave, onClose }: ReorderSheetProp
     <Sheet
       title={title}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice text={save.errorText} />
-          <Button label="Save order" isLoading={save.isPending} onPress={saveOrder} />
-        </>
-      }
+      footer={<ActionButton action={save} label="Save order" onPress={saveOrder} />}
     >
       <Stack gap="xs">
         {orderedItems.map((item, index) => (

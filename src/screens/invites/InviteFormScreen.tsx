@@ -9,12 +9,11 @@ import { inviteFormSchema } from '@domain/members/inviteForms';
 import type { Invite } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Loaded } from '@/components/Loaded';
-import { ErrorNotice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -68,12 +67,7 @@ function InviteForm({ cohorts, source }: InviteFormProps): ReactElement {
   return (
     <Screen
       title={TITLE}
-      footer={
-        <>
-          <ErrorNotice text={invite.errorText} />
-          <Button label="Create invite" isLoading={invite.isPending} onPress={submitForm} />
-        </>
-      }
+      footer={<ActionButton action={invite} label="Create invite" onPress={submitForm} />}
     >
       <RowGroup>
         <Row
@@ -123,9 +117,5 @@ export function InviteFormScreen(): ReactElement {
     source: useLiveDocument('invites', code),
   });
   if (loadable.data) return <InviteForm {...loadable.data} />;
-  return (
-    <Screen title={TITLE}>
-      <Loaded loadable={loadable}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title={TITLE} loadable={loadable} />;
 }

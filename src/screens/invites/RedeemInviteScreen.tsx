@@ -7,11 +7,11 @@ import type { z } from 'zod';
 import { redeemInviteCallable } from '@domain/callables/members';
 import { redeemFormSchema } from '@domain/members/inviteForms';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { TextField } from '@/components/form/TextField';
 import { IconTile } from '@/components/IconTile';
 import { Stack } from '@/components/Layout';
-import { ErrorNotice, Hint } from '@/components/Notice';
+import { Hint } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { PageHeading } from '@/components/SectionHeader';
 import { useAction } from '@/hooks/useAction';
@@ -32,12 +32,7 @@ export function RedeemInviteScreen(): ReactElement {
   return (
     <Screen
       title="Join a program"
-      footer={
-        <>
-          <ErrorNotice text={redeem.errorText} />
-          <Button label="Join program" isLoading={redeem.isPending} onPress={submitForm} />
-        </>
-      }
+      footer={<ActionButton action={redeem} label="Join program" onPress={submitForm} />}
     >
       <Stack gap="lg">
         <IconTile icon="key" size={56} />

@@ -8,9 +8,8 @@ import { findOnlyCohort } from '@domain/members/cohortChoices';
 import { rosterFormSchema } from '@domain/members/inviteForms';
 import type { Cohort } from '@domain/schemas/program';
 
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Loaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
 import { useMember } from '@/contexts/MemberContext';
 import { useCohorts } from '@/hooks/useProgramData';
 import { callFunction } from '@/services/functions';
@@ -81,9 +80,5 @@ function RosterImport({ cohorts }: { cohorts: Cohort[] }): ReactElement {
 export function RosterImportScreen(): ReactElement {
   const cohorts = useCohorts();
   if (cohorts.data) return <RosterImport cohorts={cohorts.data} />;
-  return (
-    <Screen title="Import a roster">
-      <Loaded loadable={cohorts}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title="Import a roster" loadable={cohorts} />;
 }

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import type { rosterFormSchema } from '@domain/members/inviteForms';
 import type { Cohort } from '@domain/schemas/program';
 
+import { ActionButton } from '@/components/ActionButton';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
@@ -43,12 +44,7 @@ export function RosterSourceStep({ cohorts, loadPreview }: RosterSourceStepProps
   return (
     <Screen
       title="Import a roster"
-      footer={
-        <>
-          <ErrorNotice text={previewText.errorText} />
-          <Button label="Preview" isLoading={previewText.isPending} onPress={submitText} />
-        </>
-      }
+      footer={<ActionButton action={previewText} label="Preview" onPress={submitText} />}
     >
       <Card style={{ gap: SPACING.lg }}>
         <RoleFields cohorts={cohorts} onAddCohort={() => navigation.navigate('CohortForm')} />

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import type { Lecture } from '@domain/schemas/attendance';
 import { capitalizeFirst, formatCount } from '@domain/text';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { useConfirm } from '@/components/ConfirmProvider';
-import { ErrorNotice } from '@/components/Notice';
 import { useShowToast } from '@/components/ToastProvider';
 import { useAction } from '@/hooks/useAction';
 import { updateLectures } from '@/services/lectures';
@@ -45,15 +44,13 @@ export function CancelLectureButton({
   }
 
   return (
-    <>
-      <ErrorNotice text={toggle.errorText} />
-      <Button
-        label={`${isCancelled ? 'Restore' : 'Cancel'} ${subject}`}
-        icon={isCancelled ? 'arrow-undo' : 'close-circle-outline'}
-        variant={isCancelled ? 'secondary' : 'dangerPlain'}
-        isLoading={toggle.isPending}
-        onPress={isCancelled ? toggle.run : confirmCancellation}
-      />
-    </>
+    <ActionButton
+      action={toggle}
+      label={`${isCancelled ? 'Restore' : 'Cancel'} ${subject}`}
+      icon={isCancelled ? 'arrow-undo' : 'close-circle-outline'}
+      variant={isCancelled ? 'secondary' : 'dangerPlain'}
+
+      onPress={isCancelled ? toggle.run : confirmCancellation}
+    />
   );
 }

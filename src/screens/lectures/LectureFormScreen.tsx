@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { Loaded, NotFound } from '@/components/Loaded';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { Screen } from '@/components/Screen';
 import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables } from '@/hooks/loadable';
@@ -42,9 +42,11 @@ export function LectureFormScreen(): ReactElement {
 
   if (!sources.data || (lectureId && !sources.data.lecture)) {
     return (
-      <Screen title={lectureId ? 'Edit lecture' : 'New lecture'}>
-        <Loaded loadable={sources}>{() => <NotFound noun="lecture" />}</Loaded>
-      </Screen>
+      <FallbackScreen
+        title={lectureId ? 'Edit lecture' : 'New lecture'}
+        loadable={sources}
+        noun="lecture"
+      />
     );
   }
   const { lecture, series, cohorts, sites } = sources.data;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Loaded, NotFound } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import type { Loadable } from '@/hooks/loadable';
 
 import type { RecordState } from './useRecord';
@@ -26,11 +25,7 @@ export function RecordLoader<State extends RecordState>({
 }: RecordLoaderProps<State>): ReactElement {
   const state = loadable.data;
   if (!state || (!state.record && !isNew)) {
-    return (
-      <Screen title={title}>
-        <Loaded loadable={loadable}>{() => <NotFound noun={noun} />}</Loaded>
-      </Screen>
-    );
+    return <FallbackScreen title={title} loadable={loadable} noun={noun} />;
   }
   return state.record && !state.isEditable ? renderLocked(state.record) : renderEditor(state);
 }

@@ -4,9 +4,8 @@ import { updateMemberCallable } from '@domain/callables/members';
 import type { User } from '@domain/schemas/members';
 import { getPlural } from '@domain/text';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { useConfirm } from '@/components/ConfirmProvider';
-import { ErrorNotice } from '@/components/Notice';
 import { useShowToast } from '@/components/ToastProvider';
 import { useMember } from '@/contexts/MemberContext';
 import { useAction } from '@/hooks/useAction';
@@ -40,15 +39,13 @@ export function MemberStatusButton({ member }: { member: User }): ReactElement {
   }
 
   return (
-    <>
-      <ErrorNotice text={changeStatus.errorText} />
-      <Button
-        label={isActive ? 'Deactivate member' : 'Reactivate member'}
-        icon={isActive ? 'ban-outline' : 'refresh'}
-        variant={isActive ? 'dangerPlain' : 'primary'}
-        isLoading={changeStatus.isPending}
-        onPress={isActive ? confirmDeactivation : () => changeStatus.run('active')}
-      />
-    </>
+    <ActionButton
+      action={changeStatus}
+      label={isActive ? 'Deactivate member' : 'Reactivate member'}
+      icon={isActive ? 'ban-outline' : 'refresh'}
+      variant={isActive ? 'dangerPlain' : 'primary'}
+
+      onPress={isActive ? confirmDeactivation : () => changeStatus.run('active')}
+    />
   );
 }

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { type ReopenableType, reopenRecordCallable } from '@domain/callables/review';
 import { TEXT_LIMITS } from '@domain/schemas/fields';
 
+import { ActionButton } from '@/components/ActionButton';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
-import { ErrorNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useShowToast } from '@/components/ToastProvider';
@@ -46,14 +46,12 @@ export function ReopenButton({ targetType, targetId }: ReopenButtonProps): React
           title="Reopen this record?"
           onClose={() => setIsOpen(false)}
           footer={
-            <>
-              <ErrorNotice text={reopening.errorText} />
-              <Button
-                label="Reopen for review"
-                isLoading={reopening.isPending}
-                onPress={handleSubmit((values) => reopening.run(values))}
-              />
-            </>
+            <ActionButton
+              action={reopening}
+              label="Reopen for review"
+
+              onPress={handleSubmit((values) => reopening.run(values))}
+            />
           }
         >
           <Text color="secondary">

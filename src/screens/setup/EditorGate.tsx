@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Loaded, NotFound } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { createId } from '@/device/createId';
 import type { Loadable } from '@/hooks/loadable';
 
@@ -31,9 +30,5 @@ export function EditorGate<T extends { id: string }>(props: EditorGateProps<T>):
   if (items.data && (stored || !editedId)) {
     return children({ id, stored, others: items.data.filter((item) => item.id !== id) });
   }
-  return (
-    <Screen title={title}>
-      <Loaded loadable={items}>{() => <NotFound noun={noun} />}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title={title} loadable={items} noun={noun} />;
 }

@@ -11,13 +11,12 @@ import { countsTowardSkill } from '@domain/skills/progress';
 import { listSkillItems } from '@domain/skills/skillItems';
 import { formatCount } from '@domain/text';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { ChipField } from '@/components/form/ChoiceFields';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Loaded } from '@/components/Loaded';
-import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useShowToast } from '@/components/ToastProvider';
 import { playSuccessHaptic } from '@/device/haptics';
@@ -90,15 +89,13 @@ export function SignOffSkillScreen(): ReactElement {
       subtitle="Counts as one verified attempt"
       footer={
         sources.data && (
-          <>
-            <ErrorNotice text={signOff.errorText} />
-            <Button
-              icon="checkmark"
-              label="Sign off"
-              isLoading={signOff.isPending}
-              onPress={handleSubmit((values) => signOff.run(values))}
-            />
-          </>
+          <ActionButton
+            action={signOff}
+            icon="checkmark"
+            label="Sign off"
+
+            onPress={handleSubmit((values) => signOff.run(values))}
+          />
         )
       }
     >

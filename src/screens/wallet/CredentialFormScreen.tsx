@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { formatDate } from '@domain/time/format';
 
 import { Button } from '@/components/Button';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { Loaded, NotFound } from '@/components/Loaded';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -101,9 +101,5 @@ export function CredentialFormScreen(): ReactElement {
   const mode = requestedMode === 'renew' ? 'renew' : 'edit';
   const previous = loadable.data?.find(({ id }) => id === credentialId);
   if (previous) return <CredentialForm mode={mode} previous={previous} />;
-  return (
-    <Screen title={MODES[mode].title}>
-      <Loaded loadable={loadable}>{() => <NotFound noun="credential" />}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title={MODES[mode].title} loadable={loadable} noun="credential" />;
 }
