@@ -8,8 +8,8 @@ import type { Actor } from '@domain/schemas/fields';
 import { EDUCATOR_ROLES } from '@domain/schemas/members';
 
 import { lockCheckInTimes, writeLockedCheckIn } from '../checkIn/checkInLock';
-import { findOwnCheckIn } from '../checkIn/findOwnCheckIn';
 import { requireSessionAccess } from '../checkIn/loadSession';
+import { findOwnCheckIn } from '../checkIn/ownCheckIn';
 import { appendAuditEvent } from '../core/audit';
 import { getActor, requireStudent } from '../core/authorization';
 import { defineHandler } from '../core/handler';
@@ -23,7 +23,7 @@ interface Recording {
   now: number;
 }
 
-/** With a check-out the educator vouches for the whole time, so the check-in is verified. */
+/** With `outAt`, the educator has entered both times, so the check-in is verified. */
 function applyRecording(open: CheckIn, { actor, outAt, reason, now }: Recording): CheckIn {
   const recorded: CheckIn = {
     ...open,
