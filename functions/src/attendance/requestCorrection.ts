@@ -11,7 +11,7 @@ import type { Correction } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
 
-import { findOwnCheckIn } from '../checkIn/findOwnCheckIn';
+import { requireOwnCheckIn } from '../checkIn/ownCheckIn';
 import { appendAuditEvent } from '../core/audit';
 import { findProgramDocument, getActor } from '../core/authorization';
 import type { Reader } from '../core/database';
@@ -34,8 +34,7 @@ async function loadCorrectableCheckIn(
   { caller, now }: MemberContext,
   checkInId: string,
 ): Promise<CheckIn> {
-  const stored = await findOwnCheckIn(reader, caller, checkInId);
-  if (!stored) throw new RefusalError('not_found', `checkins/${checkInId} does not exist`);
+  const stored = await requireOwnCheckIn(reader, caller, checkInId);
   const checkIn = closeIfExpired(stored, now);
   if (!isCorrectable(checkIn)) {
     throw new RefusalError('check_in_not_correctable', `${checkInId} has status ${checkIn.status}`);

@@ -13,7 +13,7 @@ import { defineHandler } from '../core/handler';
 import { writeCheckIn } from '../core/summarizedWrites';
 import { acquireCheckInLock, listNeighbors, writeLockedCheckIn } from './checkInLock';
 import { type LoadedSession, loadLectureSession, loadRotation } from './loadSession';
-import { findOwnCheckIn } from './findOwnCheckIn';
+import { findOwnCheckIn } from './ownCheckIn';
 
 interface TapTarget {
   rotationId?: string | null;

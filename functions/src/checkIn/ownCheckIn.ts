@@ -14,3 +14,13 @@ export async function findOwnCheckIn(
   if (!checkIn || checkIn.studentId === student.id) return checkIn;
   throw new RefusalError('not_found', `checkins/${checkInId} does not belong to ${student.id}`);
 }
+
+export async function requireOwnCheckIn(
+  reader: Reader,
+  student: User,
+  checkInId: string,
+): Promise<CheckIn> {
+  const checkIn = await findOwnCheckIn(reader, student, checkInId);
+  if (checkIn) return checkIn;
+  throw new RefusalError('not_found', `checkins/${checkInId} does not exist`);
+}
