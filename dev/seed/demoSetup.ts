@@ -4,15 +4,15 @@ import type { Role, User } from '@domain/schemas/members';
 import type { Cohort, Program, Site } from '@domain/schemas/program';
 import type { Rotation } from '@domain/schemas/rotations';
 import { getFirstName, normalizeForSearch } from '@domain/text';
-import { addDays, getWeekday, listDates, MINUTE_MS } from '@domain/time/dates';
-import { getInstant } from '@domain/time/zonedTime';
+import { addDays } from '@domain/time/dates';
 
 import { DEMO_SITE_COORDINATES } from '../logins';
+import { buildDemoLectures, type CurrentShift, getGroupWeekdays } from './demoSchedule';
 import demoText from './demoText.json';
-import { buildCohort, buildLecture, buildRotation, buildSite, buildUser } from './factories';
+import { buildCohort, buildRotation, buildSite, buildUser } from './factories';
 import { getCyclicItem } from './random';
 
-const GROUP_SIZE = 8;
+export const GROUP_SIZE = 8;
 const WEEKS_ELAPSED = 8;
 const WEEKS_REMAINING = 7;
 
@@ -21,7 +21,7 @@ export interface DemoGroup {
   students: User[];
   rotation: Rotation;
   site: Site;
-  activityType: string;
+  text: (typeof demoText.groups)[number];
 }
 
 export interface DemoSetup {
@@ -34,11 +34,13 @@ export interface DemoSetup {
 
 export interface DemoSetupOptions {
   program: Program;
-  today: string;
+  shift: CurrentShift;
   /** Appended to each email's local part, so that several demo programs can coexist. */
   emailSuffix: string;
-  /** Multiplies the students, and the weeks of history of the first group. */
-  scale: number;
+  /** Multiplies the students. */
+  studentScale: number;
+  /** Multiplies the weeks of history of the first group. */
+  termScale: number;
 }
 
 export function getDemoEmail(name: string, emailSuffix: string): string {
@@ -63,30 +65,28 @@ function buildGroup(
   members: User[],
   index: number,
 ): DemoGroup {
-  const { program, today } = options;
-  const { rotationName, siteName, dailyStart, dailyEnd, activityType } = getCyclicItem(
-    demoText.groups,
-    index,
-  );
+  const { program, shift } = options;
+  const text = getCyclicItem(demoText.groups, index);
+  const { dailyStart, dailyEnd } = index === 0 ? shift : text;
   const evaluatorNames = demoText.groups.map((group) => group.evaluatorName);
-  const startDate = index === 0 ? cohort.startDate : addDays(today, -7 * WEEKS_ELAPSED);
+  const startDate = index === 0 ? cohort.startDate : addDays(shift.date, -7 * WEEKS_ELAPSED);
   const range = { startDate, endDate: cohort.endDate };
   const studentIds = members.map(({ id }) => id);
   const evaluator = { ...buildMember(options, 'evaluator', evaluatorNames, index), studentIds };
   const site = buildSite({
     programId: program.id,
-    name: siteName,
+    name: text.siteName,
+    address: text.address,
     lat: DEMO_SITE_COORDINATES.lat + index * 0.03,
   });
   const rotation = buildRotation(cohort, {
     ...range,
-    name: rotationName,
+    name: text.rotationName,
     siteId: site.id,
     evaluatorIds: [evaluator.id],
     studentIds,
     placements: studentIds.map((studentId) => ({ studentId, ...range })),
-    // The first group always has a shift today.
-    weekdays: [0, 4].map((offset) => getWeekday(addDays(today, offset + (index % 2) * 2))).sort(),
+    weekdays: getGroupWeekdays(shift, index),
     dailyStart,
     dailyEnd,
   });
@@ -97,34 +97,20 @@ function buildGroup(
     evaluatorIds: [evaluator.id],
     supervisedRanges: [range],
   }));
-  return { evaluator, students, rotation, site, activityType };
-}
-
-function buildLectureSeries(
-  { program, today }: DemoSetupOptions,
-  cohort: Cohort,
-  hall: Site,
-): Lecture[] {
-  return listDates(cohort)
-    .filter((date) => getWeekday(date) === getWeekday(today))
-    .map((date) => {
-      const startsAt = getInstant(date, '16:30', program.timeZone);
-      const endsAt = startsAt + 75 * MINUTE_MS;
-      return buildLecture(cohort, { siteId: hall.id, startsAt, endsAt, seriesId: cohort.id });
-    });
+  return { evaluator, students, rotation, site, text };
 }
 
 export function buildDemoSetup(options: DemoSetupOptions): DemoSetup {
-  const { program, today, scale } = options;
+  const { program, shift, studentScale, termScale } = options;
   const programId = program.id;
   const cohort = buildCohort({
     programId,
-    name: `Class of ${Number(today.slice(0, 4)) + 1}`,
-    startDate: addDays(today, -7 * WEEKS_ELAPSED * scale),
-    endDate: addDays(today, 7 * WEEKS_REMAINING),
+    name: `Class of ${Number(shift.date.slice(0, 4)) + 1}`,
+    startDate: addDays(shift.date, -7 * WEEKS_ELAPSED * termScale),
+    endDate: addDays(shift.date, 7 * WEEKS_REMAINING - 1),
     targetHours: 240,
   });
-  const students = Array.from({ length: demoText.studentNames.length * scale }, (_, index) =>
+  const students = Array.from({ length: demoText.studentNames.length * studentScale }, (_, index) =>
     buildMember(options, 'student', demoText.studentNames, index),
   );
   const groups = splitIntoChunks(students, GROUP_SIZE).map((members, index) =>
@@ -132,9 +118,10 @@ export function buildDemoSetup(options: DemoSetupOptions): DemoSetup {
   );
 
   // The campus is beside the hospital, so the default fake position is inside every geofence.
-  const hall = buildSite({ programId, name: 'Hall B', type: 'classroom' });
-  const lab = buildSite({ programId, name: 'Skills lab', type: 'lab' });
-  const simulationCenter = buildSite({ programId, name: 'Simulation center', type: 'simulation' });
+  const campus = { programId, address: '400 River Street' };
+  const hall = buildSite({ ...campus, name: 'Hall B', type: 'classroom' });
+  const lab = buildSite({ ...campus, name: 'Skills lab', type: 'lab' });
+  const simulationCenter = buildSite({ ...campus, name: 'Simulation center', type: 'simulation' });
   const practiceRotations = groups.map(({ rotation }, index) => ({
     ...rotation,
     id: `${rotation.id}practice`,
@@ -149,6 +136,6 @@ export function buildDemoSetup(options: DemoSetupOptions): DemoSetup {
     groups,
     sites: [...groups.map(({ site }) => site), hall, lab, simulationCenter],
     rotations: [...groups.map(({ rotation }) => rotation), ...practiceRotations],
-    lectures: buildLectureSeries(options, cohort, hall),
+    lectures: buildDemoLectures(shift, cohort, hall, program.timeZone),
   };
 }

@@ -3,14 +3,16 @@ import type { User } from '@domain/schemas/members';
 import type { Program } from '@domain/schemas/program';
 import type { Skill } from '@domain/schemas/skills';
 import { addDays } from '@domain/time/dates';
-import { getLocalDate } from '@domain/time/zonedTime';
 import { requireMember, requireProgramDocument } from '@functions/core/authorization';
 import type { Database, Writer } from '@functions/core/database';
 import { createProgramHandler } from '@functions/program/handlers';
 
 import { writeDemoAttendance } from './demoAttendance';
+import type { StudentSeedContext } from './demoContext';
 import { writeDemoReminder, writeDemoThread, writeDemoWallet } from './demoPersonalData';
 import { writeDemoRecords } from './demoRecords';
+import { runDemoRequests, runHandler } from './demoRequests';
+import { type CurrentShift, getCurrentShift, listHolidays } from './demoSchedule';
 import { buildDemoSetup, type DemoSetup, getDemoEmail } from './demoSetup';
 import { createRandomId } from './factories';
 import { createRandom } from './random';
@@ -29,9 +31,10 @@ async function createProgram(
   emailSuffix: string,
 ): Promise<Omit<DemoProgram, keyof DemoSetup>> {
   const email = getDemoEmail(COORDINATOR_NAME, emailSuffix);
-  const account = { id: createRandomId(), email, authenticatedAt: now };
-  const { programId } = await createProgramHandler.run(
-    { database, account, now, deleteLogin: async () => undefined },
+  const caller = { id: createRandomId(), email };
+  const { programId } = await runHandler(
+    createProgramHandler,
+    { database, caller, now },
     {
       name: 'Lakeview BSN',
       discipline: 'nursing',
@@ -39,7 +42,7 @@ async function createProgram(
       displayName: COORDINATOR_NAME,
     },
   );
-  const coordinator = await requireMember(database, account.id, ['coordinator']);
+  const coordinator = await requireMember(database, caller.id, ['coordinator']);
   const skills = await database.list({
     collection: 'skills',
     where: [['programId', '==', programId]],
@@ -48,7 +51,7 @@ async function createProgram(
   return { program, coordinator, skills: sortBy(skills, (skill) => skill.title) };
 }
 
-function writeSetup(writer: Writer, setup: DemoSetup, today: string): void {
+function writeSetup(writer: Writer, setup: DemoSetup, shift: CurrentShift): void {
   const { cohort } = setup;
   writer.set('cohorts', cohort);
   setup.sites.forEach((site) => writer.set('sites', site));
@@ -63,42 +66,42 @@ function writeSetup(writer: Writer, setup: DemoSetup, today: string): void {
     title: 'Post-op handoff',
     instructions: 'Hand off one post-operative patient from this week.',
     cohortId: cohort.id,
-    dueDate: addDays(today, 5),
+    dueDate: addDays(shift.date, 5),
     archived: false,
   });
 }
 
-/** A nursing program of 24 students in week 9 of 15. It creates no logins. */
+function writeStudentHistory(context: StudentSeedContext): void {
+  writeDemoRecords(context, writeDemoAttendance(context));
+  writeDemoWallet(context);
+  writeDemoReminder(context);
+  if (context.groupIndex === 0) writeDemoThread(context);
+}
+
+/**
+ * A nursing program of 24 students in week 9 of 15, whose first group has a shift at `now`. It
+ * creates no logins.
+ */
 export async function seedDemoProgram(
   database: Database,
-  { now = Date.now(), emailSuffix = '', scale = 1 } = {},
+  { now = Date.now(), emailSuffix = '', studentScale = 1, termScale = 1 } = {},
 ): Promise<DemoProgram> {
   const created = await createProgram(database, now, emailSuffix);
-  const today = getLocalDate(now, created.program.timeZone);
-  const setup = buildDemoSetup({ program: created.program, today, emailSuffix, scale });
+  const shift = getCurrentShift(now, created.program.timeZone);
+  const program = { ...created.program, holidays: listHolidays(shift) };
+  const setup = buildDemoSetup({ program, shift, emailSuffix, studentScale, termScale });
   const random = createRandom(2027);
   await database.runBatch((writer) => {
-    writeSetup(writer, setup, today);
-    for (const group of setup.groups) {
-      group.students.forEach((student, studentIndex) => {
-        const context = {
-          ...created,
-          writer,
-          random,
-          now,
-          today,
-          setup,
-          group,
-          student,
-          studentIndex,
-        };
-        writeDemoAttendance(context);
-        writeDemoRecords(context);
-        writeDemoWallet(context);
-        writeDemoReminder(context);
-        if (group === setup.groups[0] && studentIndex === 0) writeDemoThread(context);
-      });
-    }
+    const common = { ...created, program, writer, random, now, shift, setup };
+    writer.set('programs', program);
+    writeSetup(writer, setup, shift);
+    setup.groups.forEach((group, groupIndex) => {
+      group.students.forEach((student, studentIndex) =>
+        writeStudentHistory({ ...common, group, groupIndex, student, studentIndex }),
+      );
+    });
   });
-  return { ...created, ...setup };
+  const demo = { ...created, program, ...setup };
+  await runDemoRequests(database, demo, now);
+  return demo;
 }
