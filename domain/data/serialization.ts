@@ -53,12 +53,29 @@ export function serializeDocument<C extends CollectionName>(
   return serializeFields(COLLECTION_SCHEMAS[collection].parse(document));
 }
 
+/**
+ * Every key is a different record id. An object literal would get a new hidden class for each key,
+ * whereas an object with no prototype is a hash table from the start.
+ */
+function parseEntries(storedEntries: object): Fields {
+  const entries: Fields = Object.create(null);
+  for (const id of Object.keys(storedEntries)) {
+    entries[id] = JSON.parse((storedEntries as Record<string, string>)[id] as string);
+  }
+  return entries;
+}
+
 function deserializeValue(fieldName: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (isTimestamp(value)) return Math.floor(value.toMillis());
   if (Array.isArray(value)) return value.map((item) => deserializeValue('', item));
-  if (ENTRY_MAP_NAMES.has(fieldName)) return mapValues(value, (_, json) => JSON.parse(`${json}`));
+  if (ENTRY_MAP_NAMES.has(fieldName)) return parseEntries(value);
   return mapValues(value, deserializeValue);
+}
+
+/** Returns the input of the collection's schema: with `id`, and with instants as numbers. */
+export function deserializeFields(id: string, storedFields: object): Fields {
+  return { ...mapValues(storedFields, deserializeValue), id };
 }
 
 export function parseDocument<C extends CollectionName>(
@@ -66,6 +83,5 @@ export function parseDocument<C extends CollectionName>(
   id: string,
   storedFields: object,
 ): DocumentOf<C> {
-  const document = { ...mapValues(storedFields, deserializeValue), id };
-  return COLLECTION_SCHEMAS[collection].parse(document) as DocumentOf<C>;
+  return COLLECTION_SCHEMAS[collection].parse(deserializeFields(id, storedFields)) as DocumentOf<C>;
 }

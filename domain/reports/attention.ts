@@ -33,7 +33,7 @@ export const attentionItemSchema = z.object({
 });
 export type AttentionItem = z.infer<typeof attentionItemSchema>;
 
-export interface StudentConcerns {
+export interface AttentionSource {
   program: Program;
   cohort: Cohort;
   student: User;
@@ -44,7 +44,7 @@ export interface StudentConcerns {
 
 /* Each of these returns the reason for the coordinator, or null when all is well. */
 
-function describeUnsafeRatings({ unsafeEvaluations }: StudentConcerns): string | null {
+function describeUnsafeRatings({ unsafeEvaluations }: AttentionSource): string | null {
   const [latest, ...earlier] = sortBy(unsafeEvaluations, ({ createdAt }) => createdAt, 'desc');
   if (!latest) return null;
   const date = formatDate(latest.date, 'short');
@@ -52,19 +52,19 @@ function describeUnsafeRatings({ unsafeEvaluations }: StudentConcerns): string |
   return `Rated Unsafe by ${latest.evaluatorName}: ${latest.targetTitle}, ${date}${suffix}`;
 }
 
-function describeExpiredCredentials({ expiredCredentialTypes }: StudentConcerns): string | null {
+function describeExpiredCredentials({ expiredCredentialTypes }: AttentionSource): string | null {
   if (expiredCredentialTypes.length === 0) return null;
   return `Expired: ${expiredCredentialTypes.join(', ')}`;
 }
 
-function describeLowAttendance({ participation }: StudentConcerns): string | null {
+function describeLowAttendance({ participation }: AttentionSource): string | null {
   const { attendanceRate, presentCount, absentCount } = participation.figures;
   if (attendanceRate === null || attendanceRate >= MIN_ATTENDANCE_RATE) return null;
   const sessions = formatCount(presentCount + absentCount, 'session');
   return `Attendance is ${formatPercent(attendanceRate)}: missed ${absentCount} of ${sessions}`;
 }
 
-function describePace({ participation: { figures } }: StudentConcerns): string | null {
+function describePace({ participation: { figures } }: AttentionSource): string | null {
   if (!isBehindPace(figures)) return null;
   const hours = formatHours(figures.verifiedMinutes + figures.pendingMinutes);
   return `Behind pace: ${hours} of ${formatHours(figures.scheduledMinutes)} h scheduled so far`;
@@ -75,7 +75,7 @@ function describeSimulationLimit({
   program,
   cohort,
   participation,
-}: StudentConcerns): string | null {
+}: AttentionSource): string | null {
   if (program.simulationLimitPercent === null) return null;
   const { verifiedMinutes, verifiedMinutesBySiteType } = participation.figures;
   const { simulation } = verifiedMinutesBySiteType;
@@ -85,7 +85,7 @@ function describeSimulationLimit({
   return `${formatHours(simulation)} h of simulation is over the limit, ${limit}`;
 }
 
-function describeDailyLimit({ program, participation }: StudentConcerns): string | null {
+function describeDailyLimit({ program, participation }: AttentionSource): string | null {
   const { dailyHourLimit } = program;
   if (dailyHourLimit === null) return null;
   const shifts = participation.checkIns.filter(
@@ -110,10 +110,10 @@ const STUDENT_CHECKS = [
   ['over_daily_limit', describeDailyLimit],
 ] as const;
 
-export function listStudentAttentionItems(concerns: StudentConcerns): AttentionItem[] {
-  const { id: studentId, name: title } = concerns.student;
-  return STUDENT_CHECKS.flatMap(([kind, describeConcern]) => {
-    const reason = describeConcern(concerns);
+export function listStudentAttentionItems(source: AttentionSource): AttentionItem[] {
+  const { id: studentId, name: title } = source.student;
+  return STUDENT_CHECKS.flatMap(([kind, describeReason]) => {
+    const reason = describeReason(source);
     return reason ? [{ kind, studentId, title, reason }] : [];
   });
 }

@@ -2,20 +2,17 @@ import { calculateAttendanceRate } from '../attendance/attendanceStatus';
 import { indexById, sortBy, sumBy } from '../data/lists';
 import type { User } from '../schemas/members';
 import type { Cohort } from '../schemas/program';
-import { isWithinRange } from '../time/dates';
 import { buildAttendanceTrend } from './attendanceTrend';
 import {
   buildCompetencyEvidence,
-  countActivitiesByAgeGroup,
-  countActivitiesByType,
-  countRatings,
-  filterEvidence,
-  filterEvidenceBySkills,
-  mergeEvidence,
+  countEvidence,
+  listActivityTypeCounts,
+  listAgeGroupCounts,
+  listRatingCounts,
 } from './evidence';
 import { createParticipationCalculator, isBehindPace, type Participation } from './participation';
 import type { Report, ReportFigures, ReportFilters, StudentRow } from './reportSchema';
-import { calculateStandingProgress, countVerifiedAttempts, listSkillGroups } from './skillCounts';
+import { calculateProgressFromCounts, countVerifiedAttempts, listSkillGroups } from './skillCounts';
 import type { ReportSource } from './studentRecords';
 
 /** A student who stayed until the cohort's last day has not left it, whatever came after. */
@@ -70,11 +67,11 @@ export function buildReport(source: ReportSource, filters: ReportFilters, now: n
 
   const results = source.students.map(({ student, records, optedInSkillIds }) => {
     const participation = calculateParticipation(student, records);
-    const standing = {
+    const skillCounts = {
       optedInSkillIds,
       verifiedCounts: countVerifiedAttempts(records.verifiedAttempts, skillsById, filters.endDate),
     };
-    const progress = calculateStandingProgress(skills, standing, minElectiveSkills);
+    const progress = calculateProgressFromCounts(skills, skillCounts, minElectiveSkills);
     const row: StudentRow = {
       studentId: student.id,
       name: student.name,
@@ -84,17 +81,13 @@ export function buildReport(source: ReportSource, filters: ReportFilters, now: n
       completedSkillCount: progress.completedCount,
       requiredSkillCount: progress.requiredCount,
     };
-    return { row, standing, attendance: participation.attendance };
+    return { row, skillCounts, attendance: participation.attendance };
   });
   const rows = results.map(({ row }) => row);
-  const standings = results.map(({ standing }) => standing);
+  const cohortSkillCounts = results.map(({ skillCounts }) => skillCounts);
   const attendance = results.flatMap((result) => result.attendance);
-
-  const allEvidence = mergeEvidence(source.students.map(({ records }) => records));
-  const datedEvidence = filterEvidence(allEvidence, ({ date }) => isWithinRange(date, filters));
-  const evidence = filters.competencyId
-    ? filterEvidenceBySkills(datedEvidence, skills)
-    : datedEvidence;
+  const studentRecords = source.students.map(({ records }) => records);
+  const evidence = countEvidence(studentRecords, skillGroups, filters);
 
   return {
     generatedAt: now,
@@ -106,9 +99,9 @@ export function buildReport(source: ReportSource, filters: ReportFilters, now: n
       .filter(
         (group) => !group.competency.archived || group.skills.some((skill) => !skill.archived),
       )
-      .map((group) => buildCompetencyEvidence(group, standings, evidence)),
-    ratings: countRatings(evidence),
-    activitiesByAgeGroup: countActivitiesByAgeGroup(evidence, program),
-    activitiesByType: countActivitiesByType(evidence),
+      .map((group) => buildCompetencyEvidence(group, cohortSkillCounts, evidence)),
+    ratings: listRatingCounts(evidence),
+    activitiesByAgeGroup: listAgeGroupCounts(evidence, program),
+    activitiesByType: listActivityTypeCounts(evidence),
   };
 }

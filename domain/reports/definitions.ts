@@ -26,8 +26,8 @@ export const SKILL_COMPLETION_DEFINITION: Definition = {
 export const REQUIRED_SKILLS_DEFINITION: Definition = {
   term: 'Required skills',
   text:
-    'The program’s required skills plus the electives that the student chose, or the program’s ' +
-    'minimum number of electives if that is larger. Archived skills are left out.',
+    'The program’s required skills plus the optional skills that the student chose, or the program’s ' +
+    'minimum number of optional skills if that is larger. Archived skills are left out.',
 };
 
 /** How each figure of a cohort report is defined. The screen and the PDF show the same text. */
@@ -69,7 +69,7 @@ export function listReportDefinitions({ terms, lateThresholdMin }: Program): Def
       text:
         'Complete ÷ required skills, counting every attempt up to the last day of the range, ' +
         'including those before its first day. Within one competency, the minimum number of ' +
-        'electives does not apply.',
+        'optional skills does not apply.',
     },
     {
       term: 'Ratings',

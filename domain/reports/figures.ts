@@ -30,15 +30,26 @@ export interface HeadlineFigure {
   caption: string;
 }
 
+/** The time that verified hours exclude. */
+function describeExcludedHours({
+  verifiedMinutesBySiteType,
+  pendingMinutes,
+}: ReportFigures): string {
+  const { classroom } = verifiedMinutesBySiteType;
+  const parts = [
+    ...(classroom > 0 ? [`${formatHours(classroom)}\u00A0h classroom`] : []),
+    ...(pendingMinutes > 0 ? [`${formatHours(pendingMinutes)}\u00A0h\u00A0pending`] : []),
+  ];
+  return parts.length > 0 ? `Plus ${parts.join(', ')}` : 'None pending';
+}
+
 export function listHeadlineFigures({ totals, students }: Report): HeadlineFigure[] {
-  const classroomHours = formatHours(totals.verifiedMinutesBySiteType.classroom);
-  const pendingHours = formatHours(totals.pendingMinutes);
   const sessionCount = totals.presentCount + totals.absentCount;
   return [
     {
       title: 'Verified hours',
       value: formatHours(totals.verifiedMinutes),
-      caption: `Plus ${classroomHours}\u00A0h classroom, ${pendingHours}\u00A0h\u00A0pending`,
+      caption: describeExcludedHours(totals),
     },
     {
       title: 'Attendance',

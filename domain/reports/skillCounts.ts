@@ -43,13 +43,13 @@ export function countVerifiedAttempts(
   return counts;
 }
 
-export interface SkillStanding extends Pick<ReportStudent, 'optedInSkillIds'> {
+export interface StudentSkillCounts extends Pick<ReportStudent, 'optedInSkillIds'> {
   verifiedCounts: ReadonlyMap<string, number>;
 }
 
-export function calculateStandingProgress(
+export function calculateProgressFromCounts(
   skills: readonly Skill[],
-  { verifiedCounts, optedInSkillIds }: SkillStanding,
+  { verifiedCounts, optedInSkillIds }: StudentSkillCounts,
   minElectiveSkills: number,
 ): SkillProgress {
   const records = skills.map((skill) => ({

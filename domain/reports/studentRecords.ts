@@ -1,9 +1,13 @@
-import type { AttendanceRecords } from '../attendance/attendanceStatus';
 import type { ScheduleSetup } from '../schedule/timetable';
 import type { User } from '../schemas/members';
 import type { Cohort } from '../schemas/program';
 import type { Competency, Skill } from '../schemas/skills';
-import type { EvaluationEntry, MonthlySummary } from '../schemas/summaries';
+import type {
+  CheckInEntry,
+  EvaluationEntry,
+  ExcusedAbsenceEntry,
+  MonthlySummary,
+} from '../schemas/summaries';
 
 type Evidence<Field extends keyof EvaluationEntry> = Pick<
   EvaluationEntry,
@@ -11,10 +15,12 @@ type Evidence<Field extends keyof EvaluationEntry> = Pick<
 >;
 
 /** What a report needs to know of one student's history. */
-export interface StudentRecords extends AttendanceRecords {
-  verifiedAttempts: readonly Evidence<'setting'>[];
-  verifiedActivities: readonly Evidence<'ageGroup' | 'activityType'>[];
-  ratings: readonly Evidence<'rating'>[];
+export interface StudentRecords {
+  checkIns: CheckInEntry[];
+  excusedAbsences: ExcusedAbsenceEntry[];
+  verifiedAttempts: Evidence<'setting'>[];
+  verifiedActivities: Evidence<'ageGroup' | 'activityType'>[];
+  ratings: Evidence<'rating'>[];
 }
 
 /** A cohort, with its own rotations and lectures. */
@@ -34,17 +40,31 @@ export interface ReportSource extends CohortSchedule {
   students: readonly ReportStudent[];
 }
 
-/** `summaries` belong to one student. An evaluation whose target was reopened no longer counts. */
-export function extractStudentRecords(summaries: readonly MonthlySummary[]): StudentRecords {
-  const evaluations = summaries
-    .flatMap((summary) => Object.values(summary.evaluations))
-    .filter((evaluation) => !evaluation.reopened);
-  const verifications = evaluations.filter(({ decision }) => decision === 'verify');
+export function createEmptyRecords(): StudentRecords {
   return {
-    checkIns: summaries.flatMap((summary) => Object.values(summary.checkIns)),
-    excusedAbsences: summaries.flatMap((summary) => Object.values(summary.excusedAbsences)),
-    verifiedAttempts: verifications.filter(({ targetType }) => targetType === 'attempt'),
-    verifiedActivities: verifications.filter(({ targetType }) => targetType === 'activity'),
-    ratings: evaluations.filter(({ rating }) => rating !== null),
+    checkIns: [],
+    excusedAbsences: [],
+    verifiedAttempts: [],
+    verifiedActivities: [],
+    ratings: [],
   };
+}
+
+/** Appends the entries that count to their student's records, so `summary` need not be retained. */
+export function collectSummary(
+  recordsByStudentId: Map<string, StudentRecords>,
+  summary: MonthlySummary,
+): void {
+  const records = recordsByStudentId.get(summary.studentId) ?? createEmptyRecords();
+  recordsByStudentId.set(summary.studentId, records);
+  records.checkIns.push(...Object.values(summary.checkIns));
+  records.excusedAbsences.push(...Object.values(summary.excusedAbsences));
+  for (const evaluation of Object.values(summary.evaluations)) {
+    const { reopened, rating, decision, targetType } = evaluation;
+    if (reopened) continue;
+    if (rating !== null) records.ratings.push(evaluation);
+    if (decision !== 'verify') continue;
+    if (targetType === 'attempt') records.verifiedAttempts.push(evaluation);
+    if (targetType === 'activity') records.verifiedActivities.push(evaluation);
+  }
 }

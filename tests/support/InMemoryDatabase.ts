@@ -70,6 +70,10 @@ export class InMemoryDatabase implements Database {
 
   list = async <C extends CollectionName>(query: QuerySpec<C>) => this.find(query);
 
+  async *stream<C extends CollectionName>(query: QuerySpec<C>) {
+    yield* this.find(query);
+  }
+
   get = async <C extends CollectionName>(collection: C, id: string) =>
     (this.getCollection(collection).get(id) ?? null) as DocumentOf<C> | null;
 

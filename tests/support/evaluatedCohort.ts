@@ -13,9 +13,11 @@ import {
   buildUser,
 } from '@dev/seed/factories';
 import { groupBy } from '@domain/data/lists';
+import { splitIntoChunks } from '@domain/data/query';
 import { getLectureSession, listRotationSessions } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { Evaluation } from '@domain/schemas/evaluations';
+import type { User } from '@domain/schemas/members';
 import { getStudentSkillId } from '@domain/schemas/skills';
 import { getMonthlySummaryId } from '@domain/schemas/summaries';
 import { addDays, getMonth, HOUR_MS } from '@domain/time/dates';
@@ -26,6 +28,7 @@ import { parseLocalTime } from './testProgram';
 const WEEK_COUNT = 15;
 const TERM = { startDate: '2026-01-12', endDate: '2026-04-26' };
 const FORM_COUNT = 30;
+const GROUP_SIZE = 8;
 const CONCURRENT_BATCH_COUNT = 8;
 
 const STUDENT_NAMES = [
@@ -51,23 +54,25 @@ function pickItem<T>(items: readonly T[], index: number) {
   return items[index % items.length];
 }
 
-/** Four sessions a week: two clinical days, a simulation day and a lecture. 80 skills. */
-function buildSetup() {
+/** The whole cohort shares a simulation day and a lecture each week. 80 skills. */
+function buildSetup(studentCount: number) {
   const program = buildProgram();
   const { programId } = program;
   const cohort = buildCohort({ programId, name: 'Spring 2026', targetHours: 340, ...TERM });
   const hospital = buildSite({ programId });
   const center = buildSite({ programId, name: 'Simulation Center', type: 'simulation' });
   const hall = buildSite({ programId, name: 'Hall B', type: 'classroom' });
-  const rotations = [
-    buildRotation(cohort, { siteId: hospital.id, weekdays: [2, 4] }),
-    buildRotation(cohort, {
-      siteId: center.id,
-      weekdays: [3],
-      name: 'Simulation',
-      dailyEnd: '12:00',
-    }),
-  ];
+  const students = Array.from({ length: studentCount }, (_, index) => {
+    const name = `${pickItem(STUDENT_NAMES, index)} ${index + 1}`;
+    return buildUser({ programId, role: 'student', name, cohortId: cohort.id });
+  });
+  const simulation = buildRotation(cohort, {
+    siteId: center.id,
+    weekdays: [3],
+    name: 'Simulation',
+    dailyEnd: '12:00',
+    studentIds: students.map(({ id }) => id),
+  });
   const lectures = Array.from({ length: WEEK_COUNT }, (_, week) => {
     const startsAt = parseLocalTime(`${addDays(TERM.startDate, 7 * week)} 09:00`);
     return buildLecture(cohort, { siteId: hall.id, startsAt });
@@ -83,27 +88,47 @@ function buildSetup() {
     }),
   );
   const sessions = [
-    ...rotations.flatMap((rotation) => listRotationSessions(rotation, TERM, null, program)),
+    ...listRotationSessions(simulation, TERM, null, program),
     ...lectures.map((lecture) => getLectureSession(lecture, null, program)),
   ];
   const coordinator = buildUser({ programId, role: 'coordinator', name: 'Rosa Lind' });
-  const evaluator = buildUser({ programId, role: 'evaluator', name: 'Dana Okafor' });
   const sites = [hospital, center, hall];
   return {
     program,
     cohort,
     sites,
-    rotations,
+    students,
+    simulation,
     lectures,
     competencies,
     skills,
     sessions,
     coordinator,
-    evaluator,
   };
 }
 
 type Setup = ReturnType<typeof buildSetup>;
+
+/** A clinical rotation of two days a week, with its own placements and evaluator. */
+function buildGroup({ program, cohort, sites, sessions }: Setup, students: User[]) {
+  const { programId } = program;
+  const studentIds = students.map(({ id }) => id);
+  const evaluator = buildUser({ programId, role: 'evaluator', name: 'Dana Okafor', studentIds });
+  const rotation = buildRotation(cohort, {
+    siteId: sites[0].id,
+    weekdays: [2, 4],
+    evaluatorIds: [evaluator.id],
+    studentIds,
+    placements: studentIds.map((studentId) => ({ studentId, ...TERM })),
+  });
+  return {
+    evaluator,
+    rotation,
+    sessions: [...listRotationSessions(rotation, TERM, null, program), ...sessions],
+  };
+}
+
+type Group = ReturnType<typeof buildGroup>;
 
 /** One write for each month, where `writeCheckIn` and `writeEvaluation` would make 180. */
 function writeSummaries(writer: Writer, checkIns: CheckIn[], evaluations: Evaluation[]) {
@@ -127,11 +152,15 @@ function writeSummaries(writer: Writer, checkIns: CheckIn[], evaluations: Evalua
   }
 }
 
-function writeStudent(writer: Writer, setup: Setup, studentIndex: number) {
-  const { program, cohort, sessions, sites, skills, evaluator } = setup;
+function writeStudent(writer: Writer, setup: Setup, group: Group, studentIndex: number) {
+  const { program, sites, skills } = setup;
+  const { evaluator, sessions } = group;
   const { programId } = program;
-  const name = `${pickItem(STUDENT_NAMES, studentIndex)} ${studentIndex + 1}`;
-  const student = buildUser({ programId, role: 'student', name, cohortId: cohort.id });
+  const student = {
+    ...setup.students[studentIndex],
+    evaluatorIds: [evaluator.id],
+    supervisedRanges: [TERM],
+  };
   const evaluations: Evaluation[] = [];
   const addEvaluation = (fields: Partial<Evaluation>) =>
     evaluations.push(buildEvaluation(student, evaluator, { decision: 'verify', ...fields }));
@@ -200,22 +229,27 @@ function writeStudent(writer: Writer, setup: Setup, studentIndex: number) {
 
 /** A finished 15-week term. Each student has 60 check-ins, 30 attempts and 30 activities, all evaluated. */
 export async function createEvaluatedCohort(database: Database, studentCount: number) {
-  const setup = buildSetup();
+  const setup = buildSetup(studentCount);
+  const groups = splitIntoChunks(setup.students, GROUP_SIZE).map((students) =>
+    buildGroup(setup, students),
+  );
   await database.runBatch((writer) => {
     writer.set('programs', setup.program);
     writer.set('cohorts', setup.cohort);
     writer.set('users', setup.coordinator);
-    writer.set('users', setup.evaluator);
+    groups.forEach(({ evaluator }) => writer.set('users', evaluator));
     setup.sites.forEach((site) => writer.set('sites', site));
-    setup.rotations.forEach((rotation) => writer.set('rotations', rotation));
+    writer.set('rotations', setup.simulation);
+    groups.forEach(({ rotation }) => writer.set('rotations', rotation));
     setup.lectures.forEach((lecture) => writer.set('lectures', lecture));
     setup.competencies.forEach((competency) => writer.set('competencies', competency));
     setup.skills.forEach((skill) => writer.set('skills', skill));
   });
-  const studentIndexes = Array.from({ length: studentCount }).keys();
+  const studentIndexes = setup.students.keys();
   const writeRemainingStudents = async () => {
     for (const index of studentIndexes) {
-      await database.runBatch((writer) => writeStudent(writer, setup, index));
+      const group = groups[Math.floor(index / GROUP_SIZE)];
+      await database.runBatch((writer) => writeStudent(writer, setup, group, index));
     }
   };
   await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, writeRemainingStudents));

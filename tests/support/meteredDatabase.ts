@@ -51,6 +51,15 @@ export function createMeteredDatabase(database: Database): Database & { usage: U
   return {
     usage,
     ...meterReader(database),
+    async *stream(query) {
+      requireIndex(query as QuerySpec);
+      let documentCount = 0;
+      for await (const document of database.stream(query)) {
+        documentCount += 1;
+        yield document;
+      }
+      usage.readCount += Math.max(1, documentCount);
+    },
     createId: () => database.createId(),
     runBatch: (operation) => database.runBatch((writer) => operation(meterWriter(writer))),
     runTransaction: (operation) =>

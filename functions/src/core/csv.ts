@@ -1,6 +1,18 @@
 import { stringify } from 'csv-stringify/sync';
 
 export type CsvCell = string | number | null;
+export type CsvColumn<Row> = [title: string, getCell: (row: Row) => CsvCell];
+
+/** The header, then the cells of each row. */
+export function buildCsvRows<Row>(
+  columns: readonly CsvColumn<Row>[],
+  rows: readonly Row[],
+): CsvCell[][] {
+  return [
+    columns.map(([title]) => title),
+    ...rows.map((row) => columns.map(([, getCell]) => getCell(row))),
+  ];
+}
 
 /**
  * UTF-8 with a byte order mark, which Excel needs to keep accents. Text that a spreadsheet would

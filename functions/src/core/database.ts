@@ -24,6 +24,8 @@ export interface Writer {
 export type Transaction = Reader & Writer;
 
 export interface Database extends Reader {
+  /** Yields each document on arrival and retains none, whereas `list` holds the whole result. */
+  stream<C extends CollectionName>(query: QuerySpec<C>): AsyncIterable<DocumentOf<C>>;
   createId(): string;
   runTransaction<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** Commits in batches of 450 writes. Each batch is atomic; the whole is not. */

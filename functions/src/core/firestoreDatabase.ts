@@ -8,8 +8,10 @@ import {
   type QuerySnapshot,
   type WriteBatch,
 } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import {
+  COLLECTION_SCHEMAS,
   type CollectionName,
   type DocumentOf,
   getCollectionPath,
@@ -18,7 +20,7 @@ import {
 import { removeDuplicates } from '@domain/data/lists';
 import { type QuerySpec, splitIntoChunks } from '@domain/data/query';
 import {
-  parseDocument,
+  deserializeFields,
   serializeDocument,
   serializeFields,
   serializeValue,
@@ -52,27 +54,31 @@ function buildQuery<C extends CollectionName>(firestore: Firestore, spec: QueryS
   return spec.limit === undefined ? query : query.limit(spec.limit);
 }
 
-function parseSnapshots<C extends CollectionName>(
+/** Compiled on first use, so that a cold start pays only for the collections that it reads. */
+const compiledSchemas: Partial<Record<CollectionName, z.ZodType>> = {};
+
+function parseSnapshot<C extends CollectionName>(
   collection: C,
-  snapshots: DocumentSnapshot[],
-): DocumentOf<C>[] {
-  return snapshots.flatMap((snapshot) => {
-    const fields = snapshot.data();
-    return fields ? [parseDocument(collection, snapshot.id, fields)] : [];
-  });
+  snapshot: DocumentSnapshot,
+): DocumentOf<C> {
+  const schema = (compiledSchemas[collection] ??= z.compile(COLLECTION_SCHEMAS[collection]));
+  return schema.parse(deserializeFields(snapshot.id, snapshot.data() ?? {})) as DocumentOf<C>;
 }
 
 function createReader(firestore: Firestore, source: SnapshotSource): Reader {
   const getAll: Reader['getAll'] = async (collection, ids) => {
     if (ids.length === 0) return [];
     const references = removeDuplicates(ids).map((id) => firestore.collection(collection).doc(id));
-    return parseSnapshots(collection, await source.getAll(...references));
+    const snapshots = await source.getAll(...references);
+    return snapshots.filter(({ exists }) => exists).map((item) => parseSnapshot(collection, item));
   };
   return {
     getAll,
     get: async (collection, id) => (await getAll(collection, [id]))[0] ?? null,
-    list: async (spec) =>
-      parseSnapshots(spec.collection, (await source.get(buildQuery(firestore, spec))).docs),
+    async list(spec) {
+      const { docs } = await source.get(buildQuery(firestore, spec));
+      return docs.map((snapshot) => parseSnapshot(spec.collection, snapshot));
+    },
   };
 }
 
@@ -122,6 +128,13 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       getAll: (...references) => firestore.getAll(...references),
       get: (query) => query.get(),
     }),
+    async *stream(spec) {
+      // The SDK types this stream of snapshots as a stream of bytes.
+      const snapshots = buildQuery(firestore, spec).stream() as AsyncIterable<unknown>;
+      for await (const snapshot of snapshots) {
+        yield parseSnapshot(spec.collection, snapshot as DocumentSnapshot);
+      }
+    },
     createId: () => firestore.collection('programs').doc().id,
     runTransaction: (operation) =>
       firestore.runTransaction(

@@ -10,7 +10,7 @@ import { formatNumber } from '@domain/text';
 import type { DateRange } from '@domain/time/dates';
 import { getLocalDate, getLocalTime } from '@domain/time/zonedTime';
 
-import type { CsvCell } from '../core/csv';
+import { buildCsvRows, type CsvCell, type CsvColumn } from '../core/csv';
 import type { MemberContext } from '../core/handler';
 
 /** About 25 MB as base64, within a callable's 32 MB response. */
@@ -38,7 +38,7 @@ function getCountedMinutes({ status, isCancelled, durationMin }: Row): number {
   return status === 'verified' && !isCancelled ? (durationMin ?? 0) : 0;
 }
 
-const COLUMNS: [title: string, getCell: (row: Row) => CsvCell][] = [
+const COLUMNS: CsvColumn<Row>[] = [
   ['Student', (row) => row.student?.name ?? null],
   ['Email', (row) => row.student?.email ?? null],
   ['Date', (row) => row.date],
@@ -92,8 +92,5 @@ export async function loadCheckInRows(
     isCancelled: cancelledLectureIds.has(checkIn.sessionId),
   }));
   const sortedRows = sortBy(rows, ({ student }) => student?.name ?? '');
-  return [
-    COLUMNS.map(([title]) => title),
-    ...sortedRows.map((row) => COLUMNS.map(([, getCell]) => getCell(row))),
-  ];
+  return buildCsvRows(COLUMNS, sortedRows);
 }

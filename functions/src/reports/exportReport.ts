@@ -33,8 +33,14 @@ async function buildContent(
     const rows = buildStudentSummaryRows(report);
     return { noun: 'student summary', contentBase64: encodeCsvAsBase64(rows) };
   }
-  const document = buildCohortDocument(source, request, report, context.caller.name);
-  return { noun: 'report', contentBase64: await renderPdfAsBase64(document) };
+  const contentBase64 = await renderPdfAsBase64((findFont) =>
+    buildCohortDocument(source, request, report, {
+      exporter: context.caller,
+      now: context.now,
+      findFont,
+    }),
+  );
+  return { noun: 'report', contentBase64 };
 }
 
 export const exportReportHandler = defineHandler(

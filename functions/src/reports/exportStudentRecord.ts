@@ -18,7 +18,9 @@ export const exportStudentRecordHandler = defineHandler(
     const student = await requireStudent(database, caller, studentId);
     await consumeRateLimit(context, EXPORT_RATE_LIMIT);
     const record = await loadStudentRecord(context, student);
-    const contentBase64 = await renderPdfAsBase64(buildStudentDocument(record, caller.name, now));
+    const contentBase64 = await renderPdfAsBase64((findFont) =>
+      buildStudentDocument(record, { exporter: caller, now, findFont }),
+    );
     await recordExport(context, {
       subjectId: studentId,
       targetId: null,

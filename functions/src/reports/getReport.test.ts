@@ -279,6 +279,20 @@ describe('skills', () => {
     });
   });
 
+  test('counts an activity with two skills of one competency once', async () => {
+    const { database, setup, getReport } = await createFixture();
+    const secondSkill = buildSkill(setup.competency, { title: 'Wound care' });
+    await saveDocuments(database, 'skills', secondSkill);
+    const evaluation = buildEvaluation(setup.student, setup.evaluator, {
+      targetType: 'activity',
+      decision: 'verify',
+      date: '2027-03-01',
+      skillIds: [setup.skill.id, secondSkill.id],
+    });
+    await database.runBatch((writer) => writeEvaluation(writer, evaluation));
+    expect((await getReport(NOW)).competencies).toMatchObject([{ activityCount: 1 }]);
+  });
+
   test('leaves an archived skill out of the matrix', async () => {
     const { database, setup, defaultFilters } = await createFixture();
     await saveDocuments(database, 'skills', buildSkill(setup.competency, { archived: true }));

@@ -1,6 +1,7 @@
 import { buildAttempt, buildCredential } from '@dev/seed/factories';
 import { callHandler } from '@tests/support/handlers';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
+import { createMeteredDatabase } from '@tests/support/meteredDatabase';
 import { saveEvaluatedAttempts, saveShifts } from '@tests/support/reportRecords';
 import { buildShift, saveCorrectedCheckIn } from '@tests/support/reviewScenario';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
@@ -23,7 +24,17 @@ async function createFixture(options: Parameters<typeof createTestProgram>[1] = 
   };
   const listReasons = async (localTime?: string) =>
     (await listItems(localTime)).map(({ reason }) => reason);
-  return { database, setup, listItems, listReasons };
+  const countReads = async () => {
+    const metered = createMeteredDatabase(database);
+    const now = parseLocalTime('2027-05-20 18:00');
+    await callHandler(
+      listAttentionItemsHandler,
+      { database: metered, caller: setup.coordinator, now },
+      {},
+    );
+    return metered.usage.readCount;
+  };
+  return { database, setup, listItems, listReasons, countReads };
 }
 
 test('explains low attendance and a pace under 85%', async () => {
@@ -64,6 +75,37 @@ test('names an expired credential, unless it was renewed', async () => {
     buildCredential(setup.student, { type: 'BLS', expiresOn: '2029-03-01' }),
   );
   expect(await listReasons()).toEqual(['Expired: TB screening']);
+});
+
+test('accepts a renewal that never expires and differs in letter case', async () => {
+  const { database, setup, listReasons } = await createFixture();
+  await saveDocuments(
+    database,
+    'credentials',
+    buildCredential(setup.student, { type: 'BLS', expiresOn: '2027-03-01' }),
+    buildCredential(setup.student, { type: 'bls', expiresOn: null }),
+  );
+  expect(await listReasons()).toEqual([]);
+});
+
+test('reads no wallet whose required credentials are current', async () => {
+  const { database, setup, countReads } = await createFixture();
+  const initialCount = await countReads();
+  await saveDocuments(
+    database,
+    'credentials',
+    buildCredential(setup.student, { type: 'BLS', expiresOn: '2027-05-20' }),
+    buildCredential(setup.student, { type: 'TB screening', expiresOn: null }),
+    buildCredential(setup.student, { type: 'Parking permit', expiresOn: '2027-01-01' }),
+  );
+  expect(await countReads()).toBe(initialCount);
+});
+
+test('reads no summary from before the term', async () => {
+  const { database, setup, countReads } = await createFixture();
+  const initialCount = await countReads();
+  await saveShifts(database, setup, ['2027-01-04', '2027-02-01']);
+  expect(await countReads()).toBe(initialCount);
 });
 
 test('compares simulation time with the limit’s share of targetHours', async () => {

@@ -1,19 +1,19 @@
 import { RefusalError } from '@domain/refusals/refusal';
 import type { ReportFilters } from '@domain/reports/reportSchema';
-import {
-  type CohortSchedule,
-  extractStudentRecords,
-  type ReportSource,
-  type StudentRecords,
-} from '@domain/reports/studentRecords';
+import type { CohortSchedule, ReportSource } from '@domain/reports/studentRecords';
 import type { User } from '@domain/schemas/members';
 import type { Cohort, Program } from '@domain/schemas/program';
 import { getMonth } from '@domain/time/dates';
 
 import { requireProgramDocument } from '../core/authorization';
-import type { Reader } from '../core/database';
+import type { Database, Reader } from '../core/database';
 import type { MemberContext } from '../core/handler';
-import { listByStudent, type StudentScope } from './studentQueries';
+import {
+  listByStudent,
+  loadSummarizedRecords,
+  type RecordsLookup,
+  type StudentScope,
+} from './studentQueries';
 
 /**
  * From this share of the program's students, one query for the whole program replaces one query
@@ -21,20 +21,16 @@ import { listByStudent, type StudentScope } from './studentQueries';
  */
 const PROGRAM_QUERY_MIN_SHARE = 0.9;
 
-/** Resolves to the function that returns one student's records up to `endDate`. */
+/** Loads at least the records up to `endDate`. */
 export type RecordsLoader = (
-  reader: Reader,
+  database: Database,
   scope: StudentScope,
   endDate: string,
-) => Promise<(studentId: string) => StudentRecords>;
+) => Promise<RecordsLookup>;
 
 /** Months before the range are read too, because skill completion is cumulative. */
-const loadRecordsFromSummaries: RecordsLoader = async (reader, scope, endDate) => {
-  const summaries = await listByStudent(reader, scope, 'monthlySummaries', [
-    ['month', '<=', getMonth(endDate)],
-  ]);
-  return (studentId) => extractStudentRecords(summaries.get(studentId) ?? []);
-};
+const loadRecordsFromSummaries: RecordsLoader = (database, scope, endDate) =>
+  loadSummarizedRecords(database, scope, [['month', '<=', getMonth(endDate)]]);
 
 export async function loadCohortSchedule(
   reader: Reader,

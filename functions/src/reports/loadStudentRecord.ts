@@ -21,12 +21,27 @@ export interface StudentRecord {
   checkIns: CheckIn[];
   /** Oldest first: the evaluation that verified each attempt. */
   attemptEvaluations: Evaluation[];
+  /** Keyed by user id. Identifies a verifier whose name cannot be printed. */
+  verifierEmails: Map<string, string>;
+}
+
+/** Omits the members whose profile the rules hide from the caller. */
+async function loadVisibleEmails(
+  { database, caller }: MemberContext,
+  userIds: readonly string[],
+): Promise<Map<string, string>> {
+  const visibleIds = userIds.filter(
+    (id) => caller.role === 'coordinator' || id === caller.id || caller.evaluatorIds.includes(id),
+  );
+  const users = await database.getAll('users', visibleIds);
+  return new Map(users.map(({ id, email }) => [id, email]));
 }
 
 export async function loadStudentRecord(
-  { database, caller }: MemberContext,
+  context: MemberContext,
   student: User,
 ): Promise<StudentRecord> {
+  const { database, caller } = context;
   const inProgram = ['programId', '==', caller.programId] as const;
   const ofStudent = [inProgram, ['studentId', '==', student.id]] as const;
   const cohortIds = removeDuplicates(student.cohortMemberships.map(({ cohortId }) => cohortId));
@@ -58,7 +73,12 @@ export async function loadStudentRecord(
       ),
     ]);
   const cancelledLectureIds = getCancelledLectureIds({ lectures: lectures.flat() });
+  const verifierIds = [
+    ...checkIns.flatMap(({ decidedBy }) => decidedBy?.id ?? []),
+    ...evaluations.map(({ evaluatorId }) => evaluatorId),
+  ];
   return {
+    verifierEmails: await loadVisibleEmails(context, verifierIds),
     program,
     student,
     cohorts,

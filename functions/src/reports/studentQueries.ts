@@ -1,8 +1,13 @@
 import type { DocumentOf } from '@domain/data/collections';
 import { groupBy } from '@domain/data/lists';
-import { type Filter, MAX_IN_VALUES, splitIntoChunks } from '@domain/data/query';
+import { type Filter, MAX_IN_VALUES, type QuerySpec, splitIntoChunks } from '@domain/data/query';
+import {
+  collectSummary,
+  createEmptyRecords,
+  type StudentRecords,
+} from '@domain/reports/studentRecords';
 
-import type { Reader } from '../core/database';
+import type { Database, Reader } from '../core/database';
 
 type StudentCollection =
   | 'activities'
@@ -20,22 +25,47 @@ export interface StudentScope {
   studentIds: readonly string[] | null;
 }
 
-/** The matching documents of the students in `scope`, keyed by student id. */
-export async function listByStudent<C extends StudentCollection>(
-  reader: Reader,
+/** One query for the whole program, or one for every 30 students. */
+function buildStudentQueries<C extends StudentCollection>(
   { programId, studentIds }: StudentScope,
   collection: C,
-  where: readonly Filter<C>[] = [],
-): Promise<Map<string, DocumentOf<C>[]>> {
+  where: readonly Filter<C>[],
+): QuerySpec<C>[] {
   const studentFilters = studentIds
     ? splitIntoChunks(studentIds, MAX_IN_VALUES).map((chunk) => [['studentId', 'in', chunk]])
     : [[]];
-  const results = await Promise.all(
-    studentFilters.map((studentFilter) => {
-      const scopeFilters = [['programId', '==', programId], ...studentFilter];
-      const filters = [...(scopeFilters as unknown as Filter<C>[]), ...where];
-      return reader.list({ collection, where: filters });
+  return studentFilters.map((studentFilter) => {
+    const scopeFilters = [['programId', '==', programId], ...studentFilter];
+    return { collection, where: [...(scopeFilters as unknown as Filter<C>[]), ...where] };
+  });
+}
+
+/** The matching documents of the students in `scope`, keyed by student id. */
+export async function listByStudent<C extends StudentCollection>(
+  reader: Reader,
+  scope: StudentScope,
+  collection: C,
+  where: readonly Filter<C>[] = [],
+): Promise<Map<string, DocumentOf<C>[]>> {
+  const queries = buildStudentQueries(scope, collection, where);
+  const results = await Promise.all(queries.map((query) => reader.list(query)));
+  return groupBy(results.flat(), (document) => (document as { studentId: string }).studentId);
+}
+
+export type RecordsLookup = (studentId: string) => StudentRecords;
+
+/** Reduces each matching summary on arrival, so that neither it nor its snapshot is retained. */
+export async function loadSummarizedRecords(
+  database: Database,
+  scope: StudentScope,
+  where: readonly Filter<'monthlySummaries'>[],
+): Promise<RecordsLookup> {
+  const recordsByStudentId = new Map<string, StudentRecords>();
+  await Promise.all(
+    buildStudentQueries(scope, 'monthlySummaries', where).map(async (query) => {
+      for await (const summary of database.stream(query))
+        collectSummary(recordsByStudentId, summary);
     }),
   );
-  return groupBy(results.flat(), (document) => (document as { studentId: string }).studentId);
+  return (studentId) => recordsByStudentId.get(studentId) ?? createEmptyRecords();
 }

@@ -4,9 +4,9 @@ import { SITE_TYPE_LABELS, siteTypeSchema } from '@domain/schemas/program';
 import { formatPercent } from '@domain/text';
 import { convertToHours } from '@domain/time/format';
 
-import type { CsvCell } from '../core/csv';
+import { buildCsvRows, type CsvCell, type CsvColumn } from '../core/csv';
 
-type Column = [title: string, getCell: (row: StudentRow) => CsvCell];
+type Column = CsvColumn<StudentRow>;
 
 const COLUMNS: Column[] = [
   ['Student', (row) => row.name],
@@ -31,8 +31,5 @@ const COLUMNS: Column[] = [
 ];
 
 export function buildStudentSummaryRows({ students }: Report): CsvCell[][] {
-  return [
-    COLUMNS.map(([title]) => title),
-    ...students.map((row) => COLUMNS.map(([, getCell]) => getCell(row))),
-  ];
+  return buildCsvRows(COLUMNS, students);
 }

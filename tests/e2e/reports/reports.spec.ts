@@ -1,4 +1,7 @@
-import { saveEvaluatedAttempts } from '../../support/reportRecords';
+import { buildUser } from '@dev/seed/factories';
+
+import { saveEvaluatedAttempts, saveShifts } from '../../support/reportRecords';
+import { saveDocuments } from '../../support/testProgram';
 import { database, expect, getButton, getField, getText, test } from '../fixtures';
 import { downloadFile, extractPdfText } from './exportedFiles';
 import { createReportProgram } from './reportProgram';
@@ -38,4 +41,30 @@ test('a student exports a record of verified shifts and skills, with each verifi
     'IV insertion MED · Complete, 2 of 2 Mar 4, 2025 Clinical Competent Dana Okafor Mar 4, 2025, 4:00 PM',
   );
   expect(pdfText).not.toMatch(/Mar [67], 2025/);
+});
+
+test('the cohort PDF prints each name in its script, or else the email', async ({ openApp }) => {
+  const { coordinator, program, cohort } = await createReportProgram();
+  const students = ['陳美玲', '山田さくら', '김민준', 'สมชาย', 'कमल', 'محمد عبد الله'].map((name) =>
+    buildUser({ programId: program.id, role: 'student', name, cohortId: cohort.id }),
+  );
+  await saveDocuments(database, 'users', ...students, { ...students[5], email: 'mo@example.edu' });
+  const page = await openApp({ user: coordinator, surface: 'website', path: 'reports' });
+
+  const pdfText = await extractPdfText(await downloadFile(getButton(page, 'Export PDF')));
+  for (const label of ['陳美玲', '山田さくら', '김민준', 'สมชาย', 'कमल', 'mo@example.edu']) {
+    expect(pdfText).toContain(`${label} 0.0 0.0 0.0`);
+  }
+});
+
+test('the student record identifies a verifier whose name is unprintable', async ({ openApp }) => {
+  const setup = await createReportProgram();
+  const evaluator = { ...setup.evaluator, name: 'נועה לוי', email: 'noa@example.edu' };
+  await saveDocuments(database, 'users', evaluator);
+  await saveShifts(database, { ...setup, evaluator }, ['2025-03-07']);
+  const path = `students/${setup.student.id}`;
+  const page = await openApp({ user: setup.coordinator, surface: 'website', path });
+
+  const pdfText = await extractPdfText(await downloadFile(getButton(page, 'Export record')));
+  expect(pdfText).toContain('7 h 30 min noa@example.edu Mar 7, 2025');
 });

@@ -19,7 +19,15 @@ import { formatCount, formatNumber, formatPercent } from '@domain/text';
 import { formatDate, formatDateRange, formatHours } from '@domain/time/format';
 
 import { buildChartGrid } from './charts';
-import { buildDefinitions, buildDocument, buildFigureCards, buildSectionTitle } from './page';
+import { formatPrintableName } from './fontRuns';
+import type { FontFinder } from './fonts';
+import {
+  buildDefinitions,
+  buildDocument,
+  buildFigureCards,
+  buildSectionTitle,
+  type ExportContext,
+} from './page';
 import { buildEmptyText, buildTable, buildTotalRow, type TableColumn } from './table';
 import { COLORS } from './theme';
 
@@ -59,10 +67,10 @@ function formatFigures(figures: ReportFigures): string[] {
   ];
 }
 
-function buildStudentTable({ students, totals }: Report): Content {
+function buildStudentTable({ students, totals }: Report, findFont: FontFinder): Content {
   if (students.length === 0) return buildEmptyText('No students have joined this cohort.');
   const rows = students.map((row) => [
-    row.name,
+    formatPrintableName(row, findFont),
     ...formatFigures(row),
     { text: STUDENT_STATUS_LABELS[row.status], color: STATUS_COLORS[row.status] },
   ]);
@@ -89,7 +97,7 @@ export function buildCohortDocument(
   { program, cohort, competencies }: ReportSource,
   filters: ReportFilters,
   report: Report,
-  exporterName: string,
+  context: ExportContext,
 ): TDocumentDefinitions {
   const competency = competencies.find(({ id }) => id === filters.competencyId);
   const target = report.targetHours ? `\nTarget: ${formatNumber(report.targetHours)} h each` : '';
@@ -104,16 +112,15 @@ export function buildCohortDocument(
       { label: 'Dates', value: `${startDate} to\n${endDate}` },
       { label: 'Competency', value: competency?.title ?? 'All competencies' },
     ],
-    exporterName,
-    now: report.generatedAt,
   };
-  return buildDocument(heading, [
+  const content = [
     buildFigureCards(listHeadlineFigures(report)),
     buildChartGrid(listCharts(report, program.terms)),
     buildSectionTitle('Students'),
-    buildStudentTable(report),
+    buildStudentTable(report, context.findFont),
     buildSectionTitle('Evidence by competency'),
     buildCompetencyTable(report),
     buildDefinitions(listReportDefinitions(program)),
-  ]);
+  ];
+  return buildDocument(heading, content, context);
 }

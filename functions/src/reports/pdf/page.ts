@@ -2,12 +2,21 @@ import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 
 import type { Definition } from '@domain/reports/definitions';
 import type { HeadlineFigure } from '@domain/reports/figures';
+import type { User } from '@domain/schemas/members';
 import type { Program } from '@domain/schemas/program';
 import { formatDate, formatTime } from '@domain/time/format';
 import { getLocalDate } from '@domain/time/zonedTime';
 
+import { applyFallbackFonts, formatPrintableName } from './fontRuns';
+import { DEFAULT_FONT, type FontFinder } from './fonts';
 import { buildTable } from './table';
 import { COLORS, CONTENT_WIDTH, PAGE_MARGIN } from './theme';
+
+export interface ExportContext {
+  exporter: User;
+  now: number;
+  findFont: FontFinder;
+}
 
 interface DocumentHeading {
   program: Program;
@@ -15,51 +24,66 @@ interface DocumentHeading {
   /** The cohort or the student. Each page's footer repeats it. */
   subject: string;
   details: { label: string; value: string }[];
-  exporterName: string;
-  now: number;
 }
 
 /** A section that starts below this share of a page's height moves to the next page. */
 const MAX_SECTION_START_RATIO = 0.85;
 const SECTION_LEVEL = 1;
+const DETAIL_GAP = 16;
 
-function buildTitleBlock({ program, title, details, exporterName, now }: DocumentHeading): Content {
+function buildTitleBlock(
+  { program, title, details }: DocumentHeading,
+  { exporter, now, findFont }: ExportContext,
+): Content {
+  const exporterName = formatPrintableName(exporter, findFont);
   const date = formatDate(getLocalDate(now, program.timeZone), 'full');
   const prepared = `${date}, ${formatTime(now, program.timeZone)}\nby ${exporterName}`;
-  const columns = [...details, { label: 'Prepared', value: prepared }].map(({ label, value }) => [
-    { text: label, style: 'caption' },
-    { text: value, bold: true },
-  ]);
+  const fields = [...details, { label: 'Prepared', value: prepared }];
+  // A fixed width makes a long email wrap instead of pushing the last column off the page.
+  const width = (CONTENT_WIDTH - DETAIL_GAP * (fields.length - 1)) / fields.length;
+  const columns = fields.map(({ label, value }) => ({
+    width,
+    stack: [
+      { text: label, style: 'caption' },
+      { text: value, bold: true },
+    ],
+  }));
   return [
     { text: program.name, fontSize: 12, bold: true, color: COLORS.primary },
     { text: title, fontSize: 22, bold: true, color: COLORS.title, margin: [0, 0, 0, 8] },
-    { columns, columnGap: 16, margin: [0, 0, 0, 16] },
+    { columns, columnGap: DETAIL_GAP, margin: [0, 0, 0, 16] },
   ];
 }
 
-export function buildDocument(heading: DocumentHeading, content: Content[]): TDocumentDefinitions {
+export function buildDocument(
+  heading: DocumentHeading,
+  content: Content[],
+  context: ExportContext,
+): TDocumentDefinitions {
   const { program, title, subject } = heading;
+  const buildFooter = (pageNumber: number, pageCount: number): Content => ({
+    style: 'caption',
+    margin: [PAGE_MARGIN, 16, PAGE_MARGIN, 0],
+    columns: [
+      { text: `${program.name} · ${subject}` },
+      { text: `Page ${pageNumber} of ${pageCount}`, width: 80, alignment: 'right' },
+    ],
+  });
   return {
     pageSize: 'LETTER',
     pageMargins: [PAGE_MARGIN, PAGE_MARGIN + 4, PAGE_MARGIN, PAGE_MARGIN + 12],
     language: 'en-US',
     info: { title: `${title}: ${subject}`, author: program.name, creator: 'Wardmark' },
-    defaultStyle: { font: 'Inter', fontSize: 9, lineHeight: 1.1, color: COLORS.text },
+    defaultStyle: { font: DEFAULT_FONT, fontSize: 9, lineHeight: 1.1, color: COLORS.text },
     styles: { caption: { fontSize: 7.5, color: COLORS.secondary } },
     background: (_pageNumber, { width }) => ({
       canvas: [{ type: 'rect', x: 0, y: 0, w: width, h: 6, color: COLORS.primary }],
     }),
-    footer: (pageNumber, pageCount) => ({
-      style: 'caption',
-      margin: [PAGE_MARGIN, 16, PAGE_MARGIN, 0],
-      columns: [
-        { text: `${program.name} · ${subject}` },
-        { text: `Page ${pageNumber} of ${pageCount}`, width: 80, alignment: 'right' },
-      ],
-    }),
+    footer: (pageNumber, pageCount) =>
+      applyFallbackFonts(buildFooter(pageNumber, pageCount), context.findFont),
     pageBreakBefore: ({ headlineLevel, startPosition }) =>
       headlineLevel === SECTION_LEVEL && startPosition.verticalRatio > MAX_SECTION_START_RATIO,
-    content: [buildTitleBlock(heading), ...content],
+    content: applyFallbackFonts([buildTitleBlock(heading, context), ...content], context.findFont),
   };
 }
 
@@ -98,11 +122,13 @@ export function buildFigureCards(figures: readonly HeadlineFigure[]): Content {
   };
 }
 
+/** Shorter than a page, so it moves whole instead of leaving its last rows on a page alone. */
 export function buildDefinitions(definitions: readonly Definition[]): Content {
   const columns = [
     { title: 'Figure', width: 112 },
     { title: 'Definition', width: 396 },
   ];
   const rows = definitions.map(({ term, text }) => [{ text: term, bold: true }, text]);
-  return [buildSectionTitle('How each figure is defined'), buildTable(columns, rows)];
+  const stack = [buildSectionTitle('How each figure is defined'), buildTable(columns, rows)];
+  return { stack, unbreakable: true };
 }

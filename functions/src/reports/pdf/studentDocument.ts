@@ -9,13 +9,14 @@ import {
 } from '@domain/reports/definitions';
 import type { HeadlineFigure } from '@domain/reports/figures';
 import {
-  calculateStandingProgress,
+  calculateProgressFromCounts,
   countVerifiedAttempts,
   listSkillGroups,
-  type SkillStanding,
+  type StudentSkillCounts,
 } from '@domain/reports/skillCounts';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import { RATING_LABELS } from '@domain/schemas/evaluations';
+import type { Actor } from '@domain/schemas/fields';
 import { SITE_TYPE_LABELS } from '@domain/schemas/program';
 import type { Skill } from '@domain/schemas/skills';
 import { getSkillStatus } from '@domain/skills/progress';
@@ -30,7 +31,14 @@ import {
 import { getLocalDate } from '@domain/time/zonedTime';
 
 import type { StudentRecord } from '../loadStudentRecord';
-import { buildDefinitions, buildDocument, buildFigureCards, buildSectionTitle } from './page';
+import { formatPrintableName } from './fontRuns';
+import {
+  buildDefinitions,
+  buildDocument,
+  buildFigureCards,
+  buildSectionTitle,
+  type ExportContext,
+} from './page';
 import { buildEmptyText, buildTable, buildTotalRow, type Cell, type TableColumn } from './table';
 import { COLORS } from './theme';
 
@@ -50,6 +58,8 @@ const ATTEMPT_COLUMNS: TableColumn[] = [
   { title: 'Verified by', width: 108 },
 ];
 
+type NameFormatter = (verifier: Actor) => string;
+
 function buildCaptionedCell(text: string, caption: string, color = COLORS.secondary): Cell {
   return { text: [text, { text: `\n${caption}`, style: 'caption', color }] };
 }
@@ -59,7 +69,7 @@ function buildVerifierCell(name: string, instant: number, timeZone: string): Cel
   return buildCaptionedCell(name, `${date}, ${formatTime(instant, timeZone)}`);
 }
 
-function buildCheckInRow(checkIn: CheckIn): Cell[] {
+function buildCheckInRow(checkIn: CheckIn, formatName: NameFormatter): Cell[] {
   const { timeZone, inAt, outAt, decidedBy, decidedAt, recordedBy } = checkIn;
   const times = formatTimeRange(inAt, outAt ?? inAt, timeZone);
   const site = `${checkIn.siteName} · ${SITE_TYPE_LABELS[checkIn.siteType]}`;
@@ -68,15 +78,16 @@ function buildCheckInRow(checkIn: CheckIn): Cell[] {
     buildCaptionedCell(checkIn.sessionName, site),
     recordedBy ? buildCaptionedCell(times, `Recorded by ${recordedBy.name}`) : times,
     formatDuration(checkIn.durationMin ?? 0),
-    decidedBy && decidedAt ? buildVerifierCell(decidedBy.name, decidedAt, timeZone) : '–',
+    decidedBy && decidedAt ? buildVerifierCell(formatName(decidedBy), decidedAt, timeZone) : '–',
   ];
 }
 
-function buildCheckInTable(checkIns: readonly CheckIn[]): Content {
+function buildCheckInTable(checkIns: readonly CheckIn[], formatName: NameFormatter): Content {
   if (checkIns.length === 0) return buildEmptyText('None has been verified yet.');
   const totalMinutes = sumBy(checkIns, ({ durationMin }) => durationMin ?? 0);
   const totalRow = buildTotalRow(['Total', '', '', `${formatHours(totalMinutes)} h`, '']);
-  return buildTable(CHECK_IN_COLUMNS, [...checkIns.map(buildCheckInRow), totalRow]);
+  const rows = checkIns.map((checkIn) => buildCheckInRow(checkIn, formatName));
+  return buildTable(CHECK_IN_COLUMNS, [...rows, totalRow]);
 }
 
 function buildSkillCell(skill: Skill, competencyCode: string, verifiedCount: number): Cell {
@@ -90,7 +101,11 @@ function buildSkillCell(skill: Skill, competencyCode: string, verifiedCount: num
   return buildCaptionedCell(skill.title, caption, isComplete ? COLORS.success : COLORS.secondary);
 }
 
-function buildAttemptTable(record: StudentRecord, { verifiedCounts }: SkillStanding): Content {
+function buildAttemptTable(
+  record: StudentRecord,
+  { verifiedCounts }: StudentSkillCounts,
+  formatName: NameFormatter,
+): Content {
   const evaluationsBySkillId = groupBy(record.attemptEvaluations, ({ skillIds }) => skillIds[0]);
   const rows = listSkillGroups(record).flatMap(({ competency, skills }) =>
     skills.flatMap((skill) =>
@@ -99,7 +114,11 @@ function buildAttemptTable(record: StudentRecord, { verifiedCounts }: SkillStand
         formatDate(evaluation.date, 'full'),
         evaluation.setting ? SITE_TYPE_LABELS[evaluation.setting] : '–',
         evaluation.rating ? RATING_LABELS[evaluation.rating] : '–',
-        buildVerifierCell(evaluation.evaluatorName, evaluation.createdAt, record.program.timeZone),
+        buildVerifierCell(
+          formatName({ id: evaluation.evaluatorId, name: evaluation.evaluatorName }),
+          evaluation.createdAt,
+          record.program.timeZone,
+        ),
       ]),
     ),
   );
@@ -109,13 +128,13 @@ function buildAttemptTable(record: StudentRecord, { verifiedCounts }: SkillStand
 
 function listFigures(
   record: StudentRecord,
-  standing: SkillStanding,
+  skillCounts: StudentSkillCounts,
   now: number,
 ): HeadlineFigure[] {
   const hours = calculateHourTotals(record.checkIns, new Set(), now);
   const { clinical, lab, simulation, classroom } = hours.verifiedMinutesBySiteType;
   const { minElectiveSkills } = record.program;
-  const progress = calculateStandingProgress(record.skills, standing, minElectiveSkills);
+  const progress = calculateProgressFromCounts(record.skills, skillCounts, minElectiveSkills);
   return [
     {
       title: 'Verified hours',
@@ -137,31 +156,40 @@ function listFigures(
 
 export function buildStudentDocument(
   record: StudentRecord,
-  exporterName: string,
-  now: number,
+  context: ExportContext,
 ): TDocumentDefinitions {
   const { program, student, cohorts, checkIns } = record;
-  const standing = {
+  const skillCounts = {
     optedInSkillIds: record.optedInSkillIds,
     verifiedCounts: countVerifiedAttempts(record.attemptEvaluations, indexById(record.skills)),
   };
+  const formatName: NameFormatter = ({ id, name }) =>
+    formatPrintableName({ name, email: record.verifierEmails.get(id) ?? '' }, context.findFont);
+  const subject = formatPrintableName(student, context.findFont);
   const details = [
-    { label: 'Student', value: student.name },
+    { label: 'Student', value: subject },
     { label: 'Cohort', value: cohorts.map(({ name }) => name).join(', ') || '–' },
   ];
-  const title = 'Student clinical record';
-  return buildDocument({ program, title, subject: student.name, details, exporterName, now }, [
-    buildFigureCards(listFigures(record, standing, now)),
+  const content = [
+    buildFigureCards(listFigures(record, skillCounts, context.now)),
     buildSectionTitle('Verified shifts'),
-    buildCheckInTable(checkIns.filter(({ siteType }) => siteType !== 'classroom')),
+    buildCheckInTable(
+      checkIns.filter(({ siteType }) => siteType !== 'classroom'),
+      formatName,
+    ),
     buildSectionTitle('Verified skill attempts'),
-    buildAttemptTable(record, standing),
+    buildAttemptTable(record, skillCounts, formatName),
     buildSectionTitle('Verified classroom time'),
-    buildCheckInTable(checkIns.filter(({ siteType }) => siteType === 'classroom')),
+    buildCheckInTable(
+      checkIns.filter(({ siteType }) => siteType === 'classroom'),
+      formatName,
+    ),
     buildDefinitions([
       VERIFIED_HOURS_DEFINITION,
       SKILL_COMPLETION_DEFINITION,
       REQUIRED_SKILLS_DEFINITION,
     ]),
-  ]);
+  ];
+  const heading = { program, title: 'Student clinical record', subject, details };
+  return buildDocument(heading, content, context);
 }
