@@ -1,7 +1,10 @@
-import { useRef, useState } from 'react';
+import { QueryClientContext } from '@tanstack/react-query';
+import { useContext, useRef, useState } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { getErrorText, NetworkError } from '@/services/errors';
+
+import { invalidateCallableResults } from './useCallableQuery';
 
 export interface Action<Arguments extends unknown[]> {
   /** Resolves to whether it succeeded, and never rejects. Ignored while a run is in progress. */
@@ -16,6 +19,8 @@ export function useAction<Arguments extends unknown[]>(
   { worksOffline = false } = {},
 ): Action<Arguments> {
   const { network } = useDevice();
+  // Undefined before sign-in.
+  const queryClient = useContext(QueryClientContext);
   const isRunningRef = useRef(false);
   const [state, setState] = useState({ isPending: false, errorText: null as string | null });
 
@@ -23,6 +28,8 @@ export function useAction<Arguments extends unknown[]>(
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
     setState({ isPending: true, errorText: null });
+    // Both before and after, because `operation` may navigate to a screen before it has finished.
+    if (queryClient) invalidateCallableResults(queryClient);
     try {
       if (!worksOffline && !network.isConnected()) throw new NetworkError('isConnected is false');
       await operation(...args);
@@ -33,6 +40,7 @@ export function useAction<Arguments extends unknown[]>(
       return false;
     } finally {
       isRunningRef.current = false;
+      if (queryClient) invalidateCallableResults(queryClient);
     }
   }
 

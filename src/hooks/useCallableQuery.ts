@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { type QueryClient, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { CallableDefinition } from '@domain/callables/definition';
@@ -8,16 +8,40 @@ import { callFunction } from '@/services/functions';
 import type { Loadable } from './loadable';
 import { useIsConnected } from './useIsConnected';
 
-/** Reads through a callable on mount and on reconnect. `retry` reads again. Null `input` waits. */
+const ROOT_KEY = 'callable';
+
+export interface CallableResult<T> extends Loadable<T> {
+  refetchIfStale: () => void;
+}
+
+/** Marks every result stale. Each is read again only when its screen next asks for it. */
+export function invalidateCallableResults(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: [ROOT_KEY], refetchType: 'none' });
+}
+
+/**
+ * Reads through a callable on mount and on reconnect, unless the cached result is newer than
+ * `maxAgeMs` and than the user's last action. `retry` always reads again. Null `input` waits.
+ */
 export function useCallableQuery<Request extends z.ZodType, Response extends z.ZodType>(
   definition: CallableDefinition<Request, Response>,
   input: z.input<Request> | null,
-): Loadable<z.output<Response>> {
+  maxAgeMs = 0,
+): CallableResult<z.output<Response>> {
+  const queryCache = useQueryClient().getQueryCache();
+  const queryKey = [ROOT_KEY, definition.name, input];
   const { data, error, refetch } = useQuery({
-    queryKey: ['callable', definition.name, input],
+    queryKey,
     queryFn: input === null ? skipToken : () => callFunction(definition, input),
     enabled: useIsConnected(),
+    staleTime: maxAgeMs,
     refetchOnWindowFocus: false,
   });
-  return { data, error, retry: () => void refetch() };
+
+  // The hook's own `isStale` follows a timer, which a phone suspends in the background.
+  function refetchIfStale(): void {
+    if (queryCache.find({ queryKey })?.isStaleByTime(maxAgeMs)) void refetch();
+  }
+
+  return { data, error, retry: () => void refetch(), refetchIfStale };
 }

@@ -14,12 +14,12 @@ import { openTab, useAppNavigation } from '@/navigation/params';
 
 import { HeadlineFigures } from '../reports/ReportSections';
 import { StaleNotice } from '../reports/ReportStates';
-import { useFreshQuery } from '../reports/useFreshQuery';
+import { HOME_MAX_AGE_MS, useFreshQuery } from '../reports/useFreshQuery';
 
 function CohortFigures({ cohort, today }: { cohort: Cohort; today: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const filters = { cohortId: cohort.id, ...getTermToDate(cohort, today) };
-  const loadable = useFreshQuery(getReportCallable, filters);
+  const loadable = useFreshQuery(getReportCallable, filters, HOME_MAX_AGE_MS);
   if (loadable.data?.students.length === 0) return null;
   return (
     <Stack>

@@ -40,6 +40,9 @@ export const KIND_STYLES: Record<AttentionKind, KindStyle> = {
   over_daily_limit: { label: 'Over the daily limit', icon: 'time', tone: 'info', section: 'hours' },
 };
 
+export const NO_ATTENTION_ITEMS_TEXT =
+  'No student is behind, often absent, rated Unsafe or holding an expired credential';
+
 export function getAttentionKey({ kind, studentId }: AttentionItem): string {
   return `${kind}_${studentId}`;
 }

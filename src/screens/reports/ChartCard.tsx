@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Inline, Stack } from '@/components/Layout';
 import { ProgressBar } from '@/components/Progress';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
 
@@ -24,9 +25,14 @@ function HorizontalBar({
   labelFlex,
   valueWidth,
 }: Bar & { labelFlex: number; valueWidth: number }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Inline accessible role="img" aria-label={`${label}, ${valueText}`}>
-      <Text variant="secondary" numberOfLines={2} style={{ flex: labelFlex }}>
+    <Inline wrap={isLargeText} accessible role="img" aria-label={`${label}, ${valueText}`}>
+      <Text
+        variant="secondary"
+        numberOfLines={isLargeText ? undefined : 2}
+        style={isLargeText ? { width: '100%' } : { flex: labelFlex }}
+      >
         {label}
       </Text>
       <View style={styles.track}>

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import type { ReportFilters } from '@domain/reports/reportSchema';
 
+import { ActionRows } from '@/components/ActionRows';
 import { Button } from '@/components/Button';
-import { Row, RowGroup } from '@/components/Row';
 import { useIsWide } from '@/hooks/useIsWide';
 import { exportReport } from '@/services/reports';
 
@@ -60,17 +60,14 @@ export function ExportActions({ filters }: { filters: ReportFilters }): ReactEle
       )}
       {sheet && (
         <ExportSheet title="Export report" option={sheet.option} onClose={() => setSheet(null)}>
-          <RowGroup>
-            {(isWide ? csvOptions : [pdfOption, ...csvOptions]).map((option) => (
-              <Row
-                key={option.title}
-                {...FORMAT_STYLES[option.format]}
-                title={option.title}
-                subtitle={option.description}
-                onPress={() => setSheet({ option })}
-              />
-            ))}
-          </RowGroup>
+          <ActionRows
+            actions={(isWide ? csvOptions : [pdfOption, ...csvOptions]).map((option) => ({
+              ...FORMAT_STYLES[option.format],
+              title: option.title,
+              subtitle: option.description,
+              onPress: () => setSheet({ option }),
+            }))}
+          />
         </ExportSheet>
       )}
     </>

@@ -15,6 +15,7 @@ import { DateRangeSheet } from './DateRangeSheet';
 import type { ReportSelection } from './useReportSelection';
 
 const ALL_COMPETENCIES = '*';
+const WRAPPING_FILTER_STYLE = { flexGrow: 1, maxWidth: '100%' } as const;
 
 interface FilterBarProps {
   selection: ReportSelection;
@@ -89,9 +90,9 @@ export function FilterBar({ selection, showsDates = true }: FilterBarProps): Rea
   }
   return (
     <Stack gap="sm">
-      <Inline>
-        <Stack style={{ flex: 6, minWidth: 0 }}>{cohortFilter}</Stack>
-        <Stack style={{ flex: 7, minWidth: 0 }}>{competencyFilter}</Stack>
+      <Inline wrap>
+        <Stack style={WRAPPING_FILTER_STYLE}>{cohortFilter}</Stack>
+        <Stack style={WRAPPING_FILTER_STYLE}>{competencyFilter}</Stack>
       </Inline>
       {dateFilter}
     </Stack>

@@ -26,11 +26,11 @@ const MIN_NAME_WIDTHS = { phone: 92, wide: 200 };
 
 function listColumns(
   { skills, students }: SkillsMatrix,
-  start: number,
-  count: number,
+  startIndex: number,
+  pageSize: number,
 ): MatrixColumn[] {
-  return skills.slice(start, start + count).map((skill, offset) => {
-    const index = start + offset;
+  return skills.slice(startIndex, startIndex + pageSize).map((skill, offset) => {
+    const index = startIndex + offset;
     const completed = students.filter(
       ({ verifiedCounts }) => (verifiedCounts[index] ?? 0) >= skill.minAttempts,
     );
@@ -50,30 +50,30 @@ export function MatrixGrid({ matrix, searchText, searchInput }: MatrixGridProps)
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.lg);
-  const [start, setStart] = useState(0);
+  const [startIndex, setStartIndex] = useState(0);
 
   const nameWidth = isWide ? MIN_NAME_WIDTHS.wide : MIN_NAME_WIDTHS.phone;
   const pageSize = Math.max(1, Math.floor((width - nameWidth - 2 * ROW_PADDING) / COLUMN_WIDTH));
-  const columns = listColumns(matrix, start, pageSize);
-  const end = start + columns.length;
-  const pager = (
+  const columns = listColumns(matrix, startIndex, pageSize);
+  const endIndex = startIndex + columns.length;
+  const pager = columns.length < matrix.skills.length && (
     <Inline gap="none" justify="space-between">
       <IconButton
         icon="chevron-back"
         label="Previous skills"
         color="primary"
-        disabled={start === 0}
-        onPress={() => setStart(Math.max(0, start - pageSize))}
+        disabled={startIndex === 0}
+        onPress={() => setStartIndex(Math.max(0, startIndex - pageSize))}
       />
       <Text variant="label" aria-live="polite">
-        Skills {start + 1}–{end} of {matrix.skills.length}
+        Skills {startIndex + 1}–{endIndex} of {matrix.skills.length}
       </Text>
       <IconButton
         icon="chevron-forward"
         label="Next skills"
         color="primary"
-        disabled={end >= matrix.skills.length}
-        onPress={() => setStart(end)}
+        disabled={endIndex >= matrix.skills.length}
+        onPress={() => setStartIndex(endIndex)}
       />
     </Inline>
   );
@@ -123,7 +123,7 @@ export function MatrixGrid({ matrix, searchText, searchInput }: MatrixGridProps)
           )}
         />
       </Card>
-      {!isWide && <View style={styles.pager}>{pager}</View>}
+      {!isWide && pager && <View style={styles.pager}>{pager}</View>}
     </Stack>
   );
 }

@@ -14,6 +14,8 @@ import { useColors } from '@/theme/useTheme';
 export const COLUMN_WIDTH = 40;
 export const ROW_PADDING = SPACING.md;
 const TITLE_LENGTH = 112;
+/** The name column cannot widen, so its text grows less than other text does. */
+const MAX_NAME_FONT_SCALE = 1.3;
 
 /** One visible skill, with its index in each student's `verifiedCounts`. */
 export type MatrixColumn = SkillsMatrix['skills'][number] & {
@@ -71,7 +73,12 @@ export function MatrixHeader({ columns }: { columns: readonly MatrixColumn[] }):
   const { card, border } = useColors();
   return (
     <View style={[styles.row, styles.header, { backgroundColor: card, borderColor: border }]}>
-      <Text variant="badge" color="secondary" style={styles.name}>
+      <Text
+        variant="badge"
+        color="secondary"
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        style={styles.name}
+      >
         Completed by
       </Text>
       {columns.map(({ skillId, title, competencyCode, required, completionRate }) => (
@@ -128,6 +135,7 @@ export function MatrixRow({ student, columns, onPress }: MatrixRowProps): ReactE
         color="text"
         weight="semibold"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         style={styles.name}
       >
         {student.name}

@@ -14,9 +14,9 @@ import { useToday } from '@/hooks/useNow';
 import { useCohorts } from '@/hooks/useProgramData';
 import { useAppNavigation } from '@/navigation/params';
 
-import { AttentionRow, getAttentionKey } from './AttentionRow';
+import { AttentionRow, getAttentionKey, NO_ATTENTION_ITEMS_TEXT } from './AttentionRow';
 import { StaleNotice } from './ReportStates';
-import { useFreshQuery } from './useFreshQuery';
+import { HOME_MAX_AGE_MS, useFreshQuery } from './useFreshQuery';
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -25,7 +25,11 @@ export function NeedsAttention(): ReactElement | null {
   const navigation = useAppNavigation();
   const today = useToday();
   const hasCurrentCohort = useCohorts().data?.some((cohort) => isCurrentCohort(cohort, today));
-  const attention = useFreshQuery(listAttentionItemsCallable, hasCurrentCohort ? {} : null);
+  const attention = useFreshQuery(
+    listAttentionItemsCallable,
+    hasCurrentCohort ? {} : null,
+    HOME_MAX_AGE_MS,
+  );
   if (!hasCurrentCohort) return null;
 
   const itemCount = attention.data?.items.length ?? 0;
@@ -48,7 +52,7 @@ export function NeedsAttention(): ReactElement | null {
                 icon="checkmark-circle"
                 tone="success"
                 title="Nothing needs attention"
-                subtitle="Hours, attendance, ratings and credentials are in order"
+                subtitle={NO_ATTENTION_ITEMS_TEXT}
               />
             )}
             {pickAttentionPreview(items, PREVIEW_ROW_COUNT).map((item) => (

@@ -10,13 +10,18 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { openTab, useAppNavigation } from '@/navigation/params';
 
-import { AttentionRow, getAttentionKey, KIND_STYLES } from './AttentionRow';
+import {
+  AttentionRow,
+  getAttentionKey,
+  KIND_STYLES,
+  NO_ATTENTION_ITEMS_TEXT,
+} from './AttentionRow';
 import { StaleNotice } from './ReportStates';
-import { useFreshQuery } from './useFreshQuery';
+import { HOME_MAX_AGE_MS, useFreshQuery } from './useFreshQuery';
 
 export function NeedsAttentionScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const attention = useFreshQuery(listAttentionItemsCallable, {});
+  const attention = useFreshQuery(listAttentionItemsCallable, {}, HOME_MAX_AGE_MS);
   return (
     <Screen title="Needs attention" subtitle="Current cohorts, this term" scroll={false}>
       <Loaded padded loadable={attention}>
@@ -39,7 +44,7 @@ export function NeedsAttentionScreen(): ReactElement {
                 icon="checkmark-circle"
                 tone="success"
                 title="Nothing needs attention"
-                message="Hours, attendance, ratings and credentials are in order in every current cohort."
+                message={`${NO_ATTENTION_ITEMS_TEXT}.`}
                 action={{ label: 'Open Reports', onPress: () => openTab(navigation, 'Reports') }}
               />
             }

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { listReportDefinitions } from '@domain/reports/definitions';
 import type { Report, ReportFilters } from '@domain/reports/reportSchema';
 
+import { ActionRows } from '@/components/ActionRows';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
-import { Row, RowGroup } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useMember } from '@/contexts/MemberContext';
@@ -43,28 +43,30 @@ export function ReportTools({ report, filters, onRefresh }: ReportViewProps): Re
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <RowGroup>
-        <Row
-          icon="grid"
-          title="Skills matrix"
-          subtitle="Every student against every skill"
-          onPress={() => navigation.navigate('SkillsMatrix', filters)}
-        />
-        <Row
-          icon="reader"
-          tone="info"
-          title="How each figure is defined"
-          subtitle="The same wording as in the PDF"
-          onPress={() => setOpenSheet('definitions')}
-        />
-        <Row
-          icon="sync"
-          tone="neutral"
-          title="Recalculate from records"
-          subtitle="Check the totals before a site visit"
-          onPress={() => setOpenSheet('rebuild')}
-        />
-      </RowGroup>
+      <ActionRows
+        actions={[
+          {
+            icon: 'grid',
+            title: 'Skills matrix',
+            subtitle: 'Every student against every skill',
+            onPress: () => navigation.navigate('SkillsMatrix', filters),
+          },
+          {
+            icon: 'reader',
+            tone: 'info',
+            title: 'How each figure is defined',
+            subtitle: 'The same wording as in the PDF',
+            onPress: () => setOpenSheet('definitions'),
+          },
+          {
+            icon: 'sync',
+            tone: 'neutral',
+            title: 'Recalculate from records',
+            subtitle: 'Check the totals before a site visit',
+            onPress: () => setOpenSheet('rebuild'),
+          },
+        ]}
+      />
       {openSheet === 'definitions' && <DefinitionsSheet onClose={closeSheet} />}
       {openSheet === 'rebuild' && (
         <RebuildSheet

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildSkill } from '@dev/seed/factories';
+import { enterText, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
 import { saveEvaluatedAttempts, saveShifts } from '@tests/support/reportRecords';
@@ -23,11 +24,6 @@ async function createFixture() {
   return { database, setup, fileSharer, openPath };
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 test('reads the figures again when the tab regains focus', async () => {
   const { database, setup, openPath } = await createFixture();
   await openPath('reports');
@@ -36,6 +32,44 @@ test('reads the figures again when the tab regains focus', async () => {
   await saveShifts(database, setup, ['2027-03-02']);
   await pressControl('tab', 'Reports');
   expect(await screen.findByLabelText('Clinical, 15.0 h')).toBeVisible();
+});
+
+describe('Home', () => {
+  const BEHIND_PACE = 'Maya Reyes, Behind pace: 7.5 of 15.0 h scheduled so far';
+
+  async function leaveHomeAndSaveShift() {
+    const { database, setup, openPath } = await createFixture();
+    await openPath('');
+    await screen.findByRole('button', { name: BEHIND_PACE });
+    await pressControl('tab', 'You');
+    await saveShifts(database, setup, ['2027-03-02']);
+    return database;
+  }
+
+  test('reads no summary again when it regains focus with a recent result', async () => {
+    const stream = jest.spyOn(await leaveHomeAndSaveShift(), 'stream');
+    await pressControl('tab', 'Home');
+    expect(stream).not.toHaveBeenCalled();
+  });
+
+  test('reads Needs attention again after 5 minutes', async () => {
+    await leaveHomeAndSaveShift();
+    const getTime = Date.now;
+    const dateNow = jest.spyOn(Date, 'now').mockImplementation(() => getTime() + 300_000);
+    await pressControl('tab', 'Home');
+    dateNow.mockRestore();
+    await waitFor(() => expect(screen.queryByRole('button', { name: BEHIND_PACE })).toBeNull());
+  });
+
+  test('reads Needs attention again after an action of the coordinator', async () => {
+    await leaveHomeAndSaveShift();
+    await pressControl('tab', 'Reports');
+    await pressControl('button', /^Recalculate from records/);
+    await pressControl('button', 'Recalculate');
+    await screen.findByText('Every figure already matched the records');
+    await pressControl('tab', 'Home');
+    await waitFor(() => expect(screen.queryByRole('button', { name: BEHIND_PACE })).toBeNull());
+  });
 });
 
 test('uses the default filters when the route’s params are invalid', async () => {
@@ -116,7 +150,7 @@ test('filters the skills matrix by student name', async () => {
   await (await createFixture()).openPath('skills-matrix');
   await screen.findByText('Maya Reyes');
   await pressControl('button', 'Search');
-  fireEvent.changeText(screen.getByLabelText('Find a student'), 'jon');
+  await enterText('Find a student', 'jon');
   expect(screen.getByText('Jon Tran')).toBeVisible();
   expect(screen.queryByText('Maya Reyes')).toBeNull();
 });

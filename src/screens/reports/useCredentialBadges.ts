@@ -10,8 +10,8 @@ import { buildStudentListQueries } from '@/services/queries';
 /** The first status that any required credential has names the badge. */
 const PROBLEM_TONES = [
   ['expired', 'danger'],
-  ['expiring', 'warning'],
   ['missing', 'neutral'],
+  ['expiring', 'warning'],
 ] as const;
 
 interface CredentialBadge extends BadgeProps {

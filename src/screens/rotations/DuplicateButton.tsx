@@ -1,11 +1,27 @@
 import { type ReactElement, useState } from 'react';
 
+import { ActionRows } from '@/components/ActionRows';
 import { Button } from '@/components/Button';
-import { Row, RowGroup } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useMember } from '@/contexts/MemberContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation } from '@/navigation/params';
+
+const COPY_OPTIONS = [
+  {
+    copyFor: 'group',
+    icon: 'people',
+    title: 'For the next group',
+    subtitle: 'The same dates and schedule, with other people',
+  },
+  {
+    copyFor: 'block',
+    icon: 'calendar',
+    tone: 'success',
+    title: 'For the next block',
+    subtitle: 'The same people and schedule, after this one ends',
+  },
+] as const;
 
 export function DuplicateButton({ rotationId }: { rotationId: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -13,10 +29,13 @@ export function DuplicateButton({ rotationId }: { rotationId: string }): ReactEl
   const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openCopy(copyFor: 'group' | 'block'): void {
-    setIsOpen(false);
-    navigation.replace('RotationForm', { rotationId, copyFor });
-  }
+  const actions = COPY_OPTIONS.map(({ copyFor, ...row }) => ({
+    ...row,
+    onPress() {
+      setIsOpen(false);
+      navigation.replace('RotationForm', { rotationId, copyFor });
+    },
+  }));
 
   return (
     <>
@@ -29,21 +48,7 @@ export function DuplicateButton({ rotationId }: { rotationId: string }): ReactEl
       />
       {isOpen && (
         <Sheet title={`Duplicate this ${terms.rotation}`} onClose={() => setIsOpen(false)}>
-          <RowGroup>
-            <Row
-              icon="people"
-              title="For the next group"
-              subtitle="The same dates and schedule, with other people"
-              onPress={() => openCopy('group')}
-            />
-            <Row
-              icon="calendar"
-              tone="success"
-              title="For the next block"
-              subtitle="The same people and schedule, after this one ends"
-              onPress={() => openCopy('block')}
-            />
-          </RowGroup>
+          <ActionRows actions={actions} />
         </Sheet>
       )}
     </>
