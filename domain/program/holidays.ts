@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { removeDuplicates } from '../data/lists';
 import { dateSchema } from '../schemas/fields';
+import { MAX_HOLIDAYS } from '../schemas/program';
 import { addDays, countDaysBetween, type DateRange, isWithinRange, listDates } from '../time/dates';
 
-/** The limit of `programSchema.holidays`. */
-const MAX_HOLIDAYS = 500;
 const MAX_RANGE_DAYS = 120;
 
 /** A null `endDate` is a single day. */

@@ -11,9 +11,6 @@ import {
 } from '../schemas/program';
 import { createRangeSchema, createUniqueNameSchema, includesName } from './formFields';
 
-/** The limit of `activityTypes` and of `credentialTypes` in `programSchema`. */
-export const MAX_TYPE_COUNT = 50;
-
 export const DEFAULT_AGE_GROUP_LABELS: Record<AgeGroup, string> = {
   neonate: 'Newborn',
   infant: 'Infant',

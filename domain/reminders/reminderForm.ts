@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
+import { createRangeSchema } from '../program/formFields';
 import { timeSchema, weekdaysSchema } from '../schemas/fields';
 import type { Rotation } from '../schemas/rotations';
 import { reminderSchema } from '../schemas/wallet';
 import { listActiveWeekdays, listReminderWeekdays, type ReminderSettings } from './firings';
 
 const DEFAULT_LEAD_MIN = 30;
-const LEAD_MESSAGE = 'Enter a whole number from 0 to 1,440';
 
 export const reminderFormSchema = reminderSchema.pick({ rotationId: true }).extend({
   weekdays: weekdaysSchema.min(1, 'Choose at least one day'),
   time: z.string('Choose a time').pipe(timeSchema),
-  leadMin: z.number(LEAD_MESSAGE).int(LEAD_MESSAGE).min(0, LEAD_MESSAGE).max(1440, LEAD_MESSAGE),
+  leadMin: createRangeSchema(reminderSchema.shape.leadMin),
 });
 export type ReminderFormValues = z.infer<typeof reminderFormSchema>;
 

@@ -49,18 +49,22 @@ export const credentialTypeSchema = z.object({
 });
 export type CredentialType = z.infer<typeof credentialTypeSchema>;
 
+export const MAX_HOLIDAYS = 500;
+/** The limit of `activityTypes` and of `credentialTypes`. */
+export const MAX_TYPE_COUNT = 50;
+
 export const programSchema = documentSchema.extend({
   name: labelSchema,
   discipline: disciplineSchema,
   programTrack: z.string().max(TEXT_LIMITS.code).nullable(),
   timeZone: timeZoneSchema,
   terms: programTermsSchema,
-  activityTypes: z.array(labelSchema).max(50),
+  activityTypes: z.array(labelSchema).max(MAX_TYPE_COUNT),
   ageGroups: z.array(z.object({ value: ageGroupSchema, label: labelSchema })).max(7),
-  credentialTypes: z.array(credentialTypeSchema).max(50),
+  credentialTypes: z.array(credentialTypeSchema).max(MAX_TYPE_COUNT),
   /** The default for a new cohort's `targetHours`. */
   targetHours: z.number().min(0).max(10_000).nullable(),
-  holidays: z.array(dateSchema).max(500),
+  holidays: z.array(dateSchema).max(MAX_HOLIDAYS),
   lateThresholdMin: z.number().int().min(0).max(240),
   simulationLimitPercent: z.number().min(0).max(100).nullable(),
   dailyHourLimit: z.number().min(1).max(24).nullable(),

@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
-import { activityTypesFormSchema, MAX_TYPE_COUNT } from '@domain/program/settingsForms';
+import { activityTypesFormSchema } from '@domain/program/settingsForms';
+import { MAX_TYPE_COUNT } from '@domain/schemas/program';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MAX_TYPE_COUNT } from '@domain/program/settingsForms';
 import { describeValidity } from '@domain/program/settingsText';
-import type { CredentialType } from '@domain/schemas/program';
+import { type CredentialType, MAX_TYPE_COUNT } from '@domain/schemas/program';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
