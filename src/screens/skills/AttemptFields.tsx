@@ -3,9 +3,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { type createAttemptFieldsSchema } from '@domain/records/forms';
-import { SETTING_LABELS } from '@domain/records/labels';
 import { TEXT_LIMITS } from '@domain/schemas/fields';
-import { settingSchema } from '@domain/schemas/records';
 import { countsTowardSkill } from '@domain/skills/progress';
 import type { SkillItem } from '@domain/skills/skillItems';
 
@@ -24,7 +22,7 @@ import type { Attachment } from '@/offline/attachments';
 import { SPACING } from '@/theme/metrics';
 
 import { PrivacyHint } from '../logbook/PrivacyHint';
-import { listSkillOptions } from './skillOptions';
+import { listSkillOptions, SETTING_OPTIONS } from './skillOptions';
 
 type FieldsSchema = ReturnType<typeof createAttemptFieldsSchema>;
 export type AttemptInput = z.input<FieldsSchema> & { photo: Attachment | null };
@@ -34,11 +32,6 @@ interface AttemptFieldsProps {
   control: Control<AttemptInput, unknown, AttemptValues>;
   skillItems: SkillItem[];
 }
-
-const SETTING_OPTIONS = settingSchema.options.map((value) => ({
-  value,
-  label: SETTING_LABELS[value],
-}));
 
 function SkillField({ control, skillItems }: AttemptFieldsProps): ReactElement {
   const inputStyles = useInputStyles();

@@ -1,3 +1,5 @@
+import { SETTING_LABELS } from '@domain/records/labels';
+import { settingSchema } from '@domain/schemas/records';
 import { getCompetencyTitle, type SkillFilter, type SkillItem } from '@domain/skills/skillItems';
 
 import type { Option } from '@/components/Chip';
@@ -24,3 +26,8 @@ export function listSkillOptions(
       badge: status === 'complete' ? { label: 'Complete', tone: 'success' } : undefined,
     }));
 }
+
+export const SETTING_OPTIONS = settingSchema.options.map((value) => ({
+  value,
+  label: SETTING_LABELS[value],
+}));

@@ -2,11 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { SETTING_LABELS } from '@domain/records/labels';
 import { getRefusalText } from '@domain/refusals/refusal';
 import { createSignOffFormSchema, type SignOffValues } from '@domain/review/forms';
 import { TEXT_LIMITS } from '@domain/schemas/fields';
-import { settingSchema } from '@domain/schemas/records';
 import { countsTowardSkill } from '@domain/skills/progress';
 import { listSkillItems } from '@domain/skills/skillItems';
 import { formatCount } from '@domain/text';
@@ -30,13 +28,9 @@ import { useRequestIds } from '@/screens/review/useRequestIds';
 import { UserFacingError } from '@/services/errors';
 import { submitEvaluations } from '@/services/review';
 
+import { SETTING_OPTIONS } from '../skills/skillOptions';
 import { SkillPicker, StudentPicker } from './SignOffPickers';
 import { listActiveStudents } from './useStudentRoster';
-
-const SETTING_OPTIONS = settingSchema.options.map((value) => ({
-  value,
-  label: SETTING_LABELS[value],
-}));
 
 export function SignOffSkillScreen(): ReactElement {
   const showToast = useShowToast();
