@@ -17,6 +17,11 @@ export function removeDuplicates<T>(items: readonly T[]): T[] {
   return [...new Set(items)];
 }
 
+/** Removes `item` if it is present, and appends it otherwise. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }

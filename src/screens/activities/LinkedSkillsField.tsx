@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
+import { toggleItem } from '@domain/data/lists';
 import type { ActivityValues } from '@domain/records/forms';
 
 import { Chip } from '@/components/Chip';
@@ -18,8 +19,7 @@ export function LinkedSkillsField({ control }: { control: Control<ActivityValues
   const options = listSkillOptions(useSkillItems({ includesArchived: true }).data ?? [], skillIds);
 
   function toggleSkill(skillId: string): void {
-    const others = skillIds.filter((id) => id !== skillId);
-    field.onChange(skillIds.includes(skillId) ? others : [...others, skillId]);
+    field.onChange(toggleItem(skillIds, skillId));
   }
 
   return (

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
+import { toggleItem } from '@domain/data/lists';
 import type { SignOffValues } from '@domain/review/forms';
 import type { User } from '@domain/schemas/members';
 import { getCompetencyTitle, type SkillItem } from '@domain/skills/skillItems';
@@ -64,8 +65,7 @@ export function StudentPicker({ control, students }: StudentPickerProps): ReactE
   const countText = names.length === 0 ? 'Choose students' : formatCount(names.length, 'student');
 
   function toggleStudent(studentId: string): void {
-    const otherIds = selectedIds.filter((id) => id !== studentId);
-    field.onChange(selectedIds.includes(studentId) ? otherIds : [...otherIds, studentId]);
+    field.onChange(toggleItem(selectedIds, studentId));
   }
 
   return (
