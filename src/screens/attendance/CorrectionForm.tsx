@@ -2,11 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { getScheduledPeriod } from '@domain/attendance/corrections';
-import { getSessionKey, resolveSessionTimes } from '@domain/attendance/sessionTimes';
+import { resolveSessionTimes } from '@domain/attendance/sessionTimes';
 import { createTimesFormSchema, type TimesFormValues } from '@domain/attendance/timesForm';
-import type { CorrectionRequest } from '@domain/callables/attendance';
-import type { CheckIn } from '@domain/schemas/checkIns';
 import { formatDate, formatTime, formatTimeRange } from '@domain/time/format';
 import { getLocalTime } from '@domain/time/zonedTime';
 
@@ -22,37 +19,23 @@ import { useMember } from '@/contexts/MemberContext';
 import { useSession } from '@/contexts/SessionContext';
 import { createId } from '@/device/createId';
 import { useAction } from '@/hooks/useAction';
-import type { RefusedTap } from '@/hooks/useQueuedCheckIns';
 import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { requestCorrectionOperation } from '@/offline/operations/attendance';
 
+import { CORRECTION_TITLE_PREFIX, type CorrectionSubject } from './correctionSubject';
 import { ReasonField } from './ReasonField';
 import { TimesFields } from './TimesFields';
-import { getCorrectionSubjectId } from './useCorrectionState';
 
 const COMMON_REASONS = ['Forgot to check out', 'Forgot to check in', 'Phone not working'];
 
-export interface CorrectionSubject {
-  checkIn: CheckIn;
-  refusedTap: RefusedTap | null;
-}
-
-function getTarget({ checkIn, refusedTap }: CorrectionSubject): CorrectionRequest['target'] {
-  if (!refusedTap || refusedTap.isStored) return { checkInId: checkIn.id };
-  const session = getSessionKey({ ...checkIn, id: checkIn.sessionId });
-  return { session, position: refusedTap.position };
-}
-
 export function CorrectionForm({ subject }: { subject: CorrectionSubject }): ReactElement {
-  const { checkIn, refusedTap } = subject;
-  const { inAt, outAt, timeZone, sessionName } = checkIn;
+  const { subjectId, session, sessionName, inAt, outAt, refusedTapId, refusalText } = subject;
+  const { timeZone } = session;
   const { terms } = useMember().program;
   const { syncQueue } = useSession();
   const { clock, network } = useDevice();
   const showToast = useShowToast();
   const [correctionId] = useState(createId);
-  const session = getScheduledPeriod(checkIn);
-  const subjectId = getCorrectionSubjectId(checkIn.id);
   const refusedRequest = useSyncEntries(requestCorrectionOperation).find(
     (entry) => entry.subjectId === subjectId && entry.status === 'refused',
   )?.payload;
@@ -76,20 +59,18 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
         requestCorrectionOperation,
         {
           correctionId,
-          target: getTarget(subject),
+          target: subject.target,
           proposedInAt: times.inAt,
           proposedOutAt: times.outAt,
           reason,
         },
-        { subjectId, title: `Correction · ${sessionName}` },
+        { subjectId, title: CORRECTION_TITLE_PREFIX + sessionName },
         { replacesRefused: true },
       );
       // The request now holds the refused tap's times, so the tap itself can go.
-      await syncQueue.discardRefused(checkIn.id);
+      if (refusedTapId) await syncQueue.discardRefused(refusedTapId);
       showToast({
-        message: network.isConnected()
-          ? 'Correction requested'
-          : 'Saved. It’s sent when you reconnect.',
+        message: network.isConnected() ? 'Correction requested' : 'Saved on this phone',
       });
       closeForm();
     },
@@ -100,7 +81,7 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
     outAt === null
       ? `In at ${formatTime(inAt, timeZone)}, no check-out`
       : formatTimeRange(inAt, outAt, timeZone);
-  const reviewer = checkIn.kind === 'lecture' ? 'coordinator' : terms.evaluator;
+  const reviewer = subject.kind === 'lecture' ? 'coordinator' : terms.evaluator;
   return (
     <Screen
       title="Request a correction"
@@ -118,13 +99,13 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
     >
       <RowGroup>
         <Row
-          {...SITE_TYPE_STYLES[checkIn.siteType]}
+          {...SITE_TYPE_STYLES[subject.siteType]}
           title={sessionName}
-          subtitle={`${formatDate(checkIn.date)} · ${recordedText}`}
+          subtitle={`${formatDate(session.date)} · ${recordedText}`}
         />
       </RowGroup>
-      {refusedTap && (
-        <Notice tone="warning" title="This wasn’t saved" message={refusedTap.refusalText} />
+      {refusalText !== null && (
+        <Notice tone="warning" title="This wasn’t saved" message={refusalText} />
       )}
       <TimesFields control={control} session={session} />
       <ReasonField control={control} name="reason" label="Reason" suggestions={COMMON_REASONS} />

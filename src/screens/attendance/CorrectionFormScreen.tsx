@@ -8,27 +8,43 @@ import type { CheckIn } from '@domain/schemas/checkIns';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { useMember } from '@/contexts/MemberContext';
 import { type RefusedTap, useRefusedTap } from '@/hooks/useQueuedCheckIns';
+import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
+import { requestCorrectionOperation } from '@/offline/operations/attendance';
 
-import { CorrectionForm, type CorrectionSubject } from './CorrectionForm';
+import { CorrectionForm } from './CorrectionForm';
+import {
+  buildCheckInSubject,
+  buildRefusedRequestSubject,
+  type CorrectionSubject,
+} from './correctionSubject';
 import { useCheckIn } from './useCheckIn';
 
 function findSubject(
   stored: CheckIn | null | undefined,
   refusedTap: RefusedTap | null,
 ): CorrectionSubject | null {
-  if (refusedTap && !refusedTap.isStored) return { checkIn: refusedTap.preview, refusedTap };
+  if (refusedTap && !refusedTap.isStored)
+    return buildCheckInSubject(refusedTap.preview, refusedTap);
   if (!stored || !isCorrectable(stored) || hasPendingCorrection(stored)) return null;
-  return { checkIn: refusedTap?.preview ?? stored, refusedTap };
+  return buildCheckInSubject(refusedTap?.preview ?? stored, refusedTap);
 }
 
 export function CorrectionFormScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [{ checkInId, refusedSubjectId }] = useRouteParams<'CorrectionForm'>();
-  const id = checkInId ?? refusedSubjectId;
+  const { timeZone } = useMember().program;
+  const refusedRequest = useSyncEntries(requestCorrectionOperation).find(
+    ({ subjectId, status }) => subjectId === refusedSubjectId && status === 'refused',
+  );
+  const id = refusedRequest ? undefined : (checkInId ?? refusedSubjectId);
   const stored = useCheckIn(id);
-  const currentSubject = findSubject(stored.data, useRefusedTap(id));
+  const refusedTap = useRefusedTap(id);
+  const currentSubject = refusedRequest
+    ? buildRefusedRequestSubject(refusedRequest, timeZone)
+    : findSubject(stored.data, refusedTap);
   // Kept once found: sending the request changes its sources while the form is still on screen.
   const [subject, setSubject] = useState(currentSubject);
   if (!subject && currentSubject) setSubject(currentSubject);

@@ -40,8 +40,8 @@ function getRecoveryButton(entry: SyncEntry, navigation: AppNavigation): ButtonP
   }
   if (kind === requestCorrectionOperation.kind) {
     const { target } = requestCorrectionOperation.payloadSchema.parse(entry.payload);
-    if (!('checkInId' in target)) return null;
-    return { ...EDIT_BUTTON, onPress: () => navigation.navigate('CorrectionForm', target) };
+    const params = 'checkInId' in target ? target : { refusedSubjectId: subjectId };
+    return { ...EDIT_BUTTON, onPress: () => navigation.navigate('CorrectionForm', params) };
   }
   const openEditor = EDITORS[kind];
   if (!openEditor) return null;
