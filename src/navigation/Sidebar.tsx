@@ -16,6 +16,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { getSidebarItems, type SidebarItem } from './sidebarItems';
+import { getSelectedName } from './sidebarSelection';
 import { isStackRoute, STACK_ROUTES } from './stackRoutes';
 import { getTabPath } from './tabRoutes';
 
@@ -24,7 +25,7 @@ function getPath(name: SidebarItem['name']): string {
 }
 
 interface SidebarProps {
-  /** The open routes, oldest first. The last one that the sidebar lists is selected. */
+  /** The open routes, oldest first. */
   routeNames: string[];
   dispatch: (action: NavigationAction) => void;
 }
@@ -34,9 +35,10 @@ export function Sidebar({ routeNames, dispatch }: SidebarProps): ReactElement {
   const styles = useStyles();
   const unreadMessageCount = useUnreadMessageCount();
   const items = getSidebarItems(member);
-  const selectedName = routeNames
-    .filter((name) => name === 'You' || items.some((item) => item.name === name))
-    .at(-1);
+  const selectedName = getSelectedName(
+    ['You', ...items.map(({ name }) => name)],
+    routeNames as SidebarItem['name'][],
+  );
 
   // Each destination is pushed, so that the browser's Back button returns to the previous one.
   function openRoute(name: SidebarItem['name']): void {
