@@ -69,10 +69,11 @@ export function ErrorNotice({ text }: { text: string | null }): ReactElement | n
 
 /** A quiet line of guidance, such as a privacy note. */
 export function Hint({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Inline gap="sm" align="flex-start">
-      <Stack style={{ marginTop: 1 }}>
-        <Icon name={icon} size={14} color="secondary" />
+      <Stack style={{ marginTop: isLargeText ? 4 : 1 }}>
+        <Icon name={icon} size={isLargeText ? 20 : 14} color="secondary" />
       </Stack>
       <Text variant="caption">{text}</Text>
     </Inline>

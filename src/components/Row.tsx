@@ -11,12 +11,15 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Divider, Stack } from './Layout';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
 /** On a small phone or with large text, a badge beside the title would leave it too little room. */
 const MIN_WIDTH_FOR_SIDE_BADGE = 350;
+
+/** A button beside a row must leave room for the row's own text. */
+const MAX_ACTION_FONT_SCALE = 1.3;
 
 const TRAILING_BELOW_STYLE = { marginTop: SPACING.xs, alignItems: 'flex-start' } as const;
 
@@ -66,7 +69,12 @@ function RowContent(props: RowProps): ReactElement {
       <Stack grow gap="none">
         <Text variant="row">{title}</Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={props.subtitleLineCount}>
+          <Text
+            variant="secondary"
+            numberOfLines={
+              props.subtitleLineCount && props.subtitleLineCount * (isLargeText ? 2 : 1)
+            }
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -108,7 +116,11 @@ export function Row(props: RowProps): ReactElement {
           <RowContent {...props} />
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={styles.action}>
+          <MaxFontScaleContext value={MAX_ACTION_FONT_SCALE}>{action}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import {
   useScreenFrame,
 } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { MaxFontScaleContext } from './Text';
 import { ToastOutlet } from './ToastProvider';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -30,6 +31,9 @@ export interface ScreenProps extends ScreenHeaderProps {
 
 /** A browser scrolls a region by keyboard only if the region can take focus. */
 const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
+/** With the keyboard open on a small phone, a taller footer would hide the focused field. */
+const MAX_FOOTER_FONT_SCALE = 1.5;
 
 /** Above the footer, the tab bar and the keyboard. */
 function ScreenToast({ bottomInset }: { bottomInset: number }): ReactElement | null {
@@ -69,7 +73,9 @@ function ScreenLayout({
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom }]}>
-          <View style={[contentStyle, styles.footerContent]}>{footer}</View>
+          <View style={[contentStyle, styles.footerContent]}>
+            <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoider>

@@ -11,11 +11,12 @@ import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
 import { useContentStyle, useScreenFrame } from './ScreenFrame';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 import { Wordmark } from './Wordmark';
 
 /** The header does not scroll, so larger text would take the content's room. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -33,6 +34,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, subtitle, showsWordmark, addAction, actions } = props;
   const frame = useScreenFrame();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const contentStyle = useContentStyle();
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
@@ -41,41 +43,42 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
 
   return (
     <View style={[!isWide && styles.bar, { paddingTop: top }]}>
-      <Inline
-        gap={isWide ? 'sm' : 'none'}
-        style={[contentStyle, isWide ? styles.wide : styles.row]}
-      >
-        {onBack && (
-          <View style={styles.back}>
-            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-          </View>
-        )}
-        <Stack grow gap="none">
-          {showsWordmark && !isWide ? (
-            <Wordmark />
-          ) : (
-            <Text
-              variant={onBack && !isWide ? 'section' : 'title'}
-              role="heading"
-              aria-level={1}
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <Inline
+          gap={isWide ? 'sm' : 'none'}
+          style={[contentStyle, isWide ? styles.wide : styles.row]}
+        >
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+            </View>
           )}
-          {subtitle ? (
-            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </Stack>
-        {actions}
-        {addAction && hasLabelledButtons && <Button size="small" icon="add" {...addAction} />}
-        {addAction && !hasLabelledButtons && (
-          <IconButton {...addAction} icon="add-circle" size={30} color="primary" />
-        )}
-      </Inline>
+          <Stack grow gap="none">
+            {showsWordmark && !isWide ? (
+              <Wordmark />
+            ) : (
+              <Text
+                variant={onBack && !isWide ? 'section' : 'title'}
+                role="heading"
+                aria-level={1}
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+            )}
+            {subtitle ? (
+              <Text variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {actions}
+          {addAction && hasLabelledButtons && <Button size="small" icon="add" {...addAction} />}
+          {addAction && !hasLabelledButtons && (
+            <IconButton {...addAction} icon="add-circle" size={30} color="primary" />
+          )}
+        </Inline>
+      </MaxFontScaleContext>
     </View>
   );
 }

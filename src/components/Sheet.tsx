@@ -4,13 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { FormScrollerContext, FormScrollView } from './form/FormScrollView';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Inline, Stack } from './Layout';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { ToastOutlet } from './ToastProvider';
 import { useSheetEntrance } from './useSheetEntrance';
 
@@ -51,49 +52,51 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
-        <Pressable
-          testID="sheet-backdrop"
-          tabIndex={-1}
-          onPress={handleBackdropPress}
-          style={styles.backdrop}
-        />
-      </Animated.View>
-      <KeyboardAvoider
-        bottomInset={bottom}
-        style={[styles.overlay, isWide && styles.centered, { paddingTop: top }]}
-      >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isWide && styles.dialog,
-            !scroll && styles.tall,
-            { paddingBottom: bottom + SPACING.lg, transform: [{ translateY }] },
-          ]}
-        >
-          <Inline justify="space-between" style={styles.header}>
-            <Text variant="section" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
-          </Inline>
-          {/* The screen that renders this sheet must not scroll to the sheet's inputs. */}
-          <FormScrollerContext value={null}>
-            {scroll ? (
-              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
-            ) : (
-              children
-            )}
-            {footer ? (
-              <Stack gap="sm" style={styles.footer}>
-                {footer}
-              </Stack>
-            ) : null}
-          </FormScrollerContext>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+          <Pressable
+            testID="sheet-backdrop"
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={styles.backdrop}
+          />
         </Animated.View>
-      </KeyboardAvoider>
-      <ToastOutlet top={top + SPACING.sm} />
+        <KeyboardAvoider
+          bottomInset={bottom}
+          style={[styles.overlay, isWide && styles.centered, { paddingTop: top }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isWide && styles.dialog,
+              !scroll && styles.tall,
+              { paddingBottom: bottom + SPACING.lg, transform: [{ translateY }] },
+            ]}
+          >
+            <Inline justify="space-between" style={styles.header}>
+              <Text variant="section" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+            </Inline>
+            {/* The screen that renders this sheet must not scroll to the sheet's inputs. */}
+            <FormScrollerContext value={null}>
+              {scroll ? (
+                <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+              ) : (
+                children
+              )}
+              {footer ? (
+                <Stack gap="sm" style={styles.footer}>
+                  {footer}
+                </Stack>
+              ) : null}
+            </FormScrollerContext>
+          </Animated.View>
+        </KeyboardAvoider>
+        <ToastOutlet top={top + SPACING.sm} />
+      </MaxFontScaleContext>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -8,7 +8,7 @@ import {
 import { insertNoBreakSpaces } from '@domain/lineBreaks';
 
 import type { Colors, Tone } from '@/theme/colors';
-import { FONTS, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
 export type TextColor = Tone | 'title' | 'text' | 'secondary' | 'onSolid';
@@ -28,6 +28,12 @@ export function getTextColor(colors: Colors, color: TextColor): string {
   const isTone = (name: TextColor): name is Tone => name in colors.tones;
   return isTone(color) ? colors.tones[color].text : colors[color];
 }
+
+/** The largest `fontScale` that text follows. A bar that cannot grow or scroll lowers it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Large variants stop near this size, where a word still fits on one line of a phone. */
+const MAX_SCALED_FONT_SIZE = 40;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -49,9 +55,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const variantMaxScale = Math.max(1.4, MAX_SCALED_FONT_SIZE / TEXT_VARIANTS[variant].fontSize);
+  const maxFontScale = Math.min(variantMaxScale, useContext(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={TEXT_VARIANTS[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_VARIANTS[variant],
         { color: getTextColor(colors, color), textAlign: align, flexShrink: 1 },

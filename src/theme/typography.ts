@@ -13,6 +13,9 @@ export const FONTS = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** Text follows the system's text size up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.bold, fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
   figure: { fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },

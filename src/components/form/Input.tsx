@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
 import { Icon, type IconName } from '../Icon';
@@ -59,7 +60,7 @@ export function Input({
         cursorColor={colors.tones.primary.text}
         selectionHandleColor={colors.tones.primary.text}
         placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         style={[styles.text, props.multiline && MULTILINE_STYLE, style]}
         {...props}

@@ -19,15 +19,15 @@ import { useMediaUrl } from './useMediaUrl';
 interface ImageProps {
   label: string;
   height?: number;
-  /** `contain` shows all of a document. The default fills the frame. */
+  /** The default shows the whole photo. `cover` crops a thumbnail to fill its frame. */
   contentFit?: 'cover' | 'contain';
 }
 
-const DEFAULT_HEIGHT = 200;
+const DEFAULT_HEIGHT = 240;
 
 /** A photo that is already on the device. Pressing it opens the viewer. */
 export function LocalImage(props: ImageProps & { url: string }): ReactElement {
-  const { url, label, height = DEFAULT_HEIGHT, contentFit = 'cover' } = props;
+  const { url, label, height = DEFAULT_HEIGHT, contentFit = 'contain' } = props;
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (

@@ -14,7 +14,7 @@ import { useImagePicker } from './useImagePicker';
 const PREVIEW_HEIGHT = 180;
 
 function PhotoPreview({ photo, label }: { photo: Attachment; label: string }): ReactElement {
-  const imageProps = { label, height: PREVIEW_HEIGHT, contentFit: 'contain' } as const;
+  const imageProps = { label, height: PREVIEW_HEIGHT };
   if (typeof photo === 'string') return <MediaImage path={photo} {...imageProps} />;
   return <LocalImage url={photo.uri} {...imageProps} />;
 }

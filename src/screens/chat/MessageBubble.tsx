@@ -40,7 +40,7 @@ export function MessageBubble({ message, dayLabel, outbox }: MessageBubbleProps)
       )}
       {imagePath && (
         <View style={{ width: IMAGE_SIZE }}>
-          <MediaImage path={imagePath} label="Photo" height={IMAGE_SIZE} />
+          <MediaImage path={imagePath} label="Photo" height={IMAGE_SIZE} contentFit="cover" />
         </View>
       )}
       {text ? (

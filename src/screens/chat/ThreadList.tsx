@@ -57,10 +57,12 @@ export function ThreadList(props: ThreadListProps): ReactElement {
     }));
 
   function renderRow({ userId, name, subtitle, thread }: ListItem): ReactElement {
+    const timeAgo = thread && formatTimeAgo(thread.lastMessageAt, now, program.timeZone);
+    const unreadText = thread?.unreadCount ? `${thread.unreadCount} unread` : null;
     const trailing = thread && (
       <Stack gap="xs" align="flex-end">
         <Text variant="caption" color={thread.unreadCount > 0 ? 'primary' : 'secondary'}>
-          {formatTimeAgo(thread.lastMessageAt, now, program.timeZone)}
+          {timeAgo}
         </Text>
         <CountBadge count={thread.unreadCount} />
       </Stack>
@@ -72,7 +74,7 @@ export function ThreadList(props: ThreadListProps): ReactElement {
         subtitle={subtitle}
         subtitleLineCount={1}
         trailing={trailing}
-        trailingLabel={thread?.unreadCount ? `${thread.unreadCount} unread` : undefined}
+        trailingLabel={[timeAgo, unreadText].filter(Boolean).join(', ')}
         isSelected={userId === props.selectedUserId}
         onPress={() => props.onOpen(userId)}
       />

@@ -9,7 +9,7 @@ export function CompetencyCode({ code }: { code: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <Text variant="badge" color="primary" numberOfLines={1}>
+      <Text variant="badge" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {code}
       </Text>
     </View>

@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useMember } from '@/contexts/MemberContext';
 import { useNow } from '@/hooks/useNow';
 import { SPACING } from '@/theme/metrics';
@@ -27,6 +28,7 @@ export function FeedbackRow({ evaluation, isUnread, onPress }: FeedbackRowProps)
   const { targetTitle, evaluatorName, createdAt, comment } = evaluation;
   const subtitle = `${evaluatorName} · ${formatTimeAgo(createdAt, useNow(), program.timeZone)}`;
   const badges = listEvaluationBadges(evaluation);
+  const isLargeText = useIsLargeText();
   const labelParts = [targetTitle, subtitle, ...badges.map(({ label }) => label), comment];
   return (
     <Touchable
@@ -34,7 +36,7 @@ export function FeedbackRow({ evaluation, isUnread, onPress }: FeedbackRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <Avatar name={evaluatorName} />
+      {!isLargeText && <Avatar name={evaluatorName} />}
       <Stack grow gap="sm">
         <Inline>
           <Stack grow gap="none">
@@ -47,7 +49,7 @@ export function FeedbackRow({ evaluation, isUnread, onPress }: FeedbackRowProps)
             <Icon name="chevron-forward" size={18} color="secondary" />
           )}
         </Inline>
-        {comment ? <Text numberOfLines={3}>{comment}</Text> : null}
+        {comment ? <Text numberOfLines={isLargeText ? 6 : 3}>{comment}</Text> : null}
         <EvaluationBadges evaluation={evaluation} />
       </Stack>
     </Touchable>

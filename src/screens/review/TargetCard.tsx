@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { Divider, Inline, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useCohort } from '@/hooks/useProgramData';
 import { useAppNavigation } from '@/navigation/params';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
@@ -27,6 +28,7 @@ export function TargetCard(props: TargetCardProps): ReactElement {
   const { student, title, statusBadge, badges, children } = props;
   const navigation = useAppNavigation();
   const cohort = useCohort(getTermCohortId(student)).data;
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Inline>
@@ -36,7 +38,7 @@ export function TargetCard(props: TargetCardProps): ReactElement {
           style={{ flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' }}
         >
           <Inline gap="md">
-            <Avatar name={student.name} />
+            {!isLargeText && <Avatar name={student.name} />}
             <Stack grow gap="none">
               <Text variant="row">{student.name}</Text>
               {cohort && <Text variant="secondary">{cohort.name}</Text>}

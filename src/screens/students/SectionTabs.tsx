@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useContentStyle } from '@/components/ScreenFrame';
 import { TabList, type TabsProps } from '@/components/TabList';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useIsWide } from '@/hooks/useIsWide';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
@@ -12,6 +13,7 @@ import { createStylesHook } from '@/theme/useTheme';
 export function SectionTabs(props: TabsProps<string>): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const contentStyle = useContentStyle();
   return (
     <View style={[styles.bar, !isWide && styles.phoneBar]}>
@@ -24,7 +26,7 @@ export function SectionTabs(props: TabsProps<string>): ReactElement {
           <TabList
             {...props}
             style={styles.tabs}
-            tabStyle={styles.tab}
+            tabStyle={[styles.tab, isLargeText && { paddingHorizontal: SPACING.md }]}
             renderTab={({ label }, isSelected) => (
               <>
                 <Text variant="label" color={isSelected ? 'primary' : 'secondary'}>

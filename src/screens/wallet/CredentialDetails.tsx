@@ -13,6 +13,7 @@ import { Hint } from '@/components/Notice';
 import { SYNC_BADGES } from '@/components/syncBadges';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useNow';
+import { SPACING } from '@/theme/metrics';
 
 import { getExpiryBadge, getTypeStyle } from './credentialStyles';
 import type { WalletCredential } from './useCredentials';
@@ -28,7 +29,13 @@ function LabelledValue({
 }): ReactElement | null {
   if (!value) return null;
   return (
-    <Inline gap="lg" justify="space-between" align="baseline">
+    <Inline
+      wrap
+      gap="none"
+      justify="space-between"
+      align="baseline"
+      style={{ columnGap: SPACING.lg }}
+    >
       <Text variant="secondary" style={{ flexShrink: 0 }}>
         {label}
       </Text>
@@ -52,7 +59,6 @@ function CredentialFiles({ credential }: { credential: WalletCredential }): Reac
           path={path}
           label={`${index === 0 ? 'Front' : 'Back'} of ${type}`}
           height={PHOTO_HEIGHT}
-          contentFit="contain"
         />
       ))}
     </Grid>

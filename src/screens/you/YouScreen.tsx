@@ -33,9 +33,7 @@ export function YouScreen(): ReactElement {
           <Avatar name={user.name} size={64} />
           <Stack grow gap="xs">
             <Text variant="heading">{user.name}</Text>
-            <Text variant="secondary" numberOfLines={1}>
-              {user.email}
-            </Text>
+            <Text variant="secondary">{user.email}</Text>
             <Badge tone="primary" label={getRoleLabel(user.role, program.terms)} />
           </Stack>
         </Inline>

@@ -15,7 +15,7 @@ test('opening a thread clears its unread count', async ({ openApp }) => {
   await saveThread(database, testProgram, 3);
   const page = await openApp({ user: testProgram.evaluator });
   await page.getByRole('tab', { name: 'Chat, 3 unread' }).click();
-  await getButton(page, 'Maya Reyes, Message 3, 3 unread').click();
+  await getButton(page, /^Maya Reyes, Message 3, .+, 3 unread$/).click();
   await getText(page, 'Message 1').waitFor();
   await getButton(page, 'Back').click();
 
