@@ -24,7 +24,7 @@ function listColumns(rotationTerm: string): Column<RosterEntry>[] {
   return [
     {
       title: 'Student',
-      flex: 3,
+      flex: 4,
       getSortKey: ({ student }) => student.name,
       renderCell: ({ student }) => (
         <Inline gap="md">

@@ -2,7 +2,7 @@ import { isPresent } from '@domain/attendance/roster';
 import { countOnSite, type ShiftRoster } from '@domain/attendance/rotationDay';
 import { formatCount } from '@domain/text';
 
-interface DayOverview {
+export interface DayOverview {
   count: number;
   totalCount: number;
   headline: string;
@@ -18,10 +18,13 @@ export function getDayOverview(rosters: readonly ShiftRoster[], now: number): Da
   );
   const upcomingCount = entries.filter(({ status }) => status === 'upcoming').length;
   const flaggedCount = entries.filter(({ status }) => status === 'pending').length;
+  const absentCount = entries.filter(({ status }) => status === 'absent').length;
+  const absentLabel = dueCount + upcomingCount > 0 ? 'absent earlier' : 'absent';
   const notes = [
     flaggedCount > 0 && `${flaggedCount} flagged`,
     lateCount > 0 && `${lateCount} late`,
-    missingCount > 0 && `${missingCount} missing`,
+    missingCount > absentCount && `${missingCount - absentCount} missing`,
+    absentCount > 0 && `${absentCount} ${absentLabel}`,
     excusedCount > 0 && `${excusedCount} excused`,
   ].filter(Boolean);
   const describeNotes = (fallback: string): string => notes.join(' · ') || fallback;

@@ -34,7 +34,15 @@ test('shows the day’s overview for a program with a rotation and no lectures',
   const database = new InMemoryDatabase();
   const { coordinator } = await createTestProgram(database);
   await renderApp({ database, user: coordinator, now: parseLocalTime('2027-03-09 09:00') });
-  expect(await screen.findByText('Week 10 of 53 · Ends Dec 31')).toBeVisible();
+  expect(await screen.findByText('Week 10 of 53 · Ends Dec 31, 2027')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Add a lecture/ })).toBeVisible();
   expect(screen.queryByText('Set up your program')).toBeNull();
+});
+
+test('opens the day’s roster from the attendance card', async () => {
+  const database = new InMemoryDatabase();
+  const { coordinator } = await createTestProgram(database);
+  await renderApp({ database, user: coordinator, now: parseLocalTime('2027-03-09 09:00') });
+  await pressButton('See the roster');
+  expect(await screen.findByRole('button', { name: 'Excuse Maya Reyes' })).toBeVisible();
 });

@@ -58,7 +58,7 @@ export function DayOverview({ progress }: { progress: SetupProgress }): ReactEle
   if (!isWide) {
     return (
       <>
-        <TodaySummary />
+        <TodaySummary isFeatured />
         {review}
         <NeedsAttention />
         {cohortsAndSteps}
