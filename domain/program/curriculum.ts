@@ -38,12 +38,12 @@ export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: num
 export function formatSkillCounts(skills: readonly SkillRules[]): string {
   if (skills.length === 0) return 'No skills yet';
   const requiredCount = skills.filter(({ required }) => required).length;
-  if (requiredCount === 0) return formatCount(skills.length, 'elective skill');
+  if (requiredCount === 0) return formatCount(skills.length, 'optional skill');
   return `${formatCount(skills.length, 'skill')} · ${requiredCount} required`;
 }
 
 /** "Required · 3 attempts · Clinical only". */
 export function formatSkillRules({ required, minAttempts, clinicalOnly }: SkillRules): string {
-  const parts = [required ? 'Required' : 'Elective', formatCount(minAttempts, 'attempt')];
+  const parts = [required ? 'Required' : 'Optional', formatCount(minAttempts, 'attempt')];
   return [...parts, ...(clinicalOnly ? ['Clinical only'] : [])].join(' · ');
 }

@@ -36,8 +36,8 @@ export function describeLimits(
 export function describeSkillRules({ minElectiveSkills, allowsEvidencePhotos }: Program): string {
   const electives =
     minElectiveSkills > 0
-      ? `At least ${formatCount(minElectiveSkills, 'elective')}`
-      : 'No elective minimum';
+      ? `At least ${formatCount(minElectiveSkills, 'optional skill')}`
+      : 'No minimum of optional skills';
   return `${electives} · Photos ${allowsEvidencePhotos ? 'allowed' : 'off'}`;
 }
 

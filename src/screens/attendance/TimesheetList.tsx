@@ -35,6 +35,7 @@ interface TimesheetListProps extends MonthSelection {
   studentId: string;
   days: Loadable<StudentDay[]>;
   header?: ReactNode;
+  onOpenMissedDay: (day: StudentDay) => void;
 }
 
 /** "Mar 8 – 14", cut at the ends of the month. */
@@ -52,7 +53,7 @@ function formatMonthHours(checkIns: LocalCheckIn[], days: StudentDay[], now: num
   const { verifiedMinutes, pendingMinutes } = calculateHourTotals(checkIns, cancelledIds, now);
   const verifiedText = `${formatHours(verifiedMinutes)} h verified`;
   return pendingMinutes > 0
-    ? `${verifiedText} · ${formatHours(pendingMinutes)} h waiting`
+    ? `${verifiedText} · ${formatHours(pendingMinutes)} h awaiting sign-off`
     : verifiedText;
 }
 
@@ -99,7 +100,7 @@ export function TimesheetList(props: TimesheetListProps): ReactElement {
     <RowList
       items={items}
       getKey={(item) => item.id}
-      renderRow={(item) => <TimesheetRow item={item} />}
+      renderRow={(item) => <TimesheetRow item={item} onOpenMissedDay={props.onOpenMissedDay} />}
       getSectionTitle={(item) => formatWeek(item.date, month)}
       renderSectionTrailing={renderWeekTotal}
       header={

@@ -58,7 +58,7 @@ function CohortForm({ id, stored, others }: EditorProps<Cohort>): ReactElement {
         control={control}
         name="name"
         label="Name"
-        placeholder={`Class of ${Number(today.slice(0, 4)) + 2}`}
+        placeholder={`e.g. Class of ${Number(today.slice(0, 4)) + 2}`}
         autoCapitalize="words"
       />
       <Grid minColumnWidth={160}>

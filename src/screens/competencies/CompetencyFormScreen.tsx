@@ -51,13 +51,13 @@ function CompetencyForm({ id, stored, others }: EditorProps<Competency>): ReactE
         control={form.control}
         name="title"
         label="Title"
-        placeholder="Medication safety"
+        placeholder="e.g. Medication safety"
       />
       <TextField
         control={form.control}
         name="code"
         label="Code"
-        placeholder="MED"
+        placeholder="e.g. MED"
         hint="A few letters that label it in lists and reports."
         autoCapitalize="characters"
         autoCorrect={false}

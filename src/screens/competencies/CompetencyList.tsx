@@ -74,7 +74,7 @@ export function CompetencyList(props: CompetencyListProps): ReactElement {
         }
         header={
           <ListFilters
-            searchLabel="Search competencies and skills"
+            searchLabel="Search the curriculum"
             filter={filter}
             items={curriculum.competencies}
           />

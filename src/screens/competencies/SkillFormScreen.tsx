@@ -86,7 +86,7 @@ function SkillForm(props: SkillFormProps): ReactElement {
           control={control}
           name="required"
           label="Required"
-          hint="Otherwise it is an elective that students can choose."
+          hint="Otherwise it’s optional, and students can choose it."
         />
         <Divider />
         <SwitchField

@@ -33,7 +33,7 @@ export function DetailsStep({ form, onContinue }: DetailsStepProps): ReactElemen
         control={form.control}
         name="name"
         label="Program name"
-        placeholder="Lakeview BSN"
+        placeholder="e.g. Lakeview BSN"
         hint="Students see this name, and it heads your reports."
         autoCapitalize="words"
         onSubmitEditing={() => void onContinue()}

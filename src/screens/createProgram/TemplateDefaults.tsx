@@ -24,7 +24,10 @@ export function TemplateDefaults({
       <Row {...terms} subtitle={describeTerms(track.terms)} />
       <Row {...limits} subtitle={describeLimits({ ...template, ...track })} />
       {showsElectives && minElectiveSkills > 0 && (
-        <Row {...skills} subtitle={`At least ${formatCount(minElectiveSkills, 'elective')}`} />
+        <Row
+          {...skills}
+          subtitle={`At least ${formatCount(minElectiveSkills, 'optional skill')}`}
+        />
       )}
       <Row {...activities} subtitle={joinNames(track.activityTypes)} />
       <Row {...ages} subtitle={joinNames(ageGroups.map(({ label }) => label))} />

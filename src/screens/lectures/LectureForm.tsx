@@ -149,7 +149,7 @@ export function LectureForm(props: LectureFormProps): ReactElement {
           }
         />
       )}
-      <TextField control={control} name="title" label="Title" placeholder="Pharmacology" />
+      <TextField control={control} name="title" label="Title" placeholder="e.g. Pharmacology" />
       {hasStarted ? (
         <Notice
           icon="lock-closed"

@@ -35,11 +35,8 @@ export function RosterSummaryCard({ roster }: { roster: LectureRosterData }): Re
     return `${presentCount} of ${entries.length} present`;
   }
 
-  const details = [
-    session.date !== today && formatRelativeDate(session.date, today),
-    formatTimeRange(session.startsAt, session.endsAt, session.timeZone),
-    siteName,
-  ];
+  const times = formatTimeRange(session.startsAt, session.endsAt, session.timeZone);
+  const details = `${formatRelativeDate(session.date, today)} · ${siteName}\n${times}`;
   return (
     <Card>
       <Inline gap="lg">
@@ -49,7 +46,7 @@ export function RosterSummaryCard({ roster }: { roster: LectureRosterData }): Re
           <Text variant="section" aria-live="polite">
             {getHeadline()}
           </Text>
-          <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+          <Text variant="secondary">{details}</Text>
         </Stack>
       </Inline>
     </Card>

@@ -17,13 +17,15 @@ export function SkillRulesSettings(): ReactElement {
   const { program } = useMember();
   const form = useForm({ resolver: zodResolver(skillRulesFormSchema), defaultValues: program });
   const electives = useSkills().data?.filter(({ required, archived }) => !required && !archived);
-  const offerText = electives ? ` You offer ${formatCount(electives.length, 'elective')}.` : '';
+  const offerText = electives
+    ? ` You offer ${formatCount(electives.length, 'optional skill')}.`
+    : '';
   return (
     <SettingsForm section="skills" form={form}>
       <NumberField
         control={form.control}
         name="minElectiveSkills"
-        label="Minimum elective skills"
+        label="Minimum optional skills"
         inputMode="numeric"
         hint={`Each student completes at least this many, besides the required skills.${offerText}`}
       />

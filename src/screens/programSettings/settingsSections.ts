@@ -7,7 +7,7 @@ export const SETTINGS_SECTIONS = {
   terms: { title: 'Wording', icon: 'text', tone: 'primary' },
   holidays: { title: 'Holidays', icon: 'sunny', tone: 'warning' },
   limits: { title: 'Hours and limits', icon: 'time', tone: 'warning' },
-  skills: { title: 'Electives and evidence', icon: 'ribbon', tone: 'accent' },
+  skills: { title: 'Skills and evidence', icon: 'ribbon', tone: 'accent' },
   activities: { title: 'Activity types', icon: 'clipboard', tone: 'info' },
   ages: { title: 'Age groups', icon: 'body', tone: 'info' },
   credentials: { title: 'Credential types', icon: 'wallet', tone: 'success' },

@@ -72,7 +72,7 @@ export function ChosenStudents(props: ChosenStudentsProps): ReactElement {
         <Row
           icon="person-add"
           title="Choose students"
-          subtitle={`${students.length} chosen · ${unplacedCount} not placed yet`}
+          subtitle={`${students.length} chosen · ${unplacedCount === 0 ? 'everyone is placed' : `${unplacedCount} not placed yet`}`}
           onPress={() => setIsPicking(true)}
         />
         {students.slice(0, rowCount).map(renderStudent)}

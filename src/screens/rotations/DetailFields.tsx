@@ -26,7 +26,7 @@ export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement 
         control={control}
         name="name"
         label="Name"
-        placeholder="Medical-Surgical, Group 1"
+        placeholder="e.g. Medical-Surgical, Group 1"
         autoCapitalize="words"
       />
       <Grid minColumnWidth={220}>

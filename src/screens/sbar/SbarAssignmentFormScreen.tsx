@@ -70,7 +70,12 @@ function AssignmentForm({ title, assignment, cohorts }: AssignmentFormProps): Re
       }
     >
       <Stack gap="lg">
-        <TextField control={control} name="title" label="Title" placeholder="Post-op handoff" />
+        <TextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="e.g. Post-op handoff"
+        />
         <SelectField
           control={control}
           name="cohortId"

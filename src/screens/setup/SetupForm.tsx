@@ -43,7 +43,8 @@ export function SetupForm<Values extends FieldValues, Output>(
   props: SetupFormProps<Values, Output>,
 ): ReactElement {
   const { noun, form, confirmSave, saveAndContinue, archival } = props;
-  const isWide = useIsWide();
+  // In a narrow column the buttons span it, as on every other form.
+  const hasButtonRow = useIsWide() && props.contentWidth === 'wide';
   const { isDirty } = useFormState({ control: form.control });
   const { closeForm } = useDiscardGuard(isDirty);
   const confirm = useConfirm();
@@ -76,7 +77,7 @@ export function SetupForm<Values extends FieldValues, Output>(
     if (await archive.run(false)) showToast({ message: `Restored the ${noun}` });
   }
 
-  const ButtonGroup = isWide ? Inline : Stack;
+  const ButtonGroup = hasButtonRow ? Inline : Stack;
   return (
     <Screen
       title={props.title}
@@ -85,16 +86,16 @@ export function SetupForm<Values extends FieldValues, Output>(
       footer={
         <>
           <ErrorNotice text={save.errorText ?? archive.errorText} />
-          <ButtonGroup gap={isWide ? 'md' : 'xs'} justify="flex-end">
+          <ButtonGroup gap={hasButtonRow ? 'md' : 'xs'} justify="flex-end">
             {saveAndContinue && (
               <Button
                 label={saveAndContinue.label}
-                variant={isWide ? 'secondary' : 'plain'}
-                size={isWide ? 'large' : 'small'}
+                variant={hasButtonRow ? 'secondary' : 'plain'}
+                size={hasButtonRow ? 'large' : 'small'}
                 onPress={() => submitForm(saveAndContinue.onSaved)}
               />
             )}
-            <Stack style={isWide && { minWidth: WIDE_SAVE_BUTTON_WIDTH }}>
+            <Stack style={hasButtonRow && { minWidth: WIDE_SAVE_BUTTON_WIDTH }}>
               <Button
                 label={`Save ${noun}`}
                 isLoading={save.isPending}

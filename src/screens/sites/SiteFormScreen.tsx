@@ -33,9 +33,10 @@ function SiteForm({ id, stored, others }: EditorProps<Site>): ReactElement {
   const { program } = useMember();
   const confirm = useConfirm();
   const takenNames = others.filter(({ archived }) => !archived).map(({ name }) => name);
+  const [{ type }] = useRouteParams<'SiteForm'>();
   const form = useForm({
     resolver: zodResolver(createSiteFormSchema(takenNames)),
-    defaultValues: getSiteFormValues(stored),
+    defaultValues: getSiteFormValues(stored, type),
   });
 
   async function confirmLocation(fields: SiteFields): Promise<boolean> {
@@ -71,7 +72,7 @@ function SiteForm({ id, stored, others }: EditorProps<Site>): ReactElement {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Riverside General"
+        placeholder="e.g. Riverside General"
         autoCapitalize="words"
       />
       <ChipField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />

@@ -63,7 +63,7 @@ export function SiteLocationFields({ form }: SiteFieldsProps): ReactElement {
           control={control}
           name="location"
           label="Coordinates or maps link"
-          placeholder="41.87810, -87.62980"
+          placeholder="e.g. 41.87810, -87.62980"
           hint="Paste coordinates, or a full link from Google, Apple, Bing or OpenStreetMap."
           autoCapitalize="none"
           autoCorrect={false}

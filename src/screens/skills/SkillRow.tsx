@@ -32,7 +32,7 @@ function AttemptSegments({ skill, verifiedCount }: SkillItem): ReactElement {
 export function getRequirementLabel({ skill, optedIn }: SkillItem): string {
   if (skill.archived) return 'Archived';
   if (skill.required) return 'Required';
-  return optedIn ? 'Elective' : 'Optional';
+  return optedIn ? 'Required for me' : 'Optional';
 }
 
 function getSkillStyle(item: SkillItem): Required<Pick<RowProps, 'icon' | 'tone'>> {

@@ -46,7 +46,7 @@ export function SkillSummaryCard(props: SkillSummaryCardProps): ReactElement {
           <Divider />
           <Stack gap="sm">
             <Inline justify="space-between">
-              <Text variant="label">Electives</Text>
+              <Text variant="label">Optional skills</Text>
               <Text variant="secondary">
                 {`${completedElectiveCount} of ${requiredElectiveCount} complete`}
               </Text>
@@ -54,7 +54,7 @@ export function SkillSummaryCard(props: SkillSummaryCardProps): ReactElement {
             <ProgressBar ratio={completedElectiveCount / requiredElectiveCount} tone="accent" />
             {hasElectivesToChoose && (
               <Text variant="caption">
-                {`Choose ${unchosenElectiveCount} more from the optional skills.`}
+                {`Choose ${unchosenElectiveCount} more with “required for me”.`}
               </Text>
             )}
           </Stack>

@@ -37,7 +37,7 @@ function NoEntriesState(): ReactElement {
       icon="cloud-done"
       tone="success"
       title="Nothing to sync"
-      message="Check-ins and forms are saved on this phone first, and listed here as they sync."
+      message="Check-ins and forms are saved on this device first, and listed here as they sync."
       action={{ label: 'Go to Home', onPress: () => openTab(navigation, 'Home') }}
     />
   );

@@ -42,7 +42,7 @@ export function IdentityFields({ form: { control } }: FieldsProps): ReactElement
         <SelectField control={control} name="listedType" label="Type" options={options} />
       )}
       {listedType === OTHER_TYPE && (
-        <TextField control={control} name="otherType" label="Name" placeholder="CPR card" />
+        <TextField control={control} name="otherType" label="Name" placeholder="e.g. CPR card" />
       )}
       <TextField control={control} name="issuer" label="Issuer" isOptional autoCapitalize="words" />
     </>

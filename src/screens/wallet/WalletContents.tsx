@@ -18,7 +18,7 @@ import { createStylesHook } from '@/theme/useTheme';
 import { COVER_HEIGHT, CredentialCard } from './CredentialCard';
 import type { WalletCredential } from './useCredentials';
 
-const GRID_PROPS = { minColumnWidth: 150, maxColumnCount: 3 };
+const GRID_PROPS = { minColumnWidth: 136, maxColumnCount: 3 };
 const LAST_DATE = '9999-12-31';
 
 export function WalletSkeleton(): ReactElement {

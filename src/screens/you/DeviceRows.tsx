@@ -68,7 +68,7 @@ export function DeviceRows({ role }: { role: Role }): ReactElement {
           icon="location"
           tone="success"
           title="Location"
-          subtitle={isStudent ? 'To check you in and out' : 'Only to place a site'}
+          subtitle={isStudent ? 'To check you in and out' : 'Only when you add a site'}
         />
       )}
       {isStudent && (

@@ -116,9 +116,7 @@ test('a coordinator changes every section of the program settings', async ({ ope
     await getField(page, 'Simulation limit, in percent').fill('');
     await getField(page, 'Daily limit, in hours').fill('12');
   });
-  await editSection('Electives and evidence', () =>
-    getField(page, 'Allow evidence photos').click(),
-  );
+  await editSection('Skills and evidence', () => getField(page, 'Allow evidence photos').click());
   await editSection('Activity types', async () => {
     await getButton(page, 'Remove activity type 2').click();
     await getButton(page, 'Add an activity type').click();
