@@ -9,9 +9,8 @@ import { buildLecture } from './factories';
 import { getCyclicItem } from './random';
 
 const EARLIEST_SHIFT_START = '05:00';
-const LATEST_SHIFT_START = '23:00';
-/** A shift that starts this soon is the current one. */
-const SHIFT_LEAD_MS = 10 * MINUTE_MS;
+const NIGHT_SHIFT_START = '23:00';
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const SHIFT_DURATION_MS = 450 * MINUTE_MS;
 const LECTURE_DURATION_MS = 75 * MINUTE_MS;
 
@@ -22,13 +21,14 @@ export interface CurrentShift {
   dailyEnd: string;
 }
 
-/** Starts on the current hour. Before EARLIEST_SHIFT_START, it is last night's shift. */
+/** Starts on the nearest quarter hour. Before EARLIEST_SHIFT_START, it is last night's shift. */
 export function getCurrentShift(now: number, timeZone: string): CurrentShift {
-  const localDate = getLocalDate(now + SHIFT_LEAD_MS, timeZone);
-  const localHour = `${getLocalTime(now + SHIFT_LEAD_MS, timeZone).slice(0, 2)}:00`;
-  const isOvernight = localHour < EARLIEST_SHIFT_START;
+  const roundedNow = Math.round(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const localDate = getLocalDate(roundedNow, timeZone);
+  const localTime = getLocalTime(roundedNow, timeZone);
+  const isOvernight = localTime < EARLIEST_SHIFT_START;
   const date = isOvernight ? addDays(localDate, -1) : localDate;
-  const dailyStart = isOvernight ? LATEST_SHIFT_START : localHour;
+  const dailyStart = isOvernight ? NIGHT_SHIFT_START : localTime;
   const endsAt = getInstant(date, dailyStart, timeZone) + SHIFT_DURATION_MS;
   return { date, dailyStart, dailyEnd: getLocalTime(endsAt, timeZone) };
 }
@@ -51,7 +51,7 @@ export function listHolidays(shift: CurrentShift): string[] {
 
 /** Weekly times from Monday to Friday that overlap no shift, the soonest first. */
 function listLectureSlots(shift: CurrentShift): { weekday: number; time: string }[] {
-  const timeOnShiftDay = shift.dailyStart <= '08:00' ? '16:30' : '07:30';
+  const timeOnShiftDay = shift.dailyStart <= '08:30' ? '16:30' : '07:00';
   return [0, 1, 3, 5]
     .map((dayOffset) => ({
       weekday: getWeekday(addDays(shift.date, dayOffset)),

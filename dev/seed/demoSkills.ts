@@ -3,13 +3,12 @@ import type { Evaluation } from '@domain/schemas/evaluations';
 import { getStudentSkillId, type Skill } from '@domain/schemas/skills';
 import { getSkillStatus } from '@domain/skills/progress';
 
-import { isBehindPace, type StudentSeedContext } from './demoContext';
+import { hasDemoLogin, isBehindPace, type StudentSeedContext } from './demoContext';
 import { type FormTimes, getRecentTimes, getTimesDuring, writeDecision } from './demoDecisions';
 import demoText from './demoText.json';
 import { buildAttempt } from './factories';
 import { getCyclicItem } from './random';
 
-const UNREAD_FEEDBACK_COUNT = 2;
 const STUDENT_INDEXES_AWAITING_REVIEW = [0, 2];
 
 function writeDecidedAttempt(
@@ -46,7 +45,8 @@ function writeProgress(context: StudentSeedContext, skill: Skill, verifiedCount:
 }
 
 function chooseVerifiedCount(context: StudentSeedContext, { minAttempts }: Skill): number {
-  const isComplete = context.random.isWithin(isBehindPace(context) ? 0.3 : 0.65);
+  const usualRate = hasDemoLogin(context) ? 0.8 : 0.62;
+  const isComplete = context.random.isWithin(isBehindPace(context) ? 0.3 : usualRate);
   return isComplete ? minAttempts : context.random.getInteger(minAttempts);
 }
 
@@ -60,13 +60,16 @@ export function writeDemoSkills(context: StudentSeedContext, shifts: CheckIn[]):
     ? getCyclicItem(requiredSkills, 3 + studentIndex + 3 * groupIndex)
     : null;
 
-  [...requiredSkills, optionalSkill].forEach((skill, skillIndex) => {
-    const verifiedCount =
-      skill === submittedSkill ? skill.minAttempts - 1 : chooseVerifiedCount(context, skill);
+  const unreadSkills = [random.pickItem(requiredSkills), random.pickItem(requiredSkills)];
+
+  [...requiredSkills, optionalSkill].forEach((skill) => {
+    const hasUnreadFeedback = unreadSkills.includes(skill);
+    const chosenCount = hasUnreadFeedback ? skill.minAttempts : chooseVerifiedCount(context, skill);
+    const verifiedCount = skill === submittedSkill ? skill.minAttempts - 1 : chosenCount;
     for (let attemptIndex = 0; attemptIndex < verifiedCount; attemptIndex += 1) {
-      const isUnread = skillIndex < UNREAD_FEEDBACK_COUNT && attemptIndex === 0;
+      const isUnread = hasUnreadFeedback && attemptIndex === 0;
       const times = isUnread
-        ? getRecentTimes(context, latestShift, 8 + skillIndex)
+        ? getRecentTimes(context, latestShift, 4 + random.getInteger(8))
         : getTimesDuring(context, random.pickItem(shifts));
       writeDecidedAttempt(context, skill, times, isUnread ? { readAt: null } : {});
     }
