@@ -5,6 +5,7 @@ import {
   createTextSchema,
   documentSchema,
   idSchema,
+  instantSchema,
   studentDocumentSchema,
   TEXT_LIMITS,
 } from './fields';
@@ -19,6 +20,9 @@ export const competencySchema = documentSchema.extend({
 });
 export type Competency = z.infer<typeof competencySchema>;
 
+/** Set by every change, so that a phone reads only what it lacks. Absent until the first one. */
+const changedAtSchema = instantSchema.optional();
+
 export const skillSchema = documentSchema.extend({
   competencyId: idSchema,
   title: createRequiredTextSchema(TEXT_LIMITS.title, 'Enter a title'),
@@ -27,6 +31,7 @@ export const skillSchema = documentSchema.extend({
   clinicalOnly: z.boolean(),
   order: z.number(),
   archived: z.boolean(),
+  changedAt: changedAtSchema,
 });
 export type Skill = z.infer<typeof skillSchema>;
 
@@ -35,6 +40,7 @@ export const studentSkillSchema = studentDocumentSchema.extend({
   optedIn: z.boolean(),
   verifiedCount: z.number().int().min(0),
   status: z.enum(['not_started', 'in_progress', 'complete']),
+  changedAt: changedAtSchema,
 });
 export type StudentSkill = z.infer<typeof studentSkillSchema>;
 

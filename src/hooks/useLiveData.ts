@@ -3,11 +3,16 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { CollectionName, DocumentOf } from '@domain/data/collections';
 import { removeDuplicates } from '@domain/data/lists';
-import type { QuerySpec } from '@domain/data/query';
+import type { Filter, QuerySpec } from '@domain/data/query';
 
 import { useSession } from '@/contexts/SessionContext';
 import { getResultKey, type LiveResult, type LiveSource } from '@/offline/LiveCache';
 import { subscribeToDocument, subscribeToQuery } from '@/services/firestoreReads';
+import {
+  type IncrementalCollection,
+  type IncrementalDocument,
+  subscribeToChanges,
+} from '@/services/incrementalReads';
 
 import { type Loadable, mapLoadable } from './loadable';
 
@@ -21,17 +26,26 @@ interface LiveOptions {
   resultName?: string;
 }
 
-function createQuerySource(spec: QuerySpec, options: LiveOptions, index: number): LiveSource {
-  const query = JSON.stringify(spec);
-  const name = options.resultName && `${options.resultName}:${index}`;
-  const isAvailableOffline = options.isAvailableOffline ?? false;
-  const id = `${name ?? ''}${isAvailableOffline ? '+' : ''}${query}`;
+interface QueryOptions<C extends CollectionName> extends LiveOptions {
+  /** A further filter that is no part of the result's name, so one result serves as it moves. */
+  bound?: Filter<C>;
+}
+
+function createQuerySource<C extends CollectionName>(
+  spec: QuerySpec<C>,
+  { isAvailableOffline = false, resultName, bound }: QueryOptions<C>,
+  index: number,
+): LiveSource {
+  const name = resultName && `${resultName}:${index}`;
+  const getId = (query: QuerySpec<C>): string =>
+    `${name ?? ''}${isAvailableOffline ? '+' : ''}${JSON.stringify(query)}`;
+  const boundedSpec = bound ? { ...spec, where: [...spec.where, bound] } : spec;
   return {
     collection: spec.collection,
-    id,
-    resultName: name ?? id,
+    id: getId(boundedSpec),
+    resultName: name ?? getId(spec),
     isAvailableOffline,
-    subscribe: (observer) => subscribeToQuery(spec, observer),
+    subscribe: (observer) => subscribeToQuery(boundedSpec, observer),
   };
 }
 
@@ -91,18 +105,32 @@ function useLiveSources<T>(sources: LiveSource[] | null): Loadable<T[]> {
 /** The concatenated results of `specs`. The array keeps its identity until a document changes. */
 export function useLiveQueries<C extends CollectionName>(
   specs: readonly QuerySpec<C>[] | null,
-  options: LiveOptions = {},
+  options: QueryOptions<C> = {},
 ): Loadable<DocumentOf<C>[]> {
   return useLiveSources(
-    specs && specs.map((spec, index) => createQuerySource(spec as QuerySpec, options, index)),
+    specs && specs.map((spec, index) => createQuerySource(spec, options, index)),
   );
 }
 
 export function useLiveQuery<C extends CollectionName>(
   spec: QuerySpec<C> | null,
-  options?: LiveOptions,
+  options?: QueryOptions<C>,
 ): Loadable<DocumentOf<C>[]> {
   return useLiveQueries(spec && [spec], options);
+}
+
+/** The whole result of `spec`. Once it is cached, only the documents that change are read. */
+export function useIncrementalQuery<C extends IncrementalCollection>(
+  spec: QuerySpec<C>,
+  options: LiveOptions,
+): Loadable<DocumentOf<C>[]> {
+  const subscribe: LiveSource['subscribe'] = (observer, cachedDocuments) =>
+    subscribeToChanges(
+      spec as QuerySpec<IncrementalCollection>,
+      cachedDocuments as IncrementalDocument[],
+      observer,
+    );
+  return useLiveSources([{ ...createQuerySource(spec, options, 0), subscribe }]);
 }
 
 /** Omits the ids that do not exist. */

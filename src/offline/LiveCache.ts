@@ -17,7 +17,8 @@ export interface LiveSource {
   /** Identifies the result in the cache. Sources that share it replace each other's result. */
   resultName: string;
   isAvailableOffline: boolean;
-  subscribe(observer: Observer<unknown[]>): () => void;
+  /** `cachedDocuments` is the result that the cache holds, or empty. */
+  subscribe(observer: Observer<unknown[]>, cachedDocuments: unknown[]): () => void;
 }
 
 export interface LiveResult {
@@ -89,15 +90,17 @@ export class LiveCache {
 
   private attach(listener: Listener): void {
     const key = getResultKey(listener.source);
-    this.queryClient.setQueryData<LiveResult>(key, (result) => ({ documents: result?.documents }));
-    listener.unsubscribe = listener.source.subscribe({
+    const cachedDocuments = this.queryClient.getQueryData<LiveResult>(key)?.documents;
+    this.queryClient.setQueryData<LiveResult>(key, { documents: cachedDocuments });
+    const observer: Observer<unknown[]> = {
       next: (documents) => this.publish(listener.source, documents),
       error: (error) => {
         listener.unsubscribe?.();
         listener.unsubscribe = null;
         this.queryClient.setQueryData<LiveResult>(key, { error });
       },
-    });
+    };
+    listener.unsubscribe = listener.source.subscribe(observer, cachedDocuments ?? []);
   }
 
   private detach(listener: Listener): void {

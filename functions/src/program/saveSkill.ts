@@ -27,9 +27,9 @@ async function readRecountedRecords(reader: Reader, skill: Skill): Promise<Stude
 export const saveSkillHandler = defineHandler(
   saveSkillCallable,
   ['coordinator'],
-  ({ database, caller }, input) =>
+  ({ database, caller, now }, input) =>
     database.runTransaction(async (transaction) => {
-      const skill = { ...input, programId: caller.programId };
+      const skill = { ...input, programId: caller.programId, changedAt: now };
       const competency = await requireProgramDocument(
         transaction,
         caller,
@@ -45,7 +45,9 @@ export const saveSkillHandler = defineHandler(
           ? await readRecountedRecords(transaction, skill)
           : [];
       transaction.set('skills', skill);
-      changedRecords.forEach((record) => transaction.set('studentSkills', record));
+      changedRecords.forEach((record) =>
+        transaction.set('studentSkills', { ...record, changedAt: now }),
+      );
       return {};
     }),
 );

@@ -7,7 +7,7 @@ import { defineHandler } from '../core/handler';
 export const setCompetencyArchivedHandler = defineHandler(
   setCompetencyArchivedCallable,
   ['coordinator'],
-  ({ database, caller }, { competencyId, archived }) =>
+  ({ database, caller, now }, { competencyId, archived }) =>
     database.runTransaction(async (transaction) => {
       await requireProgramDocument(transaction, caller, 'competencies', competencyId);
       const skills = await transaction.list({
@@ -15,7 +15,7 @@ export const setCompetencyArchivedHandler = defineHandler(
         where: [['competencyId', '==', competencyId]],
       });
       transaction.update('competencies', competencyId, { archived });
-      skills.forEach(({ id }) => transaction.update('skills', id, { archived }));
+      skills.forEach(({ id }) => transaction.update('skills', id, { archived, changedAt: now }));
       return {};
     }),
 );

@@ -9,7 +9,7 @@ import { defineHandler } from '../core/handler';
 export const setSkillOptInHandler = defineHandler(
   setSkillOptInCallable,
   ['student'],
-  ({ database, caller }, { skillId, optedIn }) =>
+  ({ database, caller, now }, { skillId, optedIn }) =>
     database.runTransaction(async (transaction) => {
       const id = getStudentSkillId(caller.id, skillId);
       const skill = await requireProgramDocument(transaction, caller, 'skills', skillId);
@@ -30,6 +30,7 @@ export const setSkillOptInHandler = defineHandler(
         optedIn,
         verifiedCount,
         status: 'not_started',
+        changedAt: now,
       });
       return {};
     }),

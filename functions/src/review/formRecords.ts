@@ -41,7 +41,7 @@ export function listTargetEvaluations(
 /** Writes `attempt` and recounts its skill. No read can follow it in the transaction. */
 export async function writeAttempt(
   transaction: Transaction,
-  { database }: MemberContext,
+  { database, now }: MemberContext,
   attempt: Attempt,
   skill: Skill,
 ): Promise<TargetFields> {
@@ -63,7 +63,7 @@ export async function writeAttempt(
 
   transaction.set('attempts', attempt);
   for (const record of recountStudentSkills(skill, storedRecords, attempts)) {
-    transaction.set('studentSkills', record);
+    transaction.set('studentSkills', { ...record, changedAt: now });
   }
   return { targetTitle: skill.title, date, skillIds: [skill.id], setting };
 }
