@@ -9,15 +9,18 @@ import { canDecideAttendance, isFormQueuedFor } from './routing';
 import { isAwaitingDecision, type ReviewTarget } from './targets';
 
 /** The undecided records of an educator's students. `checkIns` includes open ones. */
-export interface QueueSources {
+export interface PendingRecords {
   checkIns: readonly CheckIn[];
   corrections: readonly Correction[];
   attempts: readonly Attempt[];
   activities: readonly Activity[];
   sbars: readonly Sbar[];
+  cancelledLectures: readonly { id: string }[];
+}
+
+export interface QueueSources extends PendingRecords {
   members: readonly User[];
   rotations: readonly Rotation[];
-  cancelledLectures: readonly { id: string }[];
 }
 
 export type QueueItem = ReviewTarget & { student: User };
@@ -37,7 +40,7 @@ export function getSubmittedAt(target: ReviewTarget): number {
   return target.record.submittedAt ?? target.record.updatedAt;
 }
 
-function listTargets(sources: QueueSources, checkIns: readonly CheckIn[]): ReviewTarget[] {
+export function listTargets(sources: PendingRecords, checkIns: readonly CheckIn[]): ReviewTarget[] {
   const correctedIds = new Set(sources.corrections.map((correction) => correction.checkInId));
   const cancelledIds = new Set(sources.cancelledLectures.map((lecture) => lecture.id));
   const decidableCheckIns = checkIns.filter(
@@ -51,6 +54,19 @@ function listTargets(sources: QueueSources, checkIns: readonly CheckIn[]): Revie
     ...sources.sbars.map((record) => ({ type: 'sbar' as const, record })),
   ];
   return targets.filter((target) => isAwaitingDecision(target.record));
+}
+
+export function needsOwnReview(target: ReviewTarget): boolean {
+  return target.type !== 'checkin' || target.record.flagged;
+}
+
+export function listBulkTargets<T extends ReviewTarget>(
+  targets: readonly T[],
+  kind: CheckIn['kind'],
+): Extract<T, { type: 'checkin' }>[] {
+  return targets
+    .filter((target): target is Extract<T, { type: 'checkin' }> => target.type === 'checkin')
+    .filter(({ record }) => record.kind === kind && record.status === 'closed' && !record.flagged);
 }
 
 export function buildReviewQueue(educator: User, sources: QueueSources, now: number): ReviewQueue {
@@ -73,15 +89,12 @@ export function buildReviewQueue(educator: User, sources: QueueSources, now: num
       return student ? [{ ...target, student }] : [];
     })
     .filter(isQueued);
-  const bulkItems = queuedItems
-    .filter((item) => item.type === 'checkin')
-    .filter(({ record }) => !record.flagged && record.status === 'closed');
   const openCheckIns = checkIns.filter((checkIn) => checkIn.status === 'open');
   return {
-    items: queuedItems.filter((item) => item.type !== 'checkin' || item.record.flagged),
+    items: queuedItems.filter(needsOwnReview),
     bulkItems: {
-      rotation: bulkItems.filter(({ record }) => record.kind === 'rotation'),
-      lecture: bulkItems.filter(({ record }) => record.kind === 'lecture'),
+      rotation: listBulkTargets(queuedItems, 'rotation'),
+      lecture: listBulkTargets(queuedItems, 'lecture'),
     },
     onSiteStudentIds: new Set(openCheckIns.map((checkIn) => checkIn.studentId)),
   };

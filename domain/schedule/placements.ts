@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../data/lists';
 import type { User } from '../schemas/members';
 import type { Rotation } from '../schemas/rotations';
 import { type DateRange, intersectRanges, isWithinRange } from '../time/dates';
@@ -11,6 +12,12 @@ export function isCohortMemberOn(student: Enrollment, cohortId: string, date: st
       membership.startDate <= date &&
       (membership.endDate === null || date <= membership.endDate),
   );
+}
+
+/** The student's cohorts, without those that they left before `date`. */
+export function listCohortIdsSince(student: Enrollment, date: string): string[] {
+  const memberships = student.cohortMemberships.filter(({ endDate }) => (endDate ?? date) >= date);
+  return removeDuplicates(memberships.map(({ cohortId }) => cohortId));
 }
 
 /**

@@ -2,10 +2,10 @@ import type { User } from '@domain/schemas/members';
 import type { Cohort, Site } from '@domain/schemas/program';
 import type { Rotation } from '@domain/schemas/rotations';
 import type { Competency, Skill, StudentSkill } from '@domain/schemas/skills';
-import type { MonthlySummary } from '@domain/schemas/summaries';
 
 import { useMember } from '@/contexts/MemberContext';
 import {
+  buildContactsQuery,
   buildMembersQuery,
   buildProgramQuery,
   buildRotationsQuery,
@@ -13,7 +13,12 @@ import {
 } from '@/services/queries';
 
 import type { Loadable } from './loadable';
-import { useLiveDocument, useLiveDocuments, useLiveQuery } from './useLiveData';
+import {
+  useIncrementalQuery,
+  useLiveDocument,
+  useLiveDocuments,
+  useLiveQuery,
+} from './useLiveData';
 
 /* Data that many screens share. Results are unsorted and include archived documents. */
 
@@ -30,6 +35,19 @@ export function useRotations(): Loadable<Rotation[]> {
 /** A student's evaluators, an evaluator's students, or all members for a coordinator. */
 export function useMembers(): Loadable<User[]> {
   return useLiveQuery(buildMembersQuery(useMember().user), useOfflineOptions());
+}
+
+/** The members who share a rotation with the user. */
+export function useRotationMembers(): Loadable<User[]> {
+  return useLiveQuery(buildContactsQuery(useMember().user), useOfflineOptions());
+}
+
+/** The signed-in student, or one of an educator's students. */
+export function useStudent(studentId: string): Loadable<User | null> {
+  const { user } = useMember();
+  const isSelf = user.id === studentId;
+  const student = useLiveDocument('users', isSelf ? null : studentId);
+  return isSelf ? { ...student, data: user } : student;
 }
 
 /** Every site. It grows with the program, so student and evaluator screens use `useSitesById`. */
@@ -55,15 +73,10 @@ export function useCompetencies(): Loadable<Competency[]> {
 }
 
 export function useSkills(): Loadable<Skill[]> {
-  return useLiveQuery(buildProgramQuery(useMember().user, 'skills'), useOfflineOptions());
+  return useIncrementalQuery(buildProgramQuery(useMember().user, 'skills'), useOfflineOptions());
 }
 
 export function useStudentSkills(studentId: string): Loadable<StudentSkill[]> {
   const query = buildStudentQuery(useMember().user, 'studentSkills', studentId);
-  return useLiveQuery(query, useOfflineOptions());
-}
-
-export function useMonthlySummaries(studentId: string): Loadable<MonthlySummary[]> {
-  const query = buildStudentQuery(useMember().user, 'monthlySummaries', studentId);
-  return useLiveQuery(query, useOfflineOptions());
+  return useIncrementalQuery(query, useOfflineOptions());
 }

@@ -10,8 +10,8 @@ import { getStudentAttendanceCallable } from '@domain/callables/attendance';
 
 import { combineLoadables, type Loadable, mapLoadable } from './loadable';
 import { useCallableQuery } from './useCallableQuery';
-import { useCohort, useMonthlySummaries } from './useProgramData';
-import { useStudent } from './useStudentHours';
+import { useMonthlySummaries } from './useMonthlySummaries';
+import { useCohort, useStudent } from './useProgramData';
 
 type AttendanceRequest = z.input<typeof getStudentAttendanceCallable.request>;
 type StudentAttendance = z.output<typeof getStudentAttendanceCallable.response>;
@@ -28,7 +28,7 @@ export function useStudentAttendance(
     getStudentAttendanceCallable,
     range && { studentId, ...range },
   );
-  const summaries = useMonthlySummaries(studentId).data;
+  const summaries = useMonthlySummaries(studentId, range).data;
   const previousSummariesRef = useRef(summaries);
   const refreshAttendance = useEffectEvent(() => range && attendance.retry());
 

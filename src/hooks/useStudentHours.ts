@@ -1,29 +1,21 @@
 import { calculateHourTotals, type HourTotals } from '@domain/attendance/hours';
 import { collectSummaryEntries } from '@domain/attendance/summaryEntries';
 import { filterTermCheckIns, getTermCohortId } from '@domain/attendance/term';
-import type { User } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';
 
 import { useMember } from '@/contexts/MemberContext';
 import { buildCancelledLecturesQuery } from '@/services/lectures';
 
 import { combineLoadables, type Loadable, mapLoadable } from './loadable';
-import { useLiveDocument, useLiveQueries } from './useLiveData';
+import { useLiveQueries } from './useLiveData';
+import { useMonthlySummaries } from './useMonthlySummaries';
 import { useNow } from './useNow';
-import { useCohort, useMonthlySummaries } from './useProgramData';
+import { useCohort, useStudent } from './useProgramData';
 
 export interface StudentHours extends HourTotals {
   /** Null for a member who has never been in a cohort. */
   cohort: Cohort | null;
   targetHours: number | null;
-}
-
-/** The signed-in student, or one of an educator's students. */
-export function useStudent(studentId: string): Loadable<User | null> {
-  const { user } = useMember();
-  const isSelf = user.id === studentId;
-  const student = useLiveDocument('users', isSelf ? null : studentId);
-  return isSelf ? { ...student, data: user } : student;
 }
 
 /** The student's hours this term, from the monthly summaries. */

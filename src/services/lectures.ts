@@ -19,6 +19,16 @@ export function buildCancelledLecturesQuery(user: User, cohortId: string): Query
   });
 }
 
+/** The whole program's cancelled lectures within `range`. */
+export function buildCancelledLectureRangeQuery(
+  user: User,
+  range: DateRange,
+): QuerySpec<'lectures'> {
+  return buildProgramQuery(user, 'lectures', {
+    where: [['cancelled', '==', true], ...getLectureRangeFilters(range)],
+  });
+}
+
 /** Null `cohortIds` is the whole program. */
 export function buildLectureRangeQueries(
   user: User,

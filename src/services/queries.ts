@@ -67,15 +67,30 @@ export function buildEducatorQueries<C extends StudentCollection>(
     : buildStudentListQueries(user, collection, user.studentIds, options);
 }
 
-export function buildRotationsQuery(user: User): QuerySpec<'rotations'> {
-  if (user.role === 'coordinator') return buildProgramQuery(user, 'rotations');
+export function buildRotationsQuery(
+  user: User,
+  where: readonly Filter<'rotations'>[] = [],
+): QuerySpec<'rotations'> {
+  if (user.role === 'coordinator') return buildProgramQuery(user, 'rotations', { where });
   const field = user.role === 'student' ? 'studentIds' : 'evaluatorIds';
-  return buildProgramQuery(user, 'rotations', { where: [[field, 'array-contains', user.id]] });
+  return buildProgramQuery(user, 'rotations', {
+    where: [[field, 'array-contains', user.id], ...where],
+  });
+}
+
+/** The members who share a rotation with `user`. */
+export function buildContactsQuery(user: User): QuerySpec<'users'> {
+  const field = user.role === 'student' ? 'studentIds' : 'evaluatorIds';
+  return buildProgramQuery(user, 'users', { where: [[field, 'array-contains', user.id]] });
 }
 
 /** A student's evaluators, an evaluator's students, or a coordinator's whole program. */
 export function buildMembersQuery(user: User): QuerySpec<'users'> {
-  if (user.role === 'coordinator') return buildProgramQuery(user, 'users');
-  const field = user.role === 'student' ? 'studentIds' : 'evaluatorIds';
-  return buildProgramQuery(user, 'users', { where: [[field, 'array-contains', user.id]] });
+  return user.role === 'coordinator' ? buildProgramQuery(user, 'users') : buildContactsQuery(user);
+}
+
+/** The educator's students who are now in the cohort. */
+export function buildCohortMembersQuery(user: User, cohortId: string): QuerySpec<'users'> {
+  const query = buildMembersQuery(user);
+  return { ...query, where: [...query.where, ['cohortId', '==', cohortId]] };
 }

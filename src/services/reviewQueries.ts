@@ -10,9 +10,10 @@ type SubmittedCollection = 'activities' | 'attempts' | 'corrections' | 'sbar';
 export function buildSubmittedQueries<C extends SubmittedCollection>(
   user: User,
   collection: C,
+  limit?: number,
 ): QuerySpec<C>[] {
   const statusFilter = ['status', '==', 'submitted'] as unknown as Filter<C>;
-  return buildEducatorQueries(user, collection, { where: [statusFilter] });
+  return buildEducatorQueries(user, collection, { where: [statusFilter], limit });
 }
 
 /** Includes open check-ins, because one past `closesAt` is decidable before it is rewritten. */
@@ -30,6 +31,37 @@ export function buildUndecidedCheckInQueries(user: User): QuerySpec<'checkins'>[
   return statusFilters.flatMap((filters) =>
     buildEducatorQueries(user, 'checkins', { where: [...kindFilters, ...filters] }),
   );
+}
+
+/**
+ * A coordinator's undecided check-ins, at most `limit` of each kind. The newest come first, because
+ * those of a cancelled lecture are never decided. Of the open ones, those past `closesAt` do.
+ */
+export function buildLimitedCheckInQueries(user: User, limit: number): QuerySpec<'checkins'>[] {
+  const states = [
+    { status: 'closed', flagged: false },
+    { status: 'closed', flagged: true },
+    { status: 'auto_closed', flagged: true },
+  ];
+  const closedQueries = states.flatMap(({ status, flagged }) =>
+    ['rotation', 'lecture'].map((kind) =>
+      buildProgramQuery(user, 'checkins', {
+        where: [
+          ['status', '==', status],
+          ['flagged', '==', flagged],
+          ['kind', '==', kind],
+        ],
+        orderBy: ['date', 'desc'],
+        limit,
+      }),
+    ),
+  );
+  const openQuery = buildProgramQuery(user, 'checkins', {
+    where: [['status', '==', 'open']],
+    orderBy: ['closesAt', 'asc'],
+    limit,
+  });
+  return [...closedQueries, openQuery];
 }
 
 export function buildStudentHistoryQuery(user: User, studentId: string): QuerySpec<'evaluations'> {

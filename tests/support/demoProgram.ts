@@ -5,7 +5,7 @@ import type { Database } from '@functions/core/database';
 /** The demo program with unique emails, and one member of each role. */
 export async function createDemoProgram(
   database: Database,
-  options: { now?: number; scale?: number } = {},
+  options: { now?: number; studentScale?: number; termScale?: number } = {},
 ) {
   const demo = await seedDemoProgram(database, {
     ...options,

@@ -1,8 +1,9 @@
+import { getMonthFilters } from '@domain/attendance/months';
 import { calculateDayTotals, listStudentDays } from '@domain/attendance/studentDays';
 import { collectSummaryEntries } from '@domain/attendance/summaryEntries';
 import { getStudentAttendanceCallable } from '@domain/callables/attendance';
-import { removeDuplicates } from '@domain/data/lists';
 import { getLectureRangeFilters } from '@domain/lectures/lectureFilters';
+import { listCohortIdsSince } from '@domain/schedule/placements';
 import type { ScheduleSetup } from '@domain/schedule/timetable';
 import { ALL_ROLES, type User } from '@domain/schemas/members';
 import type { DateRange } from '@domain/time/dates';
@@ -18,12 +19,16 @@ async function loadScheduleSetup(
 ): Promise<ScheduleSetup> {
   const { programId } = student;
   const programFilter = ['programId', '==', programId] as const;
-  const cohortIds = removeDuplicates(student.cohortMemberships.map(({ cohortId }) => cohortId));
+  const cohortIds = listCohortIdsSince(student, range.startDate);
   const [program, rotations, ...lectureLists] = await Promise.all([
     requireProgramDocument(reader, student, 'programs', programId),
     reader.list({
       collection: 'rotations',
-      where: [programFilter, ['studentIds', 'array-contains', student.id]],
+      where: [
+        programFilter,
+        ['studentIds', 'array-contains', student.id],
+        ['endDate', '>=', range.startDate],
+      ],
     }),
     ...cohortIds.map((cohortId) =>
       reader.list({
@@ -49,6 +54,7 @@ export const getStudentAttendanceHandler = defineHandler(
         where: [
           ['programId', '==', caller.programId],
           ['studentId', '==', studentId],
+          ...getMonthFilters(range),
         ],
       }),
     ]);

@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLiveDocument } from '@/hooks/useLiveData';
-import { useStudent } from '@/hooks/useStudentHours';
+import { useStudent } from '@/hooks/useProgramData';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 
 import { EvaluationList } from '../feedback/EvaluationList';
@@ -31,7 +31,7 @@ function CheckInDetail({ checkIn }: { checkIn: LocalCheckIn }): ReactElement {
   const isOwn = user.id === studentId;
   const student = useStudent(studentId).data;
   const correction = useCorrectionState(checkIn);
-  const canManage = useCanManageSession()(checkIn);
+  const canManage = useCanManageSession(checkIn);
   const isCancelled = useLiveDocument('lectures', checkIn.lectureId).data?.cancelled ?? false;
 
   function renderMainAction(): ReactElement | null {

@@ -29,7 +29,7 @@ export function DayActionsSheet(props: DayActionsSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const now = useNow();
-  const canManage = useCanManageSession()(session);
+  const canManage = useCanManageSession(session);
   const absenceId = status === 'excused' ? getExcusedAbsenceId(student.id, session.id) : null;
   const absence = useLiveDocument('excusedAbsences', absenceId).data;
 

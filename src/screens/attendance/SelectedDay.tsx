@@ -12,7 +12,8 @@ import { Row, RowGroup } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
 import { useNow } from '@/hooks/useNow';
-import { useRotations, useSitesById } from '@/hooks/useProgramData';
+import { useSitesById } from '@/hooks/useProgramData';
+import { useRecentRotations } from '@/hooks/useRecentRotations';
 
 import { StudentDayRow } from './StudentDayRow';
 import { useDayActions } from './useDayActions';
@@ -29,7 +30,7 @@ export function SelectedDay({ student, date, days }: SelectedDayProps): ReactEle
   const { program } = useMember();
   const now = useNow();
   const actions = useDayActions({ hasStudentLink: false });
-  const unscheduledRotations = (useRotations().data ?? []).filter(
+  const unscheduledRotations = (useRecentRotations([date]).data ?? []).filter(
     (rotation) =>
       isPlacedOn(rotation, student, date) &&
       !days.some(({ session }) => session.rotationId === rotation.id),

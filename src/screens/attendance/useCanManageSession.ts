@@ -1,16 +1,19 @@
 import { canDecideAttendance } from '@domain/review/routing';
-import type { Session } from '@domain/schedule/sessions';
 
 import { useMember } from '@/contexts/MemberContext';
-import { useRotations } from '@/hooks/useProgramData';
+import { useRecentRotations } from '@/hooks/useRecentRotations';
+
+interface SessionReference {
+  date: string;
+  rotationId?: string | null;
+}
 
 /** Whether the user can record, excuse and decide a session's attendance. */
-export function useCanManageSession(): (session: Pick<Session, 'rotationId'>) => boolean {
+export function useCanManageSession({ date, rotationId }: SessionReference): boolean {
   const { user } = useMember();
-  const rotations = useRotations().data;
-  return ({ rotationId }) =>
-    canDecideAttendance(
-      user,
-      rotations?.find(({ id }) => id === rotationId),
-    );
+  const rotations = useRecentRotations(user.role === 'evaluator' ? [date] : undefined).data;
+  return canDecideAttendance(
+    user,
+    rotations?.find(({ id }) => id === rotationId),
+  );
 }

@@ -4,11 +4,9 @@ import { sortBy } from '@domain/data/lists';
 import type { User } from '@domain/schemas/members';
 
 import type { Loadable } from '@/hooks/loadable';
-import { useMembers } from '@/hooks/useProgramData';
 
 /** Sorts when the members change, and not again for each check-in that arrives. */
-export function useMembersByName(): Loadable<User[]> {
-  const members = useMembers();
+export function useMembersByName(members: Loadable<User[]>): Loadable<User[]> {
   const data = useMemo(
     () => members.data && sortBy(members.data, ({ name }) => name),
     [members.data],

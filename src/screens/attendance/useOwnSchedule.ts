@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { getMonthRange } from '@domain/attendance/months';
 import { listStudentDays, type StudentDay } from '@domain/attendance/studentDays';
 import { collectSummaryEntries } from '@domain/attendance/summaryEntries';
-import { indexById, removeDuplicates } from '@domain/data/lists';
+import { indexById } from '@domain/data/lists';
+import { listCohortIdsSince } from '@domain/schedule/placements';
 import type { Lecture } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { Site } from '@domain/schemas/program';
@@ -21,8 +22,9 @@ import { combineLoadables, type Loadable } from '@/hooks/loadable';
 import { useCachedFallback } from '@/hooks/useCachedFallback';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useLiveQueries } from '@/hooks/useLiveData';
+import { useMonthlySummaries } from '@/hooks/useMonthlySummaries';
 import { useNow, useToday } from '@/hooks/useNow';
-import { useMonthlySummaries, useRotations, useSitesById } from '@/hooks/useProgramData';
+import { useRotations, useSitesById } from '@/hooks/useProgramData';
 import { useQueuedCheckIns } from '@/hooks/useQueuedCheckIns';
 import { buildLectureRangeQueries } from '@/services/lectures';
 
@@ -47,9 +49,9 @@ function useOwnLectures(range: DateRange): Loadable<Lecture[]> {
   const isStored = [range.startDate, range.endDate].every((date) =>
     isWithinRange(date, offlineRange),
   );
-  const cohortIds = removeDuplicates(user.cohortMemberships.map(({ cohortId }) => cohortId));
+  const queryRange = isStored ? offlineRange : range;
   const live = useLiveQueries(
-    buildLectureRangeQueries(user, cohortIds, isStored ? offlineRange : range),
+    buildLectureRangeQueries(user, listCohortIdsSince(user, queryRange.startDate), queryRange),
     isStored ? { isAvailableOffline: true, resultName: 'schedule' } : {},
   );
   // Offline before a first visit, the lectures that Home has stored are the best there is.
@@ -72,7 +74,7 @@ export function useOwnSchedule({ startDate, endDate }: DateRange): Loadable<OwnS
     rotations: rotationsResult,
     lectures: lecturesResult,
     sites: useSitesById(siteOwners.map(({ siteId }) => siteId)),
-    summaries: useMonthlySummaries(user.id),
+    summaries: useMonthlySummaries(user.id, range),
     queuedCheckIns: useQueuedCheckIns(NO_STORED_CHECK_INS),
   });
   const { rotations, lectures, sites, summaries, queuedCheckIns } = sources.data ?? {};

@@ -15,7 +15,9 @@ import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveQueries } from '@/hooks/useLiveData';
 import { useNow, useToday } from '@/hooks/useNow';
-import { useRotations, useSitesById } from '@/hooks/useProgramData';
+import { useSitesById } from '@/hooks/useProgramData';
+import { useRecentMembers } from '@/hooks/useRecentMembers';
+import { useRecentRotations } from '@/hooks/useRecentRotations';
 import { buildExcusedAbsenceQueries, buildShiftCheckInQueries } from '@/services/attendance';
 
 import { useMembersByName } from './useMembersByName';
@@ -24,8 +26,8 @@ import { useMembersByName } from './useMembersByName';
 function useShifts(date: string): Loadable<Shift[]> {
   const { program } = useMember();
   const isToday = useToday() === date;
-  const rotationsResult = useRotations();
   const range = { startDate: addDays(date, -1), endDate: date };
+  const rotationsResult = useRecentRotations([range.startDate]);
   const siteIds = rotationsResult.data
     ?.filter((rotation) => intersectRanges(rotation, range))
     .map((rotation) => rotation.siteId);
@@ -46,9 +48,10 @@ export function useShiftRosters(date: string): Loadable<ShiftRoster[]> {
   const now = useNow();
   const shifts = useShifts(date);
   const dates = removeDuplicates([date, ...(shifts.data ?? []).map(({ session }) => session.date)]);
+  const studentIds = (shifts.data ?? []).flatMap(({ rotation }) => rotation.studentIds);
   const sources = combineLoadables({
     shifts,
-    members: useMembersByName(),
+    members: useMembersByName(useRecentMembers({ dates, studentIds })),
     checkIns: useLiveQueries(buildShiftCheckInQueries(user, dates)),
     excusedAbsences: useLiveQueries(buildExcusedAbsenceQueries(user, dates)),
   });

@@ -3,7 +3,7 @@ import type { User } from '@domain/schemas/members';
 
 import { useMember } from '@/contexts/MemberContext';
 import { type Loadable, mapLoadable } from '@/hooks/loadable';
-import { useMembers } from '@/hooks/useProgramData';
+import { useRotationMembers } from '@/hooks/useProgramData';
 
 /** Shown for someone who no longer shares a rotation, and whose profile is therefore private. */
 export const FORMER_CONTACT_NAME = 'Former contact';
@@ -14,7 +14,7 @@ export interface Contact extends User {
 
 export function useContacts(): Loadable<Contact[]> {
   const contactIds = new Set(listContactIds(useMember().user));
-  return mapLoadable(useMembers(), (members) =>
+  return mapLoadable(useRotationMembers(), (members) =>
     members.map((member) => ({
       ...member,
       canReceiveMessages: member.status === 'active' && contactIds.has(member.id),

@@ -71,11 +71,9 @@ function HomeContent({ queue, searchText, onChangeSearchText }: HomeContentProps
   const isWide = useIsWide();
   const [chosenFilter, setChosenFilter] = useState<string>();
   const filter = resolveQueueFilter(queue.items, chosenFilter);
-  const avatars = (
-    <StudentAvatars
-      students={listActiveStudents(queue.members)}
-      onSiteStudentIds={queue.onSiteStudentIds}
-    />
+  const students = listActiveStudents(queue.members);
+  const avatars = students.length > 0 && (
+    <StudentAvatars students={students} onSiteStudentIds={queue.onSiteStudentIds} />
   );
 
   function openItem({ type, record }: QueueItem): void {
@@ -112,7 +110,7 @@ function HomeContent({ queue, searchText, onChangeSearchText }: HomeContentProps
   if (!isWide) return list;
   const aside = (
     <>
-      <SectionHeader title="Your students" />
+      {students.length > 0 && <SectionHeader title="Your students" />}
       {avatars}
       <TodaySummary />
     </>

@@ -1,11 +1,13 @@
 import { buildRoster, type RosterEntry } from '@domain/attendance/roster';
 import { getLectureSession, type Session } from '@domain/schedule/sessions';
 import type { Lecture } from '@domain/schemas/attendance';
+import { getLocalDate } from '@domain/time/zonedTime';
 
 import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveDocument, useLiveQueries } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
+import { useRecentMembers } from '@/hooks/useRecentMembers';
 import { buildSessionQueries } from '@/services/attendance';
 
 import { useMembersByName } from '../attendance/useMembersByName';
@@ -23,11 +25,17 @@ export function useLectureRoster(lectureId: string): Loadable<LectureRosterData 
   const { user, program } = useMember();
   const now = useNow();
   const storedLecture = useLiveDocument('lectures', lectureId);
+  const checkIns = useLiveQueries(buildSessionQueries(user, 'checkins', lectureId));
+  const members = useRecentMembers({
+    dates: storedLecture.data ? [getLocalDate(storedLecture.data.startsAt, program.timeZone)] : [],
+    cohortIds: storedLecture.data ? [storedLecture.data.cohortId] : [],
+    studentIds: checkIns.data?.map(({ studentId }) => studentId),
+  });
   const sources = combineLoadables({
     lecture: storedLecture,
     site: useLiveDocument('sites', storedLecture.data?.siteId),
-    members: useMembersByName(),
-    checkIns: useLiveQueries(buildSessionQueries(user, 'checkins', lectureId)),
+    members: useMembersByName(members),
+    checkIns,
     excusedAbsences: useLiveQueries(buildSessionQueries(user, 'excusedAbsences', lectureId)),
   });
   return mapLoadable(sources, ({ lecture, site, ...records }) => {

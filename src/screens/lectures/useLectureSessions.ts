@@ -5,16 +5,19 @@ import type { Lecture } from '@domain/schemas/attendance';
 import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveQueries } from '@/hooks/useLiveData';
-import { useMembers, useSitesById } from '@/hooks/useProgramData';
+import { useSitesById } from '@/hooks/useProgramData';
+import { useRecentCohortIds } from '@/hooks/useRecentMembers';
 import { buildLectureRangeQueries } from '@/services/lectures';
+import { buildMembersQuery } from '@/services/queries';
 
 export type LectureSession = Session & { siteName: string };
 
 /** The cohorts of an evaluator's students. Null for a coordinator, who sees every cohort. */
 export function useLectureCohortIds(): Loadable<string[] | null> {
   const { user } = useMember();
-  const members = useMembers();
-  if (user.role === 'coordinator') return { ...members, data: null, error: null };
+  const isCoordinator = user.role === 'coordinator';
+  const members = useLiveQueries(isCoordinator ? [] : [buildMembersQuery(user)]);
+  if (isCoordinator) return { ...members, data: null };
   return mapLoadable(members, (students) =>
     removeDuplicates(students.flatMap(({ cohortId }) => cohortId ?? [])).sort(),
   );
@@ -35,10 +38,11 @@ export function useLectureSessions(lectures: Loadable<Lecture[]>): Loadable<Lect
 /** The educator's lectures on `date`, in time order. */
 export function useLecturesOn(date: string): Loadable<LectureSession[]> {
   const { user } = useMember();
-  const cohortIds = useLectureCohortIds();
+  const cohortIds = useRecentCohortIds([date]);
   const range = { startDate: date, endDate: date };
+  const scope = user.role === 'coordinator' ? null : cohortIds.data;
   const lectures = useLiveQueries(
-    cohortIds.data === undefined ? null : buildLectureRangeQueries(user, cohortIds.data, range),
+    scope === undefined ? null : buildLectureRangeQueries(user, scope, range),
   );
   const sources = combineLoadables({ cohortIds, sessions: useLectureSessions(lectures) });
   return mapLoadable(sources, ({ sessions }) =>

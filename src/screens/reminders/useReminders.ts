@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 
 import type { ReminderContext } from '@domain/reminders/firings';
 import type { Reminder } from '@domain/schemas/wallet';
+import { addDays } from '@domain/time/dates';
 
 import { useMember } from '@/contexts/MemberContext';
 import { useSession } from '@/contexts/SessionContext';
 import { combineLoadables, type Loadable } from '@/hooks/loadable';
 import { useLiveQuery } from '@/hooks/useLiveData';
+import { useToday } from '@/hooks/useNow';
 import { useRotations, useSitesById } from '@/hooks/useProgramData';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import {
@@ -36,7 +38,10 @@ export function useReminders(): Loadable<ReminderData> {
   const live = useLiveQuery(query, { isAvailableOffline: true });
   const reminders = useQueuedDocuments(live, REMINDER_CHANGES);
   const rotations = useRotations();
-  const sites = useSitesById(rotations.data?.map(({ siteId }) => siteId));
+  // A rotation that has ended has no firings, so its site is not needed.
+  const earliestEndDate = addDays(useToday(), -2);
+  const currentRotations = rotations.data?.filter(({ endDate }) => endDate >= earliestEndDate);
+  const sites = useSitesById(currentRotations?.map(({ siteId }) => siteId));
   const data = useMemo(
     () =>
       reminders.data &&

@@ -19,7 +19,7 @@ export const BULK_KINDS = {
   lecture: { noun: 'lecture check-in', icon: 'school', tone: 'accent' },
 } as const;
 
-export function formatItemHours(items: readonly CheckInItem[]): string {
+export function formatItemHours(items: readonly { record: CheckIn }[]): string {
   return `${formatHours(sumBy(items, ({ record }) => record.durationMin ?? 0))} h`;
 }
 

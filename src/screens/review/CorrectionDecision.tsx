@@ -13,7 +13,7 @@ import { Hint, Notice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
-import { useRotations } from '@/hooks/useProgramData';
+import { useRecentRotations } from '@/hooks/useRecentRotations';
 import { useAppNavigation } from '@/navigation/params';
 import { CheckInFlags } from '@/screens/attendance/CheckInOverview';
 
@@ -54,7 +54,9 @@ function StoredCheckIn({ checkIn }: { checkIn: CheckIn }): ReactElement {
 }
 
 function RefusedTap({ correction }: { correction: Correction }): ReactElement {
-  const rotation = useRotations().data?.find(({ id }) => id === correction.rotationId);
+  const rotation = useRecentRotations([correction.date]).data?.find(
+    ({ id }) => id === correction.rotationId,
+  );
   const lecture = useLiveDocument('lectures', correction.lectureId).data;
   const site = useLiveDocument('sites', (rotation ?? lecture)?.siteId).data;
   return (

@@ -20,20 +20,24 @@ import { useTargetEvaluations } from '@/screens/feedback/useTargetEvaluations';
 import { buildStudentQuery } from '@/services/queries';
 
 export function useCanDecide(target: ReviewTarget): boolean {
-  const canManageSession = useCanManageSession();
+  const canManageSession = useCanManageSession(target.record);
   if (!isAwaitingDecision(target.record)) return false;
   if (target.type === 'checkin' && hasPendingCorrection(target.record)) return false;
-  return 'rotationId' in target.record ? canManageSession(target.record) : true;
+  return 'rotationId' in target.record ? canManageSession : true;
 }
 
 function DecidedNotice(props: { target: ReviewTarget; decision: Decision }): ReactElement {
   const { record } = props.target;
+  const lockedMessage =
+    useMember().user.role === 'coordinator'
+      ? 'It’s locked unless you reopen it.'
+      : 'It’s locked. A coordinator can reopen it.';
   const [latest] = useTargetEvaluations(record.studentId, record.id);
   const name = 'decidedBy' in record ? record.decidedBy?.name : latest?.evaluatorName;
   const verb = capitalizeFirst(DECISION_VERBS[props.decision]);
   const title = name ? `${verb} by ${name}` : verb;
   return props.decision === 'verify' ? (
-    <Notice tone="success" title={title} message="It’s locked. A coordinator can reopen it." />
+    <Notice tone="success" title={title} message={lockedMessage} />
   ) : (
     <Notice
       icon="arrow-undo"

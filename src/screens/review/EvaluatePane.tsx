@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
-import { useRotations } from '@/hooks/useProgramData';
+import { useRecentRotations } from '@/hooks/useRecentRotations';
 
 import { CheckInDecision } from './CheckInDecision';
 import { CorrectionDecision } from './CorrectionDecision';
@@ -55,10 +55,11 @@ export function EvaluatePane(props: EvaluatePaneProps): ReactElement {
   const { targetType, targetId, queueItems, ...callbacks } = props;
   const index = queueItems.findIndex(({ record }) => record.id === targetId);
   const title = index < 0 ? 'Evaluate' : `Evaluate · ${index + 1} of ${queueItems.length}`;
+  const storedItem = useReviewItem(targetType, targetId);
   // The rotations determine who can decide a check-in, so the form waits for them.
   const sources = combineLoadables({
-    item: useReviewItem(targetType, targetId),
-    rotations: useRotations(),
+    item: storedItem,
+    rotations: useRecentRotations(storedItem.data ? [storedItem.data.record.date] : []),
   });
   const item = sources.data ? sources.data.item : queueItems[index];
   if (item) return <Decision {...callbacks} title={title} target={item} student={item.student} />;

@@ -1,4 +1,5 @@
 import type { QueueItem } from '@domain/review/queue';
+import type { ReviewTarget } from '@domain/review/targets';
 
 import type { Option } from '@/components/Chip';
 
@@ -12,7 +13,7 @@ const FILTER_LABELS: Record<QueueItem['type'], string> = {
   activity: 'Logs',
 };
 
-export function filterQueueItems(items: readonly QueueItem[], filter: string): QueueItem[] {
+export function filterQueueItems<T extends ReviewTarget>(items: readonly T[], filter: string): T[] {
   return items.filter((item) => filter === ALL_ITEMS_FILTER || item.type === filter);
 }
 
@@ -22,7 +23,7 @@ export function resolveQueueFilter(items: readonly QueueItem[], filter?: string)
 }
 
 /** "All 5", then each type that has items. */
-export function listFilterOptions(items: readonly QueueItem[]): Option[] {
+export function listFilterOptions(items: readonly ReviewTarget[]): Option[] {
   return Object.entries({ [ALL_ITEMS_FILTER]: 'All', ...FILTER_LABELS }).flatMap(
     ([value, label]) => {
       const itemCount = filterQueueItems(items, value).length;

@@ -19,7 +19,7 @@ import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables } from '@/hooks/loadable';
 import { useAction } from '@/hooks/useAction';
 import { useLiveDocument, useLiveQuery } from '@/hooks/useLiveData';
-import { useMembers } from '@/hooks/useProgramData';
+import { useRecentMembers } from '@/hooks/useRecentMembers';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 import { buildSubmissionsQuery, saveSbarAssignment } from '@/services/records';
 
@@ -44,9 +44,13 @@ function SubmissionRow({ student, sbar, isLate }: AssignmentSubmission): ReactEl
 
 function SubmissionList({ assignment }: { assignment: SbarAssignment }): ReactElement {
   const { user } = useMember();
+  const submitted = useLiveQuery(buildSubmissionsQuery(user, assignment.id));
   const loadable = combineLoadables({
-    members: useMembers(),
-    forms: useLiveQuery(buildSubmissionsQuery(user, assignment.id)),
+    members: useRecentMembers({
+      cohortIds: [assignment.cohortId],
+      studentIds: submitted.data?.map(({ studentId }) => studentId),
+    }),
+    forms: submitted,
   });
   return (
     <Loaded loadable={loadable} padded>

@@ -8,8 +8,7 @@ import { Inline } from '@/components/Layout';
 import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useMember } from '@/contexts/MemberContext';
-import { useCohort } from '@/hooks/useProgramData';
-import { useStudent } from '@/hooks/useStudentHours';
+import { useCohort, useStudent } from '@/hooks/useProgramData';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 import { AttendanceCalendar } from '@/screens/attendance/AttendanceCalendar';
 import { Timesheet } from '@/screens/attendance/Timesheet';
@@ -38,7 +37,7 @@ const SECTIONS: [Section, ...Section[]] = [
 function EvaluationActions({ studentId }: { studentId: string }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Inline gap="md" align="stretch">
+    <Inline wrap gap="md" align="stretch">
       <Button
         grow
         size="small"

@@ -17,16 +17,20 @@ import { useAppNavigation, useRouteParams } from '@/navigation/params';
 
 import { NoStudentsState } from './NoStudentsState';
 import { StudentDetail } from './StudentDetailScreen';
-import { type RosterEntry, useStudentRoster } from './useStudentRoster';
+import { type StudentListEntry, useStudentRoster } from './useStudentRoster';
 
 interface StudentRowProps {
-  entry: RosterEntry;
+  entry: StudentListEntry;
   isSelected: boolean;
   onPress: () => void;
 }
 
 function StudentRow({ entry, ...rowProps }: StudentRowProps): ReactElement {
-  const { student, cohort, verifiedMinutes, pendingMinutes } = entry;
+  const { student, cohort, hours } = entry;
+  const studentRowProps = { avatarName: student.name, title: student.name, ...rowProps };
+  if (!hours) return <Row {...studentRowProps} subtitle={`${cohort?.name} · Ended`} />;
+
+  const { verifiedMinutes, pendingMinutes } = hours;
   const targetHours = cohort?.targetHours;
   const pendingText = pendingMinutes > 0 ? ` · ${formatHours(pendingMinutes)} h pending` : '';
   const progress = targetHours ? (
@@ -36,11 +40,9 @@ function StudentRow({ entry, ...rowProps }: StudentRowProps): ReactElement {
   ) : null;
   return (
     <Row
-      avatarName={student.name}
-      title={student.name}
+      {...studentRowProps}
       subtitle={`${formatHours(verifiedMinutes)} h verified${pendingText}`}
       trailing={progress}
-      {...rowProps}
     />
   );
 }

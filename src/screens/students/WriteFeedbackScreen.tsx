@@ -17,7 +17,7 @@ import { useShowToast } from '@/components/ToastProvider';
 import { useMember } from '@/contexts/MemberContext';
 import { createId } from '@/device/createId';
 import { useAction } from '@/hooks/useAction';
-import { useStudent } from '@/hooks/useStudentHours';
+import { useStudent } from '@/hooks/useProgramData';
 import { useRouteParams } from '@/navigation/params';
 import { RatingField } from '@/screens/review/RatingField';
 import { submitEvaluation } from '@/services/review';

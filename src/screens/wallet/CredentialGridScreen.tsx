@@ -15,9 +15,9 @@ import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable } from '@/hooks/loadable';
 import { useLiveQueries } from '@/hooks/useLiveData';
 import { useToday } from '@/hooks/useNow';
-import { useCohorts, useMembers } from '@/hooks/useProgramData';
+import { useCohorts } from '@/hooks/useProgramData';
 import { openTab, useAppNavigation, useRouteParams } from '@/navigation/params';
-import { buildStudentListQueries } from '@/services/queries';
+import { buildCohortMembersQuery, buildStudentListQueries } from '@/services/queries';
 
 import { CohortWallets } from './CohortWallets';
 
@@ -25,14 +25,10 @@ import { CohortWallets } from './CohortWallets';
 function useCohortWallets(cohortId: string | undefined): Loadable<StudentWalletSummary[]> {
   const { user, program } = useMember();
   const today = useToday();
-  const members = useMembers();
+  const members = useLiveQueries(cohortId ? [buildCohortMembersQuery(user, cohortId)] : []);
   const students = useMemo(
-    () =>
-      members.data?.filter(
-        (member) =>
-          member.role === 'student' && member.status === 'active' && member.cohortId === cohortId,
-      ),
-    [members.data, cohortId],
+    () => members.data?.filter(({ role, status }) => role === 'student' && status === 'active'),
+    [members.data],
   );
   const studentIds = students?.map(({ id }) => id);
   const credentials = useLiveQueries(
