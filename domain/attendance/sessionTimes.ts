@@ -4,7 +4,7 @@ import { getOpensAt, SHIFT_LEAD_MS } from '../checkIn/sessionRules';
 import { RefusalError } from '../refusals/refusal';
 import type { Session } from '../schedule/sessions';
 import { addDays, countDaysBetween } from '../time/dates';
-import { getInstant, getLocalDate } from '../time/zonedTime';
+import { getInstant, getLocalDate, getLocalTime } from '../time/zonedTime';
 import { calculateElapsedMin, MAX_DURATION_MIN } from './expiry';
 
 export type SessionPeriod = Pick<Session, 'date' | 'timeZone' | 'startsAt' | 'endsAt'>;
@@ -49,6 +49,18 @@ export function resolveSessionTimes(
   if (outTime === null) return { inAt, outAt: null };
   const outDate = outTime > inTime ? inDate : addDays(inDate, 1);
   return { inAt, outAt: getInstant(outDate, outTime, timeZone) };
+}
+
+/** An unchanged `inTime` keeps the seconds of `storedInAt`, so it cannot overlap the previous check-in. */
+export function resolveEditedTimes(
+  session: SessionPeriod,
+  storedInAt: number,
+  inTime: string,
+  outTime: string | null,
+): AttendanceTimes {
+  const times = resolveSessionTimes(session, inTime, outTime);
+  const isUnchanged = inTime === getLocalTime(storedInAt, session.timeZone);
+  return isUnchanged ? { ...times, inAt: storedInAt } : times;
 }
 
 /** Checks times that a person entered, in a correction or in recorded attendance. */

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { resolveSessionTimes } from '@domain/attendance/sessionTimes';
+import { resolveEditedTimes } from '@domain/attendance/sessionTimes';
 import { createTimesFormSchema, type TimesFormValues } from '@domain/attendance/timesForm';
 import { formatDate, formatTime, formatTimeRange } from '@domain/time/format';
 import { getLocalTime } from '@domain/time/zonedTime';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { ErrorNotice, Hint, Notice } from '@/components/Notice';
+import { Hint, Notice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SITE_TYPE_STYLES } from '@/components/siteTypeStyles';
@@ -53,7 +53,7 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
 
   const submit = useAction(
     async ({ inTime, outTime, reason }: TimesFormValues) => {
-      const times = resolveSessionTimes(session, inTime, outTime);
+      const times = resolveEditedTimes(session, inAt, inTime, outTime);
       if (times.outAt === null) throw new Error('outTime is required by the form schema');
       await syncQueue.enqueue(
         requestCorrectionOperation,
@@ -67,7 +67,7 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
         { subjectId, title: CORRECTION_TITLE_PREFIX + sessionName },
         { replacesRefused: true },
       );
-      // The request now holds the refused tap's times, so the tap itself can go.
+      // The request now holds the refused tap's times, so its entry can be discarded.
       if (refusedTapId) await syncQueue.discardRefused(refusedTapId);
       showToast({
         message: network.isConnected() ? 'Correction requested' : 'Saved on this phone',
@@ -86,15 +86,13 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
     <Screen
       title="Request a correction"
       footer={
-        <>
-          <ErrorNotice text={submit.errorText} />
-          <Button
-            label="Send request"
-            icon="send"
-            isLoading={submit.isPending}
-            onPress={handleSubmit((values) => submit.run(values))}
-          />
-        </>
+        <ActionButton
+          action={submit}
+          label="Send request"
+          icon="send"
+
+          onPress={handleSubmit((values) => submit.run(values))}
+        />
       }
     >
       <RowGroup>

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import {
   type AttendanceTimes,
-  resolveSessionTimes,
+  resolveEditedTimes,
   type SessionPeriod,
 } from '@domain/attendance/sessionTimes';
 import { createTimesFormSchema, type TimesFormValues } from '@domain/attendance/timesForm';
@@ -33,13 +33,13 @@ export function useTimeAdjustment(session: SessionPeriod, times: AttendanceTimes
   const [isRequested, setIsRequested] = useState(false);
   const isRequired = times.outAt === null;
   const isOpen = isRequired || isRequested;
-  const currentInTime = getLocalTime(times.inAt, session.timeZone);
+
   const { control, handleSubmit, formState } = useForm<TimesFormValues>({
     resolver: zodResolver(
       createTimesFormSchema(session, { isCheckOutRequired: true, getNow: clock.now }),
     ),
     defaultValues: {
-      inTime: currentInTime,
+      inTime: getLocalTime(times.inAt, session.timeZone),
       outTime: times.outAt === null ? null : getLocalTime(times.outAt, session.timeZone),
       reason: '',
     },
@@ -49,10 +49,8 @@ export function useTimeAdjustment(session: SessionPeriod, times: AttendanceTimes
     if (!isOpen) return {};
     let adjustedTimes: AdjustedTimes | undefined;
     await handleSubmit(({ inTime, outTime, reason }) => {
-      const { inAt, outAt } = resolveSessionTimes(session, inTime, outTime);
-      // An unchanged check-in keeps its seconds, so that it cannot overlap the previous one.
-      const keepsCheckIn = inTime === currentInTime;
-      if (outAt !== null) adjustedTimes = { inAt: keepsCheckIn ? times.inAt : inAt, outAt, reason };
+      const { inAt, outAt } = resolveEditedTimes(session, times.inAt, inTime, outTime);
+      if (outAt !== null) adjustedTimes = { inAt, outAt, reason };
     })();
     return adjustedTimes ? { adjustedTimes } : null;
   }
