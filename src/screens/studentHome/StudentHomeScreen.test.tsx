@@ -11,15 +11,27 @@ jest.mock('expo-haptics', () => ({
 }));
 
 describe('Home', () => {
-  test('checks in with one tap and a haptic, and checks out with the duration', async () => {
-    const app = await renderStudentApp();
+  test('counts down to the start of the shift', async () => {
+    await renderStudentApp();
     expect(await screen.findByText('Starts in 8 min')).toBeOnTheScreen();
+  });
+
+  test('checks in with one tap and a haptic', async () => {
+    await renderStudentApp();
 
     await pressButton('Check in');
-    await screen.findByText('Checked in at 7:52 AM');
+
+    expect(await screen.findByText('Checked in at 7:52 AM')).toBeOnTheScreen();
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('checks out with the elapsed duration', async () => {
+    const app = await renderStudentApp();
+    await pressButton('Check in');
+    await screen.findByText('Synced');
     await app.setTime('09 15:23');
-    expect(await screen.findByText(/^7 h 3[01] min$/)).toBeOnTheScreen();
+    await screen.findByText(/^7 h 3[01] min$/);
+
     await pressButton('Check out');
 
     await app.expectCheckIns([{ status: 'closed', flagged: false }]);
