@@ -4,8 +4,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import type { IssuedInvite } from '@domain/callables/members';
-import { findOnlyCohort } from '@domain/members/cohortChoices';
 import { inviteFormSchema } from '@domain/members/inviteForms';
+import { findOnlyActive } from '@domain/program/choices';
 import type { Invite } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';
 
@@ -44,7 +44,7 @@ function InviteForm({ cohorts, source }: InviteFormProps): ReactElement {
     resolver: zodResolver(inviteFormSchema),
     defaultValues: {
       role: source?.role ?? 'student',
-      cohortId: source?.cohortId ?? findOnlyCohort(cohorts)?.id ?? null,
+      cohortId: source?.cohortId ?? findOnlyActive(cohorts)?.id ?? null,
       name: source?.name ?? '',
       email: source?.email ?? '',
     },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { listCohortOptions } from '@domain/members/cohortChoices';
 import type { RoleFormValues } from '@domain/members/inviteForms';
+import { listCohortOptions } from '@domain/program/choices';
 import { getRoleLabel } from '@domain/roles';
 import { ALL_ROLES, type Role } from '@domain/schemas/members';
 import type { Cohort, ProgramTerms } from '@domain/schemas/program';

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { previewRosterCallable, type RosterPreview } from '@domain/callables/members';
-import { findOnlyCohort } from '@domain/members/cohortChoices';
 import { rosterFormSchema } from '@domain/members/inviteForms';
+import { findOnlyActive } from '@domain/program/choices';
 import type { Cohort } from '@domain/schemas/program';
 
 import { FallbackScreen } from '@/components/FallbackScreen';
@@ -33,7 +33,7 @@ function RosterImport({ cohorts }: { cohorts: Cohort[] }): ReactElement {
     resolver: zodResolver(rosterFormSchema),
     defaultValues: {
       role: 'student' as const,
-      cohortId: findOnlyCohort(cohorts)?.id ?? null,
+      cohortId: findOnlyActive(cohorts)?.id ?? null,
       pastedText: '',
     },
   });

@@ -4,6 +4,7 @@ import { type DefaultValues, useForm, useWatch } from 'react-hook-form';
 
 import { createLectureFormSchema, type LectureFormValues } from '@domain/lectures/lectureForm';
 import { buildLectures, hasLectureStarted, listLectureChanges } from '@domain/lectures/series';
+import { findOnlyActive } from '@domain/program/choices';
 import { getSiteTimeZone } from '@domain/schedule/sessions';
 import type { Lecture } from '@domain/schemas/attendance';
 import type { Cohort, Site } from '@domain/schemas/program';
@@ -11,11 +12,11 @@ import { formatCount } from '@domain/text';
 import { formatDateTime } from '@domain/time/format';
 import { getLocalDate, getLocalTime } from '@domain/time/zonedTime';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { ChipField } from '@/components/form/ChoiceFields';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useShowToast } from '@/components/ToastProvider';
 import { useMember } from '@/contexts/MemberContext';
@@ -43,11 +44,6 @@ const SINGLE_LECTURE: DefaultValues<LectureFormValues> = {
   scope: 'single',
 };
 
-function getOnlyActiveId(items: (Cohort | Site)[]): string | undefined {
-  const activeItems = items.filter((item) => !item.archived);
-  return activeItems.length === 1 ? activeItems[0]?.id : undefined;
-}
-
 function getNewValues(
   { cohorts, sites }: LectureFormProps,
   today: string,
@@ -56,8 +52,8 @@ function getNewValues(
   return {
     ...SINGLE_LECTURE,
     title: '',
-    cohortId: getOnlyActiveId(cohorts),
-    siteId: getOnlyActiveId(classrooms) ?? getOnlyActiveId(sites),
+    cohortId: findOnlyActive(cohorts)?.id,
+    siteId: (findOnlyActive(classrooms) ?? findOnlyActive(sites))?.id,
     date: today,
     startTime: '09:00',
     endTime: '10:00',
@@ -123,14 +119,12 @@ export function LectureForm(props: LectureFormProps): ReactElement {
     <Screen
       title={lecture ? 'Edit lecture' : 'New lecture'}
       footer={
-        <>
-          <ErrorNotice text={save.errorText} />
-          <Button
-            label={lecture ? 'Save changes' : addLabel}
-            isLoading={save.isPending}
-            onPress={form.handleSubmit((values) => save.run(values))}
-          />
-        </>
+        <ActionButton
+          action={save}
+          label={lecture ? 'Save changes' : addLabel}
+
+          onPress={form.handleSubmit((values) => save.run(values))}
+        />
       }
     >
       {laterLectures.length > 0 && (

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { sortBy } from '@domain/data/lists';
 import type { LectureFormValues } from '@domain/lectures/lectureForm';
+import { listCohortOptions, listSiteOptions } from '@domain/program/choices';
 import type { Cohort, Site } from '@domain/schemas/program';
 import { getWeekday } from '@domain/time/dates';
 
-import type { Option } from '@/components/Chip';
 import { SelectField, WeekdayField } from '@/components/form/ChoiceFields';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { Switch } from '@/components/form/Switch';
@@ -22,12 +21,6 @@ interface LectureScheduleFieldsProps {
   cohorts: Cohort[];
   sites: Site[];
   canRepeat: boolean;
-}
-
-/** An archived option is offered only while it is the chosen one. */
-function listOptions(items: (Cohort | Site)[], selectedId: string): Option[] {
-  const offered = items.filter((item) => !item.archived || item.id === selectedId);
-  return sortBy(offered, (item) => item.name).map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export function LectureScheduleFields(props: LectureScheduleFieldsProps): ReactElement {
@@ -52,13 +45,13 @@ export function LectureScheduleFields(props: LectureScheduleFieldsProps): ReactE
           control={control}
           name="cohortId"
           label="Cohort"
-          options={listOptions(cohorts, cohortId)}
+          options={listCohortOptions(cohorts, cohortId)}
         />
         <SelectField
           control={control}
           name="siteId"
           label="Site"
-          options={listOptions(sites, siteId)}
+          options={listSiteOptions(sites, siteId)}
         />
       </Grid>
       <ClassroomNotice sites={sites} selectedSiteId={siteId} />

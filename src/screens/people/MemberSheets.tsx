@@ -4,9 +4,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { updateMemberCallable } from '@domain/callables/members';
-import { findOnlyCohort, listCohortOptions } from '@domain/members/cohortChoices';
 import { roleFormSchema } from '@domain/members/inviteForms';
 import { getCurrentMembership } from '@domain/members/memberChanges';
+import { findOnlyActive, listCohortOptions } from '@domain/program/choices';
 import { dateSchema, idSchema } from '@domain/schemas/fields';
 import type { User } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';
@@ -67,7 +67,7 @@ export function RoleSheet(props: MemberSheetProps): ReactElement {
     resolver: zodResolver(roleFormSchema),
     defaultValues: {
       role: member.role,
-      cohortId: member.cohortId ?? findOnlyCohort(cohorts)?.id ?? null,
+      cohortId: member.cohortId ?? findOnlyActive(cohorts)?.id ?? null,
     },
   });
   function addCohort(): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { listCohortOptions } from '@domain/members/cohortChoices';
 import { MEMBER_STATUS_LABELS, type PeopleFilter } from '@domain/members/peopleFilter';
+import { listCohortOptions } from '@domain/program/choices';
 import { getRoleLabel } from '@domain/roles';
 import { ALL_ROLES } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';

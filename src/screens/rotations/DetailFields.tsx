@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { sortBy } from '@domain/data/lists';
-import { listCohortOptions } from '@domain/members/cohortChoices';
+import { listCohortOptions, listSiteOptions } from '@domain/program/choices';
 import type { RotationFormValues } from '@domain/rotations/rotationForm';
 
 import { SelectField } from '@/components/form/ChoiceFields';
@@ -15,11 +14,7 @@ import type { RotationSetup } from './useRotationSetup';
 export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement {
   const { control } = useFormContext<RotationFormValues>();
   const [cohortId, siteId] = useWatch({ control, name: ['cohortId', 'siteId'] });
-  const sites = setup.sites.filter(({ id, archived }) => !archived || id === siteId);
-  const siteOptions = sortBy(sites, ({ name }) => name).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+
   return (
     <FieldGroup title="Details">
       <TextField
@@ -36,7 +31,12 @@ export function DetailFields({ setup }: { setup: RotationSetup }): ReactElement 
           label="Cohort"
           options={listCohortOptions(setup.cohorts, cohortId)}
         />
-        <SelectField control={control} name="siteId" label="Site" options={siteOptions} />
+        <SelectField
+          control={control}
+          name="siteId"
+          label="Site"
+          options={listSiteOptions(setup.sites, siteId)}
+        />
       </Grid>
     </FieldGroup>
   );

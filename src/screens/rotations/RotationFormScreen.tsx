@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { findOnlyCohort } from '@domain/members/cohortChoices';
+import { findOnlyActive } from '@domain/program/choices';
 import { copyForNextBlock, copyForNextGroup } from '@domain/rotations/rotationCopies';
 import {
   getNewRotationValues,
@@ -69,9 +69,8 @@ export function RotationFormScreen(): ReactElement {
     pendingInvites,
   }: RotationSetup): RotationFormValues {
     if (!source) {
-      const choices = sites.filter(({ archived, type }) => !archived && type !== 'classroom');
-      const siteId = choices.length === 1 ? choices[0]?.id : undefined;
-      return getNewRotationValues(newId, findOnlyCohort(cohorts), siteId, today);
+      const siteId = findOnlyActive(sites.filter(({ type }) => type !== 'classroom'))?.id;
+      return getNewRotationValues(newId, findOnlyActive(cohorts), siteId, today);
     }
     const values = getRotationFormValues(source, users, pendingInvites);
     if (!copyFor) return values;

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { sortBy } from '@domain/data/lists';
+import { listCohortOptions } from '@domain/program/choices';
 import { findDefaultCohort } from '@domain/reports/defaultFilters';
 import type { Cohort } from '@domain/schemas/program';
 import { type StudentWalletSummary, summarizeCohortWallets } from '@domain/wallet/cohortWallets';
@@ -44,7 +44,7 @@ function useCohortWallets(cohortId: string | undefined): Loadable<StudentWalletS
   return { ...combineLoadables({ members, credentials }), data: wallets };
 }
 
-function Padded({ children }: { children: ReactNode }): ReactElement {
+function PaddedContent({ children }: { children: ReactNode }): ReactElement {
   return <Stack style={useContentStyle()}>{children}</Stack>;
 }
 
@@ -60,9 +60,7 @@ function CohortGrid({
   const [{ cohortId }, setParams] = useRouteParams<'CredentialGrid'>();
   const cohort = cohorts.find(({ id }) => id === cohortId) ?? findDefaultCohort(cohorts, today);
   const loadable = useCohortWallets(cohort?.id);
-  const options = sortBy(cohorts, ({ startDate }) => startDate, 'desc')
-    .filter(({ id, archived }) => !archived || id === cohort?.id)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options = listCohortOptions(cohorts, cohort?.id);
   const cohortSelect = cohort && (
     <Inline>
       <Select
@@ -81,7 +79,7 @@ function CohortGrid({
     );
   }
   return (
-    <Padded>
+    <PaddedContent>
       {cohortSelect}
       <Loaded loadable={loadable}>
         {() => (
@@ -93,7 +91,7 @@ function CohortGrid({
           />
         )}
       </Loaded>
-    </Padded>
+    </PaddedContent>
   );
 }
 
@@ -105,7 +103,7 @@ export function CredentialGridScreen(): ReactElement {
   return (
     <Screen title="Credentials" contentWidth="wide" scroll={false}>
       {typeNames.length === 0 ? (
-        <Padded>
+        <PaddedContent>
           <EmptyState
             icon="shield-checkmark"
             title="No required credentials"
@@ -115,7 +113,7 @@ export function CredentialGridScreen(): ReactElement {
               onPress: () => navigation.navigate('ProgramSettings'),
             }}
           />
-        </Padded>
+        </PaddedContent>
       ) : (
         <Loaded padded loadable={cohorts}>
           {(items) => <CohortGrid cohorts={items} typeNames={typeNames} />}
