@@ -20,12 +20,16 @@ export function describeTerms({ evaluator, rotation, patient }: ProgramTerms): s
   return capitalizeFirst([evaluator, rotation, patient].join(', '));
 }
 
+export function formatHourTarget(targetHours: number | null): string {
+  return targetHours === null ? 'No hour target' : `${formatNumber(targetHours)} h target`;
+}
+
 export function describeLimits(
   limits: Pick<Program, 'targetHours' | 'simulationLimitPercent' | 'dailyHourLimit'>,
 ): string {
   const { targetHours, simulationLimitPercent, dailyHourLimit } = limits;
   return [
-    targetHours === null ? 'No hour target' : `${formatNumber(targetHours)} h target`,
+    formatHourTarget(targetHours),
     simulationLimitPercent !== null && `Simulation up to ${simulationLimitPercent}%`,
     dailyHourLimit !== null && `Up to ${dailyHourLimit} h a day`,
   ]

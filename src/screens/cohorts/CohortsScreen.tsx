@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { sortBy } from '@domain/data/lists';
+import { formatHourTarget } from '@domain/program/settingsText';
 import type { Cohort } from '@domain/schemas/program';
-import { formatNumber } from '@domain/text';
 import { formatDateRange } from '@domain/time/format';
 import { getRangePhase, type RangePhase } from '@domain/time/rangePhase';
 
@@ -21,10 +21,6 @@ const PHASE_BADGES: Record<RangePhase, BadgeProps> = {
   ended: { label: 'Ended', tone: 'neutral' },
 };
 
-function formatTarget({ targetHours }: Cohort): string {
-  return targetHours === null ? 'No hour target' : `${formatNumber(targetHours)} h target`;
-}
-
 export function CohortsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -36,7 +32,11 @@ export function CohortsScreen(): ReactElement {
       renderCell: formatDateRange,
       getSortKey: ({ startDate }) => startDate,
     },
-    { title: 'Hours', renderCell: formatTarget, getSortKey: ({ targetHours }) => targetHours ?? 0 },
+    {
+      title: 'Hours',
+      renderCell: ({ targetHours }) => formatHourTarget(targetHours),
+      getSortKey: ({ targetHours }) => targetHours ?? 0,
+    },
     { title: 'Status', renderCell: (cohort) => <Badge {...getBadge(cohort)} /> },
   ];
   return (
@@ -49,7 +49,7 @@ export function CohortsScreen(): ReactElement {
       getRow={(cohort) => ({
         icon: 'people',
         title: cohort.name,
-        subtitle: `${formatDateRange(cohort)}\n${formatTarget(cohort)}`,
+        subtitle: `${formatDateRange(cohort)}\n${formatHourTarget(cohort.targetHours)}`,
         badge: getBadge(cohort),
       })}
       columns={columns}
