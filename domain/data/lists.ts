@@ -43,3 +43,10 @@ export function sortBy<T>(
     return sign * collator.compare(String(leftKey), String(rightKey));
   });
 }
+
+/** Returns a copy in which the item at `fromIndex` is at `toIndex`. */
+export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: number): T[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}

@@ -27,13 +27,6 @@ export function getNextOrder(items: readonly { order: number }[]): number {
   return Math.max(-1, ...items.map(({ order }) => order)) + 1;
 }
 
-/** Returns a copy in which the item at `fromIndex` is at `toIndex`. */
-export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: number): T[] {
-  const result = [...items];
-  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
-  return result;
-}
-
 /** "7 skills · 5 required". */
 export function formatSkillCounts(skills: readonly SkillRules[]): string {
   if (skills.length === 0) return 'No skills yet';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { moveItem } from '@domain/program/curriculum';
+import { moveItem } from '@domain/data/lists';
 
 import { ActionButton } from '@/components/ActionButton';
 import { IconButton } from '@/components/IconButton';
