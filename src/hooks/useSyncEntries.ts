@@ -9,6 +9,11 @@ export function useAllSyncEntries(): SyncEntry[] {
   return useSyncExternalStore(syncQueue.subscribe, syncQueue.getEntries);
 }
 
+/** The pending and refused entries, oldest first. */
+export function useUnsentEntries(): SyncEntry[] {
+  return useAllSyncEntries().filter(({ status }) => status !== 'synced');
+}
+
 export function useSyncEntries<Payload>(operation: SyncOperation<Payload>): SyncEntry<Payload>[] {
   const entries = useAllSyncEntries();
   return useMemo(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import { formatRelativeDate, formatTime } from '@domain/time/format';
 
 import { Notice } from '@/components/Notice';
-import { useAllSyncEntries } from '@/hooks/useSyncEntries';
+import { useUnsentEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation } from '@/navigation/params';
 import { getCorrectionSubjectId } from '@/offline/operations/attendance';
 
@@ -13,9 +13,7 @@ import type { CheckInSchedule } from '../checkIn/useCheckInSchedule';
 /** Prompts for a correction of each recent check-in that has no check-out. */
 export function AutoClosedNotices({ schedule }: { schedule: CheckInSchedule }): ReactElement {
   const navigation = useAppNavigation();
-  const unsentSubjectIds = useAllSyncEntries()
-    .filter(({ status }) => status !== 'synced')
-    .map(({ subjectId }) => subjectId);
+  const unsentSubjectIds = useUnsentEntries().map(({ subjectId }) => subjectId);
   const checkIns = schedule.checkIns.filter(
     (checkIn) =>
       checkIn.status === 'auto_closed' &&

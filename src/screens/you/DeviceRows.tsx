@@ -9,7 +9,7 @@ import { SYNC_BADGES } from '@/components/syncBadges';
 import { useDevice } from '@/contexts/DeviceContext';
 import type { LocationPermission } from '@/device/LocationProvider';
 import { type PermissionSource, usePermission } from '@/hooks/usePermission';
-import { useAllSyncEntries } from '@/hooks/useSyncEntries';
+import { useUnsentEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation } from '@/navigation/params';
 
 const PERMISSION_BADGES: Record<LocationPermission, BadgeProps> = {
@@ -37,7 +37,7 @@ function PermissionRow({
 
 function SyncRow(): ReactElement {
   const navigation = useAppNavigation();
-  const unsent = useAllSyncEntries().filter((entry) => entry.status !== 'synced');
+  const unsent = useUnsentEntries();
   const { status = 'synced' } =
     unsent.find((entry) => entry.status === 'refused') ?? unsent[0] ?? {};
   return (

@@ -4,12 +4,12 @@ import { formatCount } from '@domain/text';
 
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/ConfirmProvider';
-import { useAllSyncEntries } from '@/hooks/useSyncEntries';
+import { useUnsentEntries } from '@/hooks/useSyncEntries';
 import { signOutAccount } from '@/services/auth';
 
 export function SignOutButton(): ReactElement {
   const confirm = useConfirm();
-  const unsentCount = useAllSyncEntries().filter((entry) => entry.status !== 'synced').length;
+  const unsentCount = useUnsentEntries().length;
 
   async function confirmSignOut(): Promise<void> {
     const canSignOut =
