@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { isCorrectable } from '@domain/attendance/corrections';
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import { getRefusalText } from '@domain/refusals/refusal';
 import type { CheckIn } from '@domain/schemas/checkIns';
 
@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useMember } from '@/contexts/MemberContext';
-import { type RefusedTap, useRefusedTap } from '@/hooks/useQueuedCheckIns';
 import { useSyncEntries } from '@/hooks/useSyncEntries';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 import { requestCorrectionOperation } from '@/offline/operations/attendance';
@@ -21,6 +20,7 @@ import {
   type CorrectionSubject,
 } from './correctionSubject';
 import { useCheckIn } from './useCheckIn';
+import { type RefusedTap, useRefusedTap } from './useRefusedTap';
 
 function findSubject(
   stored: CheckIn | null | undefined,

@@ -5,9 +5,10 @@ import type { CheckIn } from '@domain/schemas/checkIns';
 import type { SiteType } from '@domain/schemas/program';
 import { getLocalDate } from '@domain/time/zonedTime';
 
-import type { RefusedTap } from '@/hooks/useQueuedCheckIns';
 import { getCorrectionSubjectId } from '@/offline/operations/attendance';
 import type { SyncEntry } from '@/offline/syncEntry';
+
+import type { RefusedTap } from './useRefusedTap';
 
 export const CORRECTION_TITLE_PREFIX = 'Correction · ';
 
