@@ -1,9 +1,7 @@
-import { MAX_IN_VALUES, type QuerySpec, splitIntoChunks } from '@domain/data/query';
+import type { QuerySpec } from '@domain/data/query';
 import type { User } from '@domain/schemas/members';
-import type { SbarAssignment } from '@domain/schemas/records';
 
-import { commitWrites } from './firestoreWrites';
-import { buildProgramQuery, buildStudentQuery } from './queries';
+import { buildStudentQuery } from './queries';
 
 /** As many as the sync queue keeps synced entries, so that each one finds its stored attempt. */
 const LATEST_ATTEMPT_COUNT = 30;
@@ -40,35 +38,4 @@ export function buildCheckInsSinceQuery(student: User, startDate: string): Query
     where: [['date', '>=', startDate]],
     orderBy: ['date', 'desc'],
   });
-}
-
-export function buildOpenAssignmentsQuery(student: User): QuerySpec<'sbarAssignments'> {
-  return buildProgramQuery(student, 'sbarAssignments', {
-    where: [
-      ['cohortId', '==', student.cohortId],
-      ['archived', '==', false],
-    ],
-  });
-}
-
-export function buildAssignedSbarQueries(
-  student: User,
-  assignmentIds: readonly string[],
-): QuerySpec<'sbar'>[] {
-  return splitIntoChunks(assignmentIds, MAX_IN_VALUES).map((chunk) =>
-    buildStudentQuery(student, 'sbar', student.id, { where: [['assignmentId', 'in', chunk]] }),
-  );
-}
-
-export function buildSubmissionsQuery(coordinator: User, assignmentId: string): QuerySpec<'sbar'> {
-  return buildProgramQuery(coordinator, 'sbar', {
-    where: [
-      ['assignmentId', '==', assignmentId],
-      ['status', 'in', ['submitted', 'reviewed', 'returned']],
-    ],
-  });
-}
-
-export function saveSbarAssignment(assignment: SbarAssignment): Promise<void> {
-  return commitWrites((writer) => writer.set('sbarAssignments', assignment));
 }

@@ -8,7 +8,7 @@ import { TEXT_LIMITS } from '@domain/schemas/fields';
 import type { Cohort } from '@domain/schemas/program';
 import type { SbarAssignment } from '@domain/schemas/records';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { SelectField } from '@/components/form/ChoiceFields';
 import { DateTimeField } from '@/components/form/DateTimeField';
@@ -16,7 +16,6 @@ import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Stack } from '@/components/Layout';
 import { Loaded, NotFound } from '@/components/Loaded';
-import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useShowToast } from '@/components/ToastProvider';
 import { useMember } from '@/contexts/MemberContext';
@@ -26,7 +25,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useCohorts } from '@/hooks/useProgramData';
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
-import { saveSbarAssignment } from '@/services/records';
+import { saveSbarAssignment } from '@/services/sbarAssignments';
 
 interface AssignmentFormProps {
   title: string;
@@ -59,14 +58,12 @@ function AssignmentForm({ title, assignment, cohorts }: AssignmentFormProps): Re
     <Screen
       title={title}
       footer={
-        <>
-          <ErrorNotice text={save.errorText} />
-          <Button
-            label="Save assignment"
-            isLoading={save.isPending}
-            onPress={handleSubmit((values) => save.run(values))}
-          />
-        </>
+        <ActionButton
+          action={save}
+          label="Save assignment"
+
+          onPress={handleSubmit((values) => save.run(values))}
+        />
       }
     >
       <Stack gap="lg">

@@ -17,7 +17,8 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedDocuments } from '@/hooks/useQueuedDocuments';
 import { useAppNavigation } from '@/navigation/params';
 import { SBAR_CHANGES } from '@/offline/operations/records';
-import { buildAssignedSbarQueries, buildLogbookQuery } from '@/services/records';
+import { buildLogbookQuery } from '@/services/records';
+import { buildAssignedSbarQueries } from '@/services/sbarAssignments';
 
 import { getRecordRowStatus, sortRecords } from '../logbook/recordRows';
 import { useOpenAssignments } from './useOpenAssignments';
