@@ -24,7 +24,7 @@ import { useAppNavigation } from '@/navigation/params';
 import { buildSubmittedCorrectionsQuery } from '@/services/attendance';
 
 import { ExportRecordButton } from '../reports/ExportRecordButton';
-import { HoursCard } from './HoursCard';
+import { HourTotalsCard } from './HourTotalsCard';
 import { PeriodStepper } from './PeriodStepper';
 import { listTimesheetItems, type TimesheetItem } from './timesheetItems';
 import { TimesheetRow } from './TimesheetRow';
@@ -109,7 +109,7 @@ export function TimesheetList(props: TimesheetListProps): ReactElement {
           {/* With neither loaded, the list below shows the one loading or error state. */}
           {(hours.data ?? sources.data) && (
             <Loaded loadable={hours} skeleton={<Skeleton rowCount={3} />}>
-              {(totals) => <HoursCard hours={totals} />}
+              {(totals) => <HourTotalsCard hours={totals} />}
             </Loaded>
           )}
           <UnattachedCorrections studentId={studentId} />

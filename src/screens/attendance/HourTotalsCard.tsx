@@ -25,7 +25,7 @@ function SiteTypeTotal({ type, minutes }: { type: SiteType; minutes: number }): 
   );
 }
 
-export function HoursCard({ hours }: { hours: StudentHours }): ReactElement {
+export function HourTotalsCard({ hours }: { hours: StudentHours }): ReactElement {
   const { verifiedMinutes, pendingMinutes, verifiedMinutesBySiteType, targetHours } = hours;
   return (
     <Card>
