@@ -12,7 +12,7 @@ import { ErrorNotice } from '@/components/Notice';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useMember } from '@/contexts/MemberContext';
 
-import { LocationStatus } from './LocationStatus';
+import { CoordinatesStatus } from './CoordinatesStatus';
 import { type FoundLocation, useLocationLookup } from './useLocationLookup';
 
 export interface SiteFieldsProps {
@@ -91,7 +91,7 @@ export function SiteLocationFields({ form }: SiteFieldsProps): ReactElement {
         </Inline>
         <ErrorNotice text={lookup[lastLookup].errorText} />
         {coordinates && (
-          <LocationStatus
+          <CoordinatesStatus
             coordinates={coordinates}
             timeZone={timeZone ?? program.timeZone}
             radiusM={radiusM}

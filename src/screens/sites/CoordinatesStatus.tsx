@@ -13,7 +13,7 @@ const CORRECTION_TITLES = {
   wrong_sign: 'Check the minus signs',
 };
 
-interface LocationStatusProps {
+interface CoordinatesStatusProps {
   coordinates: Coordinates;
   timeZone: string;
   radiusM: number;
@@ -23,7 +23,7 @@ interface LocationStatusProps {
 }
 
 /** Confirms the parsed coordinates, or says why they may be wrong. */
-export function LocationStatus(props: LocationStatusProps): ReactElement {
+export function CoordinatesStatus(props: CoordinatesStatusProps): ReactElement {
   const { coordinates, timeZone, accuracyM } = props;
   const correction = suggestLocationCorrection(coordinates, timeZone);
   if (correction) {
