@@ -35,8 +35,8 @@ export function SelectedDay({ student, date, days }: SelectedDayProps): ReactEle
       isPlacedOn(rotation, student, date) &&
       !days.some(({ session }) => session.rotationId === rotation.id),
   );
-  const siteOwners = [...unscheduledRotations, ...days.map(({ session }) => session)];
-  const sites = useSitesById(siteOwners.map(({ siteId }) => siteId)).data ?? [];
+  const siteReferences = [...unscheduledRotations, ...days.map(({ session }) => session)];
+  const sites = useSitesById(siteReferences.map(({ siteId }) => siteId)).data ?? [];
   const findSite = (siteId: string): (typeof sites)[number] | undefined =>
     sites.find(({ id }) => id === siteId);
   const recordableSessions = unscheduledRotations

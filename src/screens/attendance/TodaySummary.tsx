@@ -45,7 +45,7 @@ export function TodaySummary({ isFeatured = false }: TodaySummaryProps): ReactEl
         {({ rosters, lectures }) => {
           const overview = getDayOverview(rosters, now);
           const hasHero = isFeatured && overview.totalCount > 0;
-          // Lectures that have ended give up their rows first.
+          // Lectures that have ended are hidden first.
           const endedCount = lectures.filter(({ endsAt }) => endsAt <= now).length;
           const hiddenCount = Math.max(0, lectures.length - MAX_LECTURE_COUNT);
           const firstIndex = Math.min(endedCount, hiddenCount);

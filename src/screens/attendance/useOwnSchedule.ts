@@ -46,17 +46,19 @@ function useOwnLectures(range: DateRange): Loadable<Lecture[]> {
   const { user } = useMember();
   const isConnected = useIsConnected();
   const offlineRange = getOfflineRange(useToday());
-  const isStored = [range.startDate, range.endDate].every((date) =>
+  const isAvailableOffline = [range.startDate, range.endDate].every((date) =>
     isWithinRange(date, offlineRange),
   );
-  const queryRange = isStored ? offlineRange : range;
+  const queryRange = isAvailableOffline ? offlineRange : range;
   const live = useLiveQueries(
     buildLectureRangeQueries(user, listCohortIdsSince(user, queryRange.startDate), queryRange),
-    isStored ? { isAvailableOffline: true, resultName: 'schedule' } : {},
+    isAvailableOffline ? { isAvailableOffline: true, resultName: 'schedule' } : {},
   );
-  // Offline before a first visit, the lectures that Home has stored are the best there is.
+  // Offline with no stored result, this falls back to the lectures that Home has cached.
   const cached = useCachedFallback(live, 'lectures', () => true);
-  return isConnected || !isStored ? live : { ...cached, data: cached.data ?? NO_LECTURES };
+  return isConnected || !isAvailableOffline
+    ? live
+    : { ...cached, data: cached.data ?? NO_LECTURES };
 }
 
 /** The signed-in student's sessions, computed on the phone so that they open with no network. */
@@ -66,14 +68,14 @@ export function useOwnSchedule({ startDate, endDate }: DateRange): Loadable<OwnS
   const range = { startDate, endDate };
   const rotationsResult = useRotations();
   const lecturesResult = useOwnLectures(range);
-  const siteOwners = [
+  const siteReferences = [
     ...(rotationsResult.data ?? []).filter((rotation) => intersectRanges(rotation, range)),
     ...(lecturesResult.data ?? []),
   ];
   const sources = combineLoadables({
     rotations: rotationsResult,
     lectures: lecturesResult,
-    sites: useSitesById(siteOwners.map(({ siteId }) => siteId)),
+    sites: useSitesById(siteReferences.map(({ siteId }) => siteId)),
     summaries: useMonthlySummaries(user.id, range),
     queuedCheckIns: useQueuedCheckIns(NO_STORED_CHECK_INS),
   });

@@ -1,11 +1,12 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { getTermCohortId } from '@domain/attendance/term';
+import { isActiveStudent } from '@domain/members/access';
 
 import { Button } from '@/components/Button';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { IconButton } from '@/components/IconButton';
 import { Inline } from '@/components/Layout';
-import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useMember } from '@/contexts/MemberContext';
 import { useCohort, useStudent } from '@/hooks/useProgramData';
@@ -71,13 +72,9 @@ export function StudentDetail(props: StudentDetailProps): ReactElement {
   const { value, Content } = SECTIONS.find((item) => item.value === section) ?? SECTIONS[0];
 
   if (!student) {
-    return (
-      <Screen title="Student">
-        <Loaded loadable={loadable}>{() => <NotFound noun="student" />}</Loaded>
-      </Screen>
-    );
+    return <FallbackScreen title="Student" loadable={loadable} noun="student" />;
   }
-  const isActive = student.status === 'active' && student.role === 'student';
+  const isActive = isActiveStudent(student);
   return (
     <Screen
       title={student.name}

@@ -4,6 +4,7 @@ import { collectSummaryEntries } from '@domain/attendance/summaryEntries';
 import { filterTermCheckIns, getTermCohortId } from '@domain/attendance/term';
 import { groupBy, indexById, sortBy } from '@domain/data/lists';
 import type { QuerySpec } from '@domain/data/query';
+import { isActiveStudent } from '@domain/members/access';
 import type { User } from '@domain/schemas/members';
 import type { Cohort } from '@domain/schemas/program';
 
@@ -24,7 +25,7 @@ export interface StudentListEntry {
 
 /** The educator's active students, by name. */
 export function listActiveStudents(members: readonly User[]): User[] {
-  const students = members.filter(({ role, status }) => role === 'student' && status === 'active');
+  const students = members.filter(isActiveStudent);
   return sortBy(students, (student) => student.name);
 }
 
