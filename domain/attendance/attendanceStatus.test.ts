@@ -1,11 +1,10 @@
 import { buildShiftCheckIn, getShift } from '@tests/support/scheduleFixture';
-import { parseLocalTime } from '@tests/support/testProgram';
+import { getInstantAt } from '@tests/support/testProgram';
 
 import type { CheckIn } from '../schemas/checkIns';
 import { getAttendanceStatus } from './attendanceStatus';
 
 const DATE = '2027-03-09';
-const getInstantAt = (time: string) => parseLocalTime(`${DATE} ${time}`);
 
 function getStatus(checkIns: Partial<CheckIn>[], { isExcused = false, time = '20:00' } = {}) {
   const records = {

@@ -9,7 +9,7 @@ import {
   site,
   student,
 } from '@tests/support/scheduleFixture';
-import { parseLocalTime } from '@tests/support/testProgram';
+import { getInstantAt } from '@tests/support/testProgram';
 
 import { getRotationSession } from '../schedule/sessions';
 import type { CheckIn } from '../schemas/checkIns';
@@ -19,7 +19,6 @@ import { buildRoster, listVerifiableCheckIns, sortByAttention } from './roster';
 import { buildShiftRosters, countOnSite, listShifts } from './rotationDay';
 
 const [an, jon, sam] = [buildStudent('An'), buildStudent('Jon'), buildStudent('Sam')];
-const getInstantAt = (time: string) => parseLocalTime(`2027-03-09 ${time}`);
 
 function buildSources(members: User[], checkIns: CheckIn[]) {
   return { members, checkIns, excusedAbsences: [], lateThresholdMin: 10 };

@@ -1,18 +1,18 @@
-import { buildCheckIn, buildLecture } from '@dev/seed/factories';
-import { getRotationSession } from '@domain/schedule/sessions';
+import { buildLecture } from '@dev/seed/factories';
 import type { Lecture } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
-import { writeCheckIn } from '@functions/core/summarizedWrites';
 
-import { parseLocalTime, saveDocuments, type TestProgram } from '../support/testProgram';
+import { buildShift, saveCheckIns } from '../support/reviewScenario';
+import {
+  getInstantAt,
+  parseLocalTime,
+  saveDocuments,
+  type TestProgram,
+} from '../support/testProgram';
 import { database } from './support';
 
 export const DATE = '2027-03-09';
-
-export function getInstantAt(time: string) {
-  return parseLocalTime(`${DATE} ${time}`);
-}
 
 /** By default the call is on the morning after DATE. */
 export function getCallOptions(caller: User, now = parseLocalTime('2027-03-10 07:00')) {
@@ -20,10 +20,8 @@ export function getCallOptions(caller: User, now = parseLocalTime('2027-03-10 07
 }
 
 export async function saveShiftCheckIn(setup: TestProgram, fields: Partial<CheckIn> = {}) {
-  const { student, rotation, site, program } = setup;
-  const session = getRotationSession(rotation, DATE, site, program);
-  const checkIn = buildCheckIn(student, session, site, fields);
-  await database.runBatch((writer) => writeCheckIn(writer, checkIn));
+  const checkIn = buildShift(setup, DATE, fields);
+  await saveCheckIns(database, checkIn);
   return checkIn;
 }
 

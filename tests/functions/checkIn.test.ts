@@ -7,7 +7,7 @@ import { closeCheckInHandler, createCheckInHandler } from '@functions/checkIn/ha
 import { callHandler } from '../support/handlers';
 import {
   createTestProgram,
-  parseLocalTime,
+  parseMarchTime,
   saveDocuments,
   type TestProgram,
 } from '../support/testProgram';
@@ -19,14 +19,9 @@ beforeEach(async () => {
   testProgram = await createTestProgram(database);
 });
 
-/** `time` is `DD HH:mm` in March 2027. */
-function getInstant(time: string) {
-  return parseLocalTime(`2027-03-${time}`);
-}
-
 function buildRequest(time: string, fields: object = {}) {
   const position = movePositionNorth(testProgram.site, 30);
-  const occurredAt = getInstant(time);
+  const occurredAt = parseMarchTime(time);
   return { checkInId: createRandomId(), position, occurredAt, sentAt: occurredAt, ...fields };
 }
 
@@ -50,7 +45,7 @@ function checkOut(checkInId: string, time: string, fields: object = {}) {
 
 async function createLecture(time: string) {
   const { cohort, classroom } = testProgram;
-  const lecture = buildLecture(cohort, { siteId: classroom.id, startsAt: getInstant(time) });
+  const lecture = buildLecture(cohort, { siteId: classroom.id, startsAt: parseMarchTime(time) });
   await saveDocuments(database, 'lectures', lecture);
   return lecture.id;
 }
@@ -65,7 +60,7 @@ describe('createCheckIn', () => {
     const checkInId = await checkIn(buildShiftRequest('09 08:00'));
 
     expect(await listCheckIns()).toMatchObject([
-      { status: 'open', flagged: false, distanceM: 30, closesAt: getInstant('09 23:59') },
+      { status: 'open', flagged: false, distanceM: 30, closesAt: parseMarchTime('09 23:59') },
     ]);
     const summary = await database.get('monthlySummaries', `${testProgram.student.id}_2027-03`);
     expect(summary?.checkIns[checkInId]).toMatchObject({ status: 'open', date: '2027-03-09' });
@@ -82,7 +77,7 @@ describe('createCheckIn', () => {
   });
 
   test('auto-closes an open check-in that a fast clock stamped in the future', async () => {
-    await checkIn(buildShiftRequest('16 08:00', { sentAt: getInstant('09 07:55') }));
+    await checkIn(buildShiftRequest('16 08:00', { sentAt: parseMarchTime('09 07:55') }));
 
     await checkIn(buildShiftRequest('09 08:00'));
 
@@ -115,10 +110,10 @@ describe('createCheckIn', () => {
   test('accepts an offline lecture tap after the lecture has ended', async () => {
     const lectureId = await createLecture('09 09:00');
 
-    await checkIn(buildRequest('09 08:50', { lectureId, sentAt: getInstant('09 14:00') }));
+    await checkIn(buildRequest('09 08:50', { lectureId, sentAt: parseMarchTime('09 14:00') }));
 
     expect(await listCheckIns()).toMatchObject([
-      { inAt: getInstant('09 08:50'), receivedAt: getInstant('09 14:00'), flagged: false },
+      { inAt: parseMarchTime('09 08:50'), receivedAt: parseMarchTime('09 14:00'), flagged: false },
     ]);
   });
 
@@ -200,7 +195,7 @@ describe('closeCheckIn', () => {
     const checkInId = await checkIn(buildShiftRequest('09 08:00'));
     await checkIn(buildShiftRequest('10 08:00'));
 
-    await checkOut(checkInId, '09 15:30', { sentAt: getInstant('10 09:00') });
+    await checkOut(checkInId, '09 15:30', { sentAt: parseMarchTime('10 09:00') });
 
     expect(await listCheckIns()).toMatchObject([{ durationMin: 450 }, { status: 'open' }]);
     const request = buildShiftRequest('10 07:00');
@@ -242,7 +237,7 @@ describe('closeExpiredCheckIns', () => {
   ])('at %s leaves a shift %s with no duration', async (time, status) => {
     await checkIn(buildShiftRequest('09 08:00'));
 
-    await closeExpiredCheckIns(database, getInstant(time));
+    await closeExpiredCheckIns(database, parseMarchTime(time));
 
     expect(await listCheckIns()).toMatchObject([{ status, durationMin: null, outAt: null }]);
   });
@@ -250,10 +245,10 @@ describe('closeExpiredCheckIns', () => {
   test('closes a lecture at endsAt, however late it runs', async () => {
     await checkIn(buildRequest('09 09:00', { lectureId: await createLecture('09 09:00') }));
 
-    await closeExpiredCheckIns(database, getInstant('12 00:00'));
+    await closeExpiredCheckIns(database, parseMarchTime('12 00:00'));
 
     expect(await listCheckIns()).toMatchObject([
-      { status: 'closed', outAt: getInstant('09 10:00'), durationMin: 60 },
+      { status: 'closed', outAt: parseMarchTime('09 10:00'), durationMin: 60 },
     ]);
   });
 });

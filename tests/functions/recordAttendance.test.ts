@@ -2,11 +2,10 @@ import { createRandomId } from '@dev/seed/factories';
 import { closeCheckInHandler, recordAttendanceHandler } from '@functions/handlers';
 
 import { callHandler } from '../support/handlers';
-import { createTestProgram, type TestProgram } from '../support/testProgram';
+import { createTestProgram, getInstantAt, type TestProgram } from '../support/testProgram';
 import {
   DATE,
   getCallOptions,
-  getInstantAt,
   listAuditDescriptions,
   saveLecture,
   saveShiftCheckIn,

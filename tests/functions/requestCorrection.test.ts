@@ -3,14 +3,8 @@ import type { CorrectionRequest } from '@domain/callables/attendance';
 import { requestCorrectionHandler, submitEvaluationsHandler } from '@functions/handlers';
 
 import { callHandler } from '../support/handlers';
-import { createTestProgram, type TestProgram } from '../support/testProgram';
-import {
-  DATE,
-  getCallOptions,
-  getInstantAt,
-  listAuditDescriptions,
-  saveShiftCheckIn,
-} from './attendanceSupport';
+import { createTestProgram, getInstantAt, type TestProgram } from '../support/testProgram';
+import { DATE, getCallOptions, listAuditDescriptions, saveShiftCheckIn } from './attendanceSupport';
 import { database, expectRefusal } from './support';
 
 const POSITION = { lat: 41.88, lng: -87.63, accuracyM: 20, mocked: false };

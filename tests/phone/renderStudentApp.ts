@@ -5,7 +5,7 @@ import { movePositionNorth, type Settings } from '@dev/settings';
 import type { Rotation } from '@domain/schemas/rotations';
 
 import { InMemoryDatabase } from '../support/InMemoryDatabase';
-import { createTestProgram, parseLocalTime, saveDocuments } from '../support/testProgram';
+import { createTestProgram, parseMarchTime, saveDocuments } from '../support/testProgram';
 import { renderApp } from './renderApp';
 
 interface Scenario {
@@ -20,13 +20,9 @@ interface Scenario {
 
 const getSystemTime = Date.now;
 
-export function getInstant(time: string) {
-  return parseLocalTime(`2027-03-${time}`);
-}
-
 /** Moves the system time, so that `sentAt` agrees with the server's clock. */
 function setSystemTime(time: string) {
-  const offsetMs = getInstant(time) - getSystemTime();
+  const offsetMs = parseMarchTime(time) - getSystemTime();
   Date.now = () => getSystemTime() + offsetMs;
 }
 
@@ -47,7 +43,7 @@ export async function renderStudentApp(scenario: Scenario = {}) {
     buildLecture(cohort, {
       title: `Lecture ${index + 1}`,
       siteId: classroom.id,
-      startsAt: getInstant(startTime),
+      startsAt: parseMarchTime(startTime),
     }),
   );
   await saveDocuments(database, 'lectures', ...lectures);

@@ -21,6 +21,16 @@ export function parseLocalTime(text: string) {
   return getInstant(text.slice(0, 10), text.slice(11), TEST_TIME_ZONE);
 }
 
+/** The instant of `DD HH:mm` in March 2027. */
+export function parseMarchTime(dayAndTime: string) {
+  return parseLocalTime(`2027-03-${dayAndTime}`);
+}
+
+/** The instant of `HH:mm` on 9 March 2027, the tests' usual date. */
+export function getInstantAt(time: string) {
+  return parseMarchTime(`09 ${time}`);
+}
+
 /** The date `dayCount` days from today, by the system clock. */
 export function getDateFromToday(dayCount: number) {
   return addDays(getLocalDate(Date.now(), TEST_TIME_ZONE), dayCount);

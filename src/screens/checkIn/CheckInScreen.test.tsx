@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
-import { getInstant, renderStudentApp } from '@tests/phone/renderStudentApp';
-import { saveDocuments } from '@tests/support/testProgram';
+import { renderStudentApp } from '@tests/phone/renderStudentApp';
+import { parseMarchTime, saveDocuments } from '@tests/support/testProgram';
 
 describe('the Check-in screen', () => {
   test('opens for a notification’s rotation, and shows the distance', async () => {
@@ -125,7 +125,7 @@ describe('the Sync screen', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
     expect(app.database.find({ collection: 'corrections', where: [] })).toMatchObject([
-      { checkInId: null, proposedInAt: getInstant('09 07:52') },
+      { checkInId: null, proposedInAt: parseMarchTime('09 07:52') },
     ]);
   });
 

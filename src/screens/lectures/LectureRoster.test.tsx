@@ -8,9 +8,7 @@ import { writeCheckIn } from '@functions/core/summarizedWrites';
 import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
-import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
-
-const getInstantAt = (time: string) => parseLocalTime(`2027-03-09 ${time}`);
+import { createTestProgram, getInstantAt, saveDocuments } from '@tests/support/testProgram';
 
 async function createLecture() {
   const database = new InMemoryDatabase();
