@@ -1,4 +1,4 @@
-import { hasPendingCorrection } from '../checkIn/record';
+import { hasPendingCorrection } from '../checkIn/history';
 import { groupBy, sortBy } from '../data/lists';
 import { listBulkWarnings } from '../review/bulkWarnings';
 import { isCohortMemberOn, isPlacedOn } from '../schedule/placements';

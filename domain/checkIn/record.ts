@@ -7,6 +7,7 @@ import type { Site } from '../schemas/program';
 import { addDays } from '../time/dates';
 import { getInstant, getLocalDate } from '../time/zonedTime';
 import { MAX_CLOCK_SKEW_MS, setFlags } from './flags';
+import { appendEvent } from './history';
 
 const AUTO_CLOSE_TIME = '23:59';
 
@@ -92,12 +93,8 @@ export function closeIfExpired(checkIn: CheckIn, now: number): CheckIn {
   if (checkIn.kind === 'lecture') {
     return { ...setCheckInTimes(checkIn, checkIn.inAt, checkIn.closesAt), status: 'closed' };
   }
-  const event = { actor: null, occurredAt: checkIn.closesAt, note: '', previousTimes: null };
-  return {
-    ...checkIn,
-    status: 'auto_closed',
-    history: [...checkIn.history, { ...event, type: 'auto_closed' }],
-  };
+  const change = { actor: null, occurredAt: checkIn.closesAt };
+  return { ...appendEvent(checkIn, change, 'auto_closed', ''), status: 'auto_closed' };
 }
 
 /**
@@ -108,9 +105,4 @@ export function closeAtDeviceTime(checkIn: CheckIn, deviceNow: number): CheckIn 
   const isStampedAhead =
     checkIn.flags.includes('clock_skew') && checkIn.inAt > deviceNow + MAX_CLOCK_SKEW_MS;
   return closeIfExpired(checkIn, isStampedAhead ? checkIn.closesAt : deviceNow);
-}
-
-export function hasPendingCorrection({ history }: CheckIn): boolean {
-  const correctionEvents = history.filter((event) => event.type.startsWith('correction_'));
-  return correctionEvents.at(-1)?.type === 'correction_requested';
 }

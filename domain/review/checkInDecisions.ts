@@ -1,24 +1,11 @@
 import { requireValidTimes } from '../attendance/sessionTimes';
 import type { AdjustedTimes } from '../callables/review';
-import { hasPendingCorrection, setCheckInTimes } from '../checkIn/record';
+import { appendEvent, type Change, hasPendingCorrection } from '../checkIn/history';
+import { setCheckInTimes } from '../checkIn/record';
 import { RefusalError } from '../refusals/refusal';
-import type { CheckIn, CheckInEvent } from '../schemas/checkIns';
+import type { CheckIn } from '../schemas/checkIns';
 import type { Decision } from '../schemas/evaluations';
-import type { Actor } from '../schemas/fields';
 import { createAlreadyDecidedError, getRecordDecision } from './targets';
-
-/** Who changes a check-in, and when. */
-export type Change = { actor: Actor; occurredAt: number };
-
-export function appendEvent(
-  checkIn: CheckIn,
-  change: Change,
-  type: CheckInEvent['type'],
-  note: string,
-): CheckIn {
-  const event = { ...change, type, note, previousTimes: null };
-  return { ...checkIn, history: [...checkIn.history, event] };
-}
 
 /** Replaces both times, and keeps the previous ones in the history. */
 export function replaceTimes(

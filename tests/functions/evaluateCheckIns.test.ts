@@ -1,6 +1,6 @@
 import { buildCheckIn, buildLecture } from '@dev/seed/factories';
 import { movePositionNorth } from '@dev/settings';
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import { getLectureSession } from '@domain/schedule/sessions';
 import type { CheckIn } from '@domain/schemas/checkIns';
 

@@ -5,15 +5,16 @@ import {
   requestCorrectionCallable,
   type SessionKey,
 } from '@domain/callables/attendance';
-import { closeIfExpired, hasPendingCorrection } from '@domain/checkIn/record';
+import { appendEvent, hasPendingCorrection } from '@domain/checkIn/history';
+import { closeIfExpired } from '@domain/checkIn/record';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { Correction } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
 
 import { requireOwnCheckIn } from '../checkIn/ownCheckIn';
-import { appendAuditEvent } from '../core/audit';
-import { findProgramDocument, getActor } from '../core/authorization';
+import { appendAuditEvent, getChange } from '../core/audit';
+import { findProgramDocument } from '../core/authorization';
 import type { Reader } from '../core/database';
 import { defineHandler, type MemberContext } from '../core/handler';
 import { writeCheckIn } from '../core/summarizedWrites';
@@ -119,14 +120,8 @@ export const requestCorrectionHandler = defineHandler(
         submittedAt: now,
       });
       if (checkIn) {
-        const event = {
-          actor: getActor(caller),
-          occurredAt: now,
-          note: reason,
-          previousTimes: null,
-        };
-        const history = [...checkIn.history, { ...event, type: 'correction_requested' as const }];
-        writeCheckIn(transaction, { ...checkIn, history });
+        const change = getChange(context);
+        writeCheckIn(transaction, appendEvent(checkIn, change, 'correction_requested', reason));
       }
       const sessionText = describeSession({ name: fields.sessionName, date: fields.date });
       appendAuditEvent(transaction, context, {

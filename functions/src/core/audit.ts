@@ -1,3 +1,4 @@
+import type { Change } from '@domain/checkIn/history';
 import type { AuditEvent } from '@domain/schemas/evaluations';
 
 import { getActor } from './authorization';
@@ -16,4 +17,8 @@ export function appendAuditEvent(
     actor: getActor(caller),
     createdAt: now,
   });
+}
+
+export function getChange({ caller, now }: MemberContext): Change {
+  return { actor: getActor(caller), occurredAt: now };
 }

@@ -12,11 +12,12 @@ import type { CheckIn } from '@domain/schemas/checkIns';
 import type { User } from '@domain/schemas/members';
 
 import { lockCheckInTimes, writeLockedCheckIn } from '../checkIn/checkInLock';
+import { getChange } from '../core/audit';
 import { requireProgramDocument, requireStudent } from '../core/authorization';
 import type { Reader, Transaction } from '../core/database';
 import type { MemberContext } from '../core/handler';
 import { writeCheckIn } from '../core/summarizedWrites';
-import { type EvaluationSubject, getChange } from './evaluationSubject';
+import type { EvaluationSubject } from './evaluationSubject';
 
 /** Returns the student, or refuses a caller who cannot decide this session's attendance. */
 export async function requireAttendanceAccess(

@@ -1,7 +1,8 @@
 import type { DecisionInput } from '@domain/callables/review';
+import { appendEvent } from '@domain/checkIn/history';
 import { buildOpenCheckIn, closeIfExpired, setCheckInTimes } from '@domain/checkIn/record';
 import { getPositionFields } from '@domain/checkIn/taps';
-import { appendEvent, replaceTimes, setCheckInDecision } from '@domain/review/checkInDecisions';
+import { replaceTimes, setCheckInDecision } from '@domain/review/checkInDecisions';
 import {
   createAlreadyDecidedError,
   getRecordDecision,
@@ -12,12 +13,13 @@ import type { CheckIn } from '@domain/schemas/checkIns';
 
 import { lockCheckInTimes, writeLockedCheckIn } from '../checkIn/checkInLock';
 import { loadLectureSession, loadRotationSession } from '../checkIn/loadSession';
+import { getChange } from '../core/audit';
 import { getActor, requireProgramDocument } from '../core/authorization';
 import type { Reader, Transaction } from '../core/database';
 import type { MemberContext } from '../core/handler';
 import { writeCheckIn } from '../core/summarizedWrites';
 import { requireAttendanceAccess } from './decideCheckIn';
-import { type EvaluationSubject, getChange } from './evaluationSubject';
+import type { EvaluationSubject } from './evaluationSubject';
 
 /** The check-in for a queued tap that the server refused, with the proposed times. */
 async function buildMissingCheckIn(

@@ -1,9 +1,5 @@
-import type { Change } from '@domain/review/checkInDecisions';
 import type { Evaluation } from '@domain/schemas/evaluations';
 import type { User } from '@domain/schemas/members';
-
-import { getActor } from '../core/authorization';
-import type { MemberContext } from '../core/handler';
 
 type ReportedFields = Pick<Evaluation, 'skillIds' | 'setting' | 'ageGroup' | 'activityType'>;
 
@@ -12,8 +8,4 @@ export type TargetFields = Pick<Evaluation, 'targetTitle' | 'date'> & Partial<Re
 
 export interface EvaluationSubject extends TargetFields {
   student: User;
-}
-
-export function getChange({ caller, now }: MemberContext): Change {
-  return { actor: getActor(caller), occurredAt: now };
 }

@@ -10,12 +10,11 @@ import {
 import type { Evaluation } from '@domain/schemas/evaluations';
 import type { User } from '@domain/schemas/members';
 
-import { appendAuditEvent } from '../core/audit';
+import { appendAuditEvent, getChange } from '../core/audit';
 import { requireProgramDocument, requireStudent } from '../core/authorization';
 import type { Transaction } from '../core/database';
 import { defineHandler, type MemberContext } from '../core/handler';
 import { writeCheckIn, writeEvaluation } from '../core/summarizedWrites';
-import { getChange } from './evaluationSubject';
 import { listTargetEvaluations, loadForm, writeFormStatus } from './formRecords';
 
 interface Reopening {

@@ -2,7 +2,7 @@ import { calculateElapsedMin } from '@domain/attendance/expiry';
 import { isOnSite, type RosterEntry } from '@domain/attendance/roster';
 import type { DayStatus } from '@domain/attendance/studentDays';
 import { FLAG_LABELS } from '@domain/checkIn/flagText';
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import { listBulkWarnings } from '@domain/review/bulkWarnings';
 import type { CheckIn } from '@domain/schemas/checkIns';
 import { formatDuration, formatTime } from '@domain/time/format';

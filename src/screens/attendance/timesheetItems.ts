@@ -1,6 +1,7 @@
 import type { StudentDay } from '@domain/attendance/studentDays';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import type { LocalCheckIn } from '@domain/checkIn/queuedTaps';
-import { closeIfExpired, hasPendingCorrection } from '@domain/checkIn/record';
+import { closeIfExpired } from '@domain/checkIn/record';
 import { sortBy } from '@domain/data/lists';
 import { formatTime, formatTimeRange } from '@domain/time/format';
 

@@ -1,4 +1,4 @@
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import { sortBy } from '@domain/data/lists';
 import type { Correction } from '@domain/schemas/attendance';
 import type { CheckIn } from '@domain/schemas/checkIns';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { hasPendingCorrection } from '@domain/checkIn/record';
+import { hasPendingCorrection } from '@domain/checkIn/history';
 import {
   DECISION_VERBS,
   getRecordDecision,
