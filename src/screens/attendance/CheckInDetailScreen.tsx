@@ -4,8 +4,8 @@ import { isCorrectable } from '@domain/attendance/corrections';
 import type { LocalCheckIn } from '@domain/checkIn/queuedTaps';
 
 import { Button } from '@/components/Button';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { Grid, Stack } from '@/components/Layout';
-import { Loaded, NotFound } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useMember } from '@/contexts/MemberContext';
@@ -103,9 +103,5 @@ export function CheckInDetailScreen(): ReactElement {
   const [{ checkInId }] = useRouteParams<'CheckInDetail'>();
   const checkIn = useCheckIn(checkInId);
   if (checkIn.data) return <CheckInDetail checkIn={checkIn.data} />;
-  return (
-    <Screen title="Check-in">
-      <Loaded loadable={checkIn}>{() => <NotFound noun="check-in" />}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title="Check-in" loadable={checkIn} noun="check-in" />;
 }

@@ -3,10 +3,11 @@ import { type ReactElement, useState } from 'react';
 import type { RosterPreview } from '@domain/callables/members';
 import { formatCount, formatNumber } from '@domain/text';
 
+import { ActionButton } from '@/components/ActionButton';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
@@ -70,14 +71,12 @@ export function RosterPreviewStep(props: RosterPreviewStepProps): ReactElement {
     newCount === 0 ? (
       <Button label="Choose another roster" variant="secondary" onPress={onBack} />
     ) : (
-      <>
-        <ErrorNotice text={confirm.errorText} />
-        <Button
-          label={`Confirm ${formatCount(newCount, 'invite')}`}
-          isLoading={confirm.isPending}
-          onPress={confirm.run}
-        />
-      </>
+      <ActionButton
+        action={confirm}
+        label={`Confirm ${formatCount(newCount, 'invite')}`}
+
+        onPress={confirm.run}
+      />
     );
 
   return (

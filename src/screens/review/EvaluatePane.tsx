@@ -4,8 +4,7 @@ import { closeIfExpired } from '@domain/checkIn/record';
 import type { QueueItem } from '@domain/review/queue';
 import { isReviewTargetType, type ReviewTarget, TARGET_COLLECTIONS } from '@domain/review/targets';
 
-import { Loaded, NotFound } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { FallbackScreen } from '@/components/FallbackScreen';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
@@ -63,9 +62,5 @@ export function EvaluatePane(props: EvaluatePaneProps): ReactElement {
   });
   const item = sources.data ? sources.data.item : queueItems[index];
   if (item) return <Decision {...callbacks} title={title} target={item} student={item.student} />;
-  return (
-    <Screen title={title}>
-      <Loaded loadable={sources}>{() => <NotFound noun="item" />}</Loaded>
-    </Screen>
-  );
+  return <FallbackScreen title={title} loadable={sources} noun="item" />;
 }

@@ -5,10 +5,11 @@ import type { CheckInItem } from '@domain/review/queue';
 import { formatCount } from '@domain/text';
 import { formatDate } from '@domain/time/format';
 
+import { ActionButton } from '@/components/ActionButton';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
-import { ErrorNotice, Hint, Notice } from '@/components/Notice';
+import { Hint, Notice } from '@/components/Notice';
 import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -96,20 +97,18 @@ export function VerifyCheckInsScreen(): ReactElement {
       }
       footer={
         items.length > 0 && (
-          <>
-            <ErrorNotice text={verification.errorText} />
-            <Button
-              icon="checkmark-done"
-              label={
-                selectedCount > 0
-                  ? `Verify ${formatCount(selectedCount, noun)}`
-                  : 'Select what to verify'
-              }
-              disabled={selectedCount === 0}
-              isLoading={verification.isPending}
-              onPress={verification.run}
-            />
-          </>
+          <ActionButton
+            action={verification}
+            icon="checkmark-done"
+            label={
+              selectedCount > 0
+                ? `Verify ${formatCount(selectedCount, noun)}`
+                : 'Select what to verify'
+            }
+            disabled={selectedCount === 0}
+
+            onPress={verification.run}
+          />
         )
       }
     >

@@ -6,11 +6,10 @@ import { type FeedbackValues, feedbackFormSchema } from '@domain/review/forms';
 import { TEXT_LIMITS } from '@domain/schemas/fields';
 import { getFirstName } from '@domain/text';
 
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Loaded, NotFound } from '@/components/Loaded';
-import { ErrorNotice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useShowToast } from '@/components/ToastProvider';
@@ -44,15 +43,13 @@ export function WriteFeedbackScreen(): ReactElement {
       title="Write feedback"
       footer={
         loadable.data && (
-          <>
-            <ErrorNotice text={sending.errorText} />
-            <Button
-              icon="send"
-              label="Send feedback"
-              isLoading={sending.isPending}
-              onPress={handleSubmit((values) => sending.run(values))}
-            />
-          </>
+          <ActionButton
+            action={sending}
+            icon="send"
+            label="Send feedback"
+
+            onPress={handleSubmit((values) => sending.run(values))}
+          />
         )
       }
     >
