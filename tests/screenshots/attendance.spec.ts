@@ -12,7 +12,7 @@ import {
   VIEWPORTS,
 } from '../e2e/fixtures';
 import { createAttendanceScenario, getInstantOn } from './attendanceScenario';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 
 async function captureAtBothWidths(page: Page, name: string) {
   await captureScreen(page, name);
@@ -27,6 +27,7 @@ test('lecture roster', async ({ openApp }) => {
   const page = await openApp({ user: coordinator, now, path: `lectures/${lecture.id}` });
   await getText(page, '6 of 12 present').waitFor();
   await captureScreen(page, 'lectures/roster-live');
+  await captureSheet(page, 'Record attendance for a student', 'lectures/student-picker');
   await getButton(page, 'Excuse Sam Bell').click();
   await getButton(page, 'Excuse absence').click();
   await captureScreen(page, 'lectures/excuse-error');
@@ -47,6 +48,7 @@ test('lecture roster', async ({ openApp }) => {
   await getButton(page, 'Edit lecture').click();
   await page.getByRole('radio', { name: /later/ }).click();
   await captureScreen(page, 'lectures/form-edit');
+  await captureSheet(page, /^Cancel \d+ lectures/, 'lectures/cancel');
   await setClock(page, now);
   await captureScreen(page, 'lectures/form-started');
 });
@@ -113,6 +115,7 @@ test('student schedule, timesheet and correction', async ({ openApp }) => {
   await captureScreen(page, 'attendance/timesheet');
   await getText(page, 'Excused').scrollIntoViewIfNeeded();
   await captureScreen(page, 'attendance/timesheet-scrolled');
+  await captureSheet(page, /Absent$/, 'attendance/missed-day');
   await getButton(page, /No check-out/).click();
   await getText(page, 'There was no check-out').waitFor();
   await captureScreen(page, 'attendance/check-in-auto-closed');

@@ -1,7 +1,15 @@
 import { createLogin } from '@dev/adminClient';
 
-import { createCurrentProgram, getButton, getField, getText, test } from '../e2e/fixtures';
+import {
+  createCurrentProgram,
+  database,
+  getButton,
+  getField,
+  getText,
+  test,
+} from '../e2e/fixtures';
 import { signUpNewUser } from '../e2e/signUp';
+import { saveDocuments } from '../support/testProgram';
 import { captureScreen } from './capture';
 
 test('sign-in screens', async ({ openApp }) => {
@@ -16,9 +24,26 @@ test('sign-in screens', async ({ openApp }) => {
   await captureScreen(page, 'auth/sign-in-error');
   await getButton(page, 'Forgot your password?').click();
   await captureScreen(page, 'auth/reset-password');
+  await getField(page, 'Email').fill(student.email);
+  await getButton(page, 'Send reset link').click();
+  await getText(page, 'Check your inbox').waitFor();
+  await captureScreen(page, 'auth/reset-password-sent');
   await getButton(page, 'Back to sign in').click();
+  await getButton(page, 'Create an account').click();
+  await captureScreen(page, 'auth/sign-up');
+  await getButton(page, 'Create account').click();
+  await captureScreen(page, 'auth/sign-up-error');
+  await getButton(page, 'I already have an account').click();
   await signUpNewUser(page);
   await captureScreen(page, 'auth/welcome');
+});
+
+test('a deactivated member', async ({ openApp }) => {
+  const { student } = await createCurrentProgram();
+  await saveDocuments(database, 'users', { ...student, status: 'deactivated' });
+  const page = await openApp({ user: student });
+  await getText(page, 'Your access has ended').waitFor();
+  await captureScreen(page, 'auth/access-ended');
 });
 
 test('website sign-in screens', async ({ openApp }) => {

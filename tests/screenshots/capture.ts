@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { VIEWPORTS } from '../e2e/fixtures';
+import { getButton, VIEWPORTS } from '../e2e/fixtures';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 
@@ -16,14 +16,41 @@ const DESKTOP_VARIANTS = [
 ] as const;
 
 /** Layout that depends on a measured size settles a few frames after a resize. */
-function waitForLayout(page: Page) {
-  return page.evaluate(async () => {
-    for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
-  });
+const LAYOUT_FRAME_COUNT = 4;
+/** Secondary data, such as a name or a badge, arrives without a loading indicator. */
+const CONTENT_FRAME_COUNT = 15;
+
+/** Resolves once the page's text has stayed the same for `frameCount` frames. */
+function waitUntilStable(page: Page, frameCount: number) {
+  return page.evaluate(async (requiredCount) => {
+    let text = document.body.textContent;
+    for (let stableCount = 0; stableCount < requiredCount; stableCount += 1) {
+      await new Promise(requestAnimationFrame);
+      if (document.body.textContent !== text) stableCount = 0;
+      text = document.body.textContent;
+    }
+  }, frameCount);
+}
+
+/**
+ * Replaces the navigation state as a reload of `path` would, without parsing the bundle again.
+ * React Navigation resets to the URL when it does not recognize the history entry.
+ */
+export async function replacePath(page: Page, path: string) {
+  await page.evaluate((url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${path}`);
+  await waitUntilStable(page, LAYOUT_FRAME_COUNT);
 }
 
 export async function waitUntilLoaded(page: Page) {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  const indicators = page.getByRole('progressbar', { name: 'Loading' });
+  // One result can start the query for the next, so the indicator may return.
+  do {
+    await expect(indicators).toHaveCount(0);
+    await waitUntilStable(page, CONTENT_FRAME_COUNT);
+  } while ((await indicators.count()) > 0);
 }
 
 /** Saves the current state as `screenshots/<name>.<variant>.png`, in every size and theme. */
@@ -35,8 +62,15 @@ export async function captureScreen(page: Page, name: string, { isLoading = fals
   for (const { suffix, colorScheme, viewport } of [...variants].reverse()) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await waitForLayout(page);
+    await waitUntilStable(page, LAYOUT_FRAME_COUNT);
     const path = `${OUTPUT_DIRECTORY}/${name}.${suffix}.png`;
     await page.screenshot({ path, animations: 'disabled' });
   }
+}
+
+/** Opens a sheet, captures it and closes it. */
+export async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
+  await getButton(page, buttonName).first().click();
+  await captureScreen(page, name);
+  await getButton(page, 'Close').last().click();
 }

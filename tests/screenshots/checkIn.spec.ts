@@ -16,8 +16,9 @@ import {
   test,
   updateSettings,
 } from '../e2e/fixtures';
+import { buildCorrection, buildShift } from '../support/reviewScenario';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet, replacePath } from './capture';
 
 /** A student with 11 verified shifts and one pending, and a lecture yesterday at 16:30. */
 async function createMidTermProgram(options: Parameters<typeof createCurrentProgram>[0] = {}) {
@@ -58,6 +59,9 @@ test('a day on Home', async ({ openApp }) => {
   await getButton(page, 'Check out').waitFor();
   await setClock(page, getPastTime('11:39'));
   await captureAfterToast(page, 'check-in/home-checked-in-offline');
+  await page.getByRole('tab', { name: 'You' }).click();
+  await captureSheet(page, 'Sign out', 'you/sign-out-unsent');
+  await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, /^You’re offline/).click();
   await captureScreen(page, 'check-in/sync-pending');
   await updateSettings(page, { isOffline: false });
@@ -144,8 +148,9 @@ test('Home before a lecture and on other days', async ({ openApp }) => {
   await captureScreen(page, 'check-in/home-location-denied');
 });
 
-test('a refused tap', async ({ openApp }) => {
-  const { student, site, rotation } = await createCurrentProgram();
+test('a refused tap, sent as a correction', async ({ openApp }) => {
+  const testProgram = await createCurrentProgram();
+  const { student, evaluator, site, rotation } = testProgram;
   const settings = getLocationSettings(site, 30);
   const page = await openApp({ user: student, now: getPastTime('07:56'), settings });
   await getButton(page, 'Check in').waitFor();
@@ -160,6 +165,32 @@ test('a refused tap', async ({ openApp }) => {
   await captureAfterToast(page, 'check-in/home-refused');
   await getButton(page, /couldn’t be saved/).click();
   await captureScreen(page, 'check-in/sync-refused');
+  await captureSheet(page, 'Discard', 'check-in/sync-discard');
+
+  // A request that already exists for the session makes the server refuse the first one.
+  const duplicate = buildCorrection(buildShift(testProgram, getDateFromToday(-1)), {
+    checkInId: null,
+  });
+  await saveDocuments(database, 'corrections', duplicate);
+  await getButton(page, 'Send as a correction').click();
+  await getField(page, 'Reason').fill('I worked this shift before my placement changed.');
+  await captureScreen(page, 'check-in/refused-tap-correction');
+  await getButton(page, 'Send request').click();
+  await getButton(page, 'Edit').waitFor();
+  await captureScreen(page, 'check-in/sync-refused-correction');
+  await database.runBatch((writer) => writer.delete('corrections', duplicate.id));
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'check-in/refused-correction-edit');
+  await getButton(page, 'Send request').click();
+  await getText(page, 'Everything is synced').waitFor();
+  await replacePath(page, 'logbook');
+  await getText(page, 'is waiting for review').waitFor();
+  await captureScreen(page, 'check-in/refused-tap-in-logbook');
+
+  const evaluatorPage = await openApp({ user: evaluator });
+  await getButton(evaluatorPage, /^Correction for/).click();
+  await getButton(evaluatorPage, 'Approve').waitFor();
+  await captureScreen(evaluatorPage, 'review/evaluate-refused-tap');
 });
 
 test('a student with no rotation', async ({ openApp }) => {

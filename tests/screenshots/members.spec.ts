@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import type { Page } from '@playwright/test';
-
 import { buildUser, createRandomId } from '@dev/seed/factories';
 import { DAY_MS } from '@domain/time/dates';
 import { saveRotationHandler } from '@functions/members/handlers';
@@ -25,7 +23,7 @@ import {
 import { callHandler } from '../support/handlers';
 import { getRotationRequest, invitePeople } from '../support/invites';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 
 const LONG_NAME = 'Alexandria Wilhelmina Montgomery-Featherstonehaugh Oyelaran';
 const USERNAME_ROSTER = readFileSync('tests/fixtures/rosters/usernames.tsv', 'utf8');
@@ -80,12 +78,6 @@ async function createBusyProgram() {
   return setup;
 }
 
-async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
-  await getButton(page, buttonName).first().click();
-  await captureScreen(page, name);
-  await getButton(page, 'Close').click();
-}
-
 for (const surface of ['phone', 'website'] as const) {
   test(`people and invites on the ${surface}`, async ({ openApp }) => {
     const { coordinator, student } = await createBusyProgram();
@@ -109,7 +101,9 @@ for (const surface of ['phone', 'website'] as const) {
     await openPath(page, 'invites');
     await getText(page, 'Ana Abara').waitFor();
     await captureScreen(page, 'members/invites');
-    await captureSheet(page, /^Ana Abara/, 'members/invite-pending');
+    await getButton(page, /^Ana Abara/).click();
+    await captureScreen(page, 'members/invite-pending');
+    await captureSheet(page, 'Revoke invite', 'members/invite-revoke');
     await page.getByRole('radio', { name: /^Expired/ }).click();
     await captureScreen(page, 'members/invites-expired');
     await captureSheet(page, /^Nora Quinn/, 'members/invite-expired');

@@ -16,7 +16,7 @@ import {
 } from '../e2e/fixtures';
 import { signUpNewUser } from '../e2e/signUp';
 import { getDateFromToday, saveDocuments } from '../support/testProgram';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 
 /* States that need interaction or particular data. everyScreen.spec.ts captures the rest. */
 
@@ -92,6 +92,7 @@ for (const surface of ['phone', 'website'] as const) {
     await getField(page, 'Coordinates or maps link').fill('-87.6298, 41.8781');
     await getText(page, 'look swapped').scrollIntoViewIfNeeded();
     await captureScreen(page, 'program/site-form-swapped');
+    await captureSheet(page, 'Save site', 'program/site-location-confirmation');
     await getButton(page, /^Use 41/).click();
     if (surface === 'website') return;
     await updateSettings(page, { isOffline: true });
@@ -120,7 +121,7 @@ for (const surface of ['phone', 'website'] as const) {
     await captureRoute(page, 'cohorts', 'cohorts');
 
     await captureRoute(page, 'competencies', 'competencies');
-    await getField(page, 'Search competencies and skills').fill('assess');
+    await getField(page, 'Search the curriculum').fill('assess');
     await captureScreen(page, 'program/competencies-search');
     await getButton(page, /^Patient assessment,/).click();
     await captureScreen(page, 'program/competency');
@@ -136,6 +137,7 @@ for (const surface of ['phone', 'website'] as const) {
     await captureRoute(page, 'settings', 'settings');
     await getButton(page, /^Holidays,/).click();
     await captureScreen(page, 'program/holidays');
+    await captureSheet(page, /^Remove /, 'program/holiday-remove');
     await getButton(page, 'Add a holiday').click();
     await getButton(page, 'Save holiday').click();
     await getText(page, 'Choose a date').waitFor();

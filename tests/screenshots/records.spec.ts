@@ -11,7 +11,7 @@ import {
 } from '../e2e/fixtures';
 import { chooseEvidencePhoto } from '../e2e/records/steps';
 import { saveDocuments } from '../support/testProgram';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 import { createRecords } from './recordFixtures';
 
 test('skills', async ({ openApp }) => {
@@ -51,6 +51,7 @@ test('attempt form', async ({ openApp }) => {
   await getButton(page, 'Submit').click();
   await getText(page, 'couldn’t be transferred').waitFor();
   await captureScreen(page, 'records/attempt-refused');
+  await captureSheet(page, 'Discard this version', 'records/attempt-discard');
   await updateSettings(page, { media: 'slow' });
   await getButton(page, 'Submit').click();
   await getText(page, 'Uploading').waitFor();
@@ -68,6 +69,7 @@ test('activities', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await getButton(page, /Draft$/).click();
   await captureScreen(page, 'records/activity-draft');
+  await captureSheet(page, 'Delete draft', 'records/activity-delete-draft');
   await getButton(page, 'Link skills').click();
   await captureScreen(page, 'records/activity-skill-picker');
   await getButton(page, 'Done (1)').click();
@@ -98,6 +100,7 @@ test('SBAR', async ({ openApp }) => {
   await page.reload();
   await getText(page, 'Picked up where').waitFor();
   await captureScreen(page, 'records/sbar-form-restored');
+  await captureSheet(page, 'Discard typing', 'records/sbar-discard-typing');
 });
 
 test('feedback', async ({ openApp }) => {
@@ -145,6 +148,7 @@ for (const surface of ['phone', 'website'] as const) {
     await getButton(page, /^Post-op handoff/).click();
     await getText(page, '1 of 2 submitted').waitFor();
     await captureScreen(page, 'records/assignment');
+    await captureSheet(page, 'Archive assignment', 'records/assignment-archive');
     await getButton(page, 'Edit assignment').click();
     await getField(page, 'Title').waitFor();
     await captureScreen(page, 'records/assignment-form');

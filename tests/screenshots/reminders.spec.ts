@@ -1,5 +1,5 @@
 import { createCurrentProgram, getButton, getField, getText, test } from '../e2e/fixtures';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 
 const WEEKDAY_ROTATION = { rotation: { weekdays: [1, 2, 3, 4, 5] } };
 
@@ -20,6 +20,8 @@ test('reminder screens', async ({ openApp }) => {
   await page.getByRole('switch', { name: /9:00 PM/ }).click();
   await getText(page, 'Reminder saved').waitFor({ state: 'hidden' });
   await captureScreen(page, 'reminders/loaded');
+  await getButton(page, /9:00 PM/).click();
+  await captureSheet(page, 'Delete reminder', 'reminders/delete');
 
   const settings = { notifications: 'denied' } as const;
   const blockedPage = await openApp({ user: student, path: 'reminders', settings });

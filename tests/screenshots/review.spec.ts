@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
-import {
-  buildActivity,
-  buildAttempt,
-  buildEvaluation,
-  buildSbar,
-  buildSkill,
-} from '@dev/seed/factories';
-import { movePositionNorth } from '@dev/settings';
-import { HOUR_MS, MINUTE_MS } from '@domain/time/dates';
 import { submitEvaluationsHandler } from '@functions/handlers';
 
 import {
@@ -20,94 +11,11 @@ import {
   test,
   updateSettings,
 } from '../e2e/fixtures';
+import { chooseEvidencePhoto } from '../e2e/records/steps';
 import { createDemoProgram } from '../support/demoProgram';
 import { callHandler } from '../support/handlers';
-import {
-  addStudents,
-  buildShift,
-  saveCheckIns,
-  saveCorrectedCheckIn,
-} from '../support/reviewScenario';
-import { getDateFromToday, saveDocuments } from '../support/testProgram';
-import { captureScreen } from './capture';
-
-const LONG_NAME = 'Maria Guadalupe Fernández de Córdoba y Villavicencio-Almeida';
-
-/** A group with one item of every type, and a week of shifts. */
-async function createQueue() {
-  const testProgram = await createCurrentProgram();
-  const { student, evaluator, skill, competency, site } = testProgram;
-  const names = [
-    'Jon Tran',
-    'An Nguyễn',
-    'Lena Kim',
-    'Sam Bell',
-    'Priya Shah',
-    'Tom Ortiz',
-    LONG_NAME,
-  ];
-  const [jon, an, lena, sam, , , maria] = await addStudents(database, testProgram, names);
-  const date = getDateFromToday(-1);
-  const shifts = [student, lena, sam].flatMap((member) =>
-    [-4, -3, -2, -1].map((day) =>
-      buildShift({ ...testProgram, student: member }, getDateFromToday(day)),
-    ),
-  );
-  shifts[5].receivedAt += 3 * HOUR_MS;
-  const flagged = buildShift({ ...testProgram, student: jon }, getDateFromToday(-3), {
-    flags: ['out_of_radius'],
-    flagReason: 'Floated to the outpatient building for the morning.',
-    distanceM: 800,
-    inLat: movePositionNorth(site, 800).lat,
-  });
-  await saveCheckIns(database, ...shifts, flagged);
-  await saveCorrectedCheckIn(
-    database,
-    buildShift({ ...testProgram, student: an }, getDateFromToday(-3), { status: 'auto_closed' }),
-  );
-  const getFormFields = (ageMin: number) => ({
-    date,
-    submittedAt: Date.now() - ageMin * MINUTE_MS,
-  });
-  const earlierAttempt = buildAttempt(student, { skillId: skill.id, ...getFormFields(5000) });
-  const attempt = buildAttempt(student, { skillId: skill.id, ...getFormFields(200) });
-  const sbar = buildSbar(lena, getFormFields(130));
-  await saveDocuments(database, 'skills', buildSkill(competency, { title: 'Insulin injection' }));
-  await saveDocuments(database, 'attempts', earlierAttempt, attempt);
-  await saveDocuments(database, 'sbar', sbar);
-  await saveDocuments(
-    database,
-    'activities',
-    buildActivity(maria, { siteId: site.id, skillIds: [skill.id], ...getFormFields(40) }),
-  );
-  await saveDocuments(
-    database,
-    'evaluations',
-    buildEvaluation(lena, evaluator, {
-      targetType: 'sbar',
-      targetId: sbar.id,
-      decision: 'return',
-      rating: 2,
-      comment: 'Add the latest vital signs to your assessment.',
-    }),
-  );
-  const decision = { targetType: 'attempt', decision: 'verify', rating: 3 } as const;
-  await callHandler(
-    submitEvaluationsHandler,
-    { database, caller: evaluator },
-    {
-      evaluations: [
-        {
-          id: earlierAttempt.id,
-          targetId: earlierAttempt.id,
-          ...decision,
-          comment: 'Steady hands.',
-        },
-      ],
-    },
-  );
-  return { ...testProgram, earlierAttempt };
-}
+import { captureScreen, captureSheet } from './capture';
+import { createQueue } from './reviewQueueScenario';
 
 async function captureItem(page: Page, rowLabel: RegExp, name: string) {
   await getButton(page, rowLabel).click();
@@ -138,7 +46,7 @@ test('evaluator Home and Evaluate', async ({ openApp }) => {
   for (const [rowLabel, name] of [
     [/^Correction/, 'correction'],
     [/SBAR, Lena/, 'sbar'],
-    [/^Medical-surgical/, 'activity'],
+    [/^Activity: /, 'activity'],
   ] as const) {
     await captureItem(page, rowLabel, name);
     await goBack(page);
@@ -154,6 +62,58 @@ test('evaluator Home and Evaluate', async ({ openApp }) => {
   await getButton(page, 'Verify').click();
   await getText(page, 'No connection').waitFor();
   await captureScreen(page, 'review/evaluate-offline');
+});
+
+test('failures in bulk verification', async ({ openApp }) => {
+  const { evaluator, coordinator, shifts } = await createQueue();
+  const page = await openApp({ user: evaluator, path: 'verify' });
+  const verifyButton = getButton(page, 'Verify 11 shifts');
+  await verifyButton.waitFor();
+  await updateSettings(page, { isOffline: true });
+  await verifyButton.click();
+  await getText(page, 'No connection').waitFor();
+  await captureScreen(page, 'review/bulk-offline');
+  await updateSettings(page, { isOffline: false });
+
+  const heldRoute = new Promise<Route>(
+    (resolve) => void page.route('**/submitEvaluations', resolve),
+  );
+  await verifyButton.click();
+  const route = await heldRoute;
+  const decision = { targetType: 'checkin', decision: 'verify' } as const;
+  const evaluations = shifts.slice(0, 2).map(({ id }) => ({ id, targetId: id, ...decision }));
+  await callHandler(submitEvaluationsHandler, { database, caller: coordinator }, { evaluations });
+  await route.continue();
+  await getText(page, '2 check-ins couldn’t be verified').waitFor();
+  await captureScreen(page, 'review/bulk-failure');
+});
+
+test('lecture check-ins in bulk', async ({ openApp }) => {
+  const { coordinator } = await createDemoProgram(database);
+  for (const surface of ['phone', 'website'] as const) {
+    const page = await openApp({ user: coordinator, surface, path: 'verify?kind=lecture' });
+    await getButton(page, /^Verify \d+ lecture/).waitFor();
+    await captureScreen(page, 'review/bulk-lectures');
+  }
+});
+
+test('an attempt with a photo', async ({ openApp }) => {
+  const { student, evaluator } = await createCurrentProgram();
+  const studentPage = await openApp({ user: student, path: 'attempt' });
+  await getButton(studentPage, 'Skill: Choose').click();
+  await getButton(studentPage, /^IV insertion/).click();
+  await studentPage.getByRole('radio', { name: 'Clinical' }).click();
+  await getField(studentPage, 'Notes').fill('20-gauge in the left forearm.');
+  await chooseEvidencePhoto(studentPage);
+  await getButton(studentPage, 'Submit').click();
+  for (const surface of ['phone', 'website'] as const) {
+    const page = await openApp({ user: evaluator, surface });
+    await getButton(page, /^IV insertion/).click();
+    await getButton(page, 'Evidence photo, view full screen')
+      .locator('img')
+      .waitFor({ state: 'attached' });
+    await captureScreen(page, 'review/evaluate-photo');
+  }
 });
 
 test('empty review screens', async ({ openApp }) => {
@@ -196,12 +156,17 @@ test('Students and Student detail', async ({ openApp }) => {
     await page.getByRole('tab', { name: section }).click();
     await captureScreen(page, `review/student-${section.toLowerCase()}`);
   }
+  await getButton(page, 'Export record').click();
+  await getButton(page, 'Share').waitFor();
+  await captureScreen(page, 'review/student-export');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Write feedback').click();
   await captureScreen(page, 'review/write-feedback');
   await goBack(page);
   await getButton(page, 'Sign off a skill').click();
   await getButton(page, 'Sign off').click();
   await captureScreen(page, 'review/sign-off-invalid');
+  await captureSheet(page, /^Maya Reyes, Add anyone/, 'review/sign-off-students');
   await getButton(page, 'Choose a skill').click();
   await captureScreen(page, 'review/sign-off-skills');
 });
@@ -214,6 +179,9 @@ test('review on the website', async ({ openApp }) => {
   await getButton(page, /^IV insertion/).click();
   await getText(page, 'Checked in that day').waitFor();
   await captureScreen(page, 'review/queue');
+  await getField(page, 'Comments').fill('Steady hands.');
+  await captureSheet(page, /SBAR, Lena/, 'review/leave-item');
+  await getField(page, 'Comments').fill('');
   await getButton(page, 'Review and verify').click();
   await captureScreen(page, 'review/bulk');
   await page.goto(`/students?studentId=${student.id}&section=skills`);

@@ -1,5 +1,5 @@
 import { createCurrentProgram, getButton, test } from '../e2e/fixtures';
-import { captureScreen } from './capture';
+import { captureScreen, captureSheet } from './capture';
 
 const SHEET_BUTTONS = {
   name: 'Change name',
@@ -14,8 +14,6 @@ test('You screen and its sheets', async ({ openApp }) => {
   await getButton(page, 'Sign out').waitFor();
   await captureScreen(page, 'you/you');
   for (const [name, label] of Object.entries(SHEET_BUTTONS)) {
-    await getButton(page, label).click();
-    await captureScreen(page, `you/${name}`);
-    await getButton(page, 'Close').click();
+    await captureSheet(page, label, `you/${name}`);
   }
 });
