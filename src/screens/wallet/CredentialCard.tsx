@@ -65,7 +65,11 @@ export function CredentialCard({ credential, today, onPress }: CredentialCardPro
           <Badge label="PDF" />
         </View>
       )}
-      <Stack gap="sm" justify="space-between" style={styles.body}>
+      <Stack
+        gap="sm"
+        justify="space-between"
+        style={[styles.body, isCompact && styles.compactBody]}
+      >
         <Stack style={styles.names}>
           <Text variant="row" numberOfLines={2}>
             {type}
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
+  compactBody: { paddingLeft: SPACING.sm, paddingRight: 0 },
   names: { gap: 2 },
 });
