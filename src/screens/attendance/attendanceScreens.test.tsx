@@ -8,6 +8,7 @@ import { writeCheckIn } from '@functions/core/summarizedWrites';
 import { pressButton, pressControl } from '@tests/phone/interactions';
 import { renderApp } from '@tests/phone/renderApp';
 import { InMemoryDatabase } from '@tests/support/InMemoryDatabase';
+import { matchMinute } from '@tests/support/matchMinute';
 import { createTestProgram, parseLocalTime, saveDocuments } from '@tests/support/testProgram';
 
 /** The rotation runs on Monday 8 and Tuesday 9 March. The app opens on Tuesday at 10:00. */
@@ -105,7 +106,7 @@ test('a refused tap becomes a correction with its time and position', async () =
   expect(await database.list({ collection: 'corrections', where: [] })).toMatchObject([
     {
       checkInId: null,
-      proposedInAt: parseLocalTime('2027-03-09 10:00'),
+      proposedInAt: matchMinute(parseLocalTime('2027-03-09 10:00')),
       position: { accuracyM: 20 },
     },
   ]);

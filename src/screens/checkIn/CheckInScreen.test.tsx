@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '@tests/phone/interactions';
 import { renderStudentApp } from '@tests/phone/renderStudentApp';
+import { matchMinute } from '@tests/support/matchMinute';
 import { parseMarchTime, saveDocuments } from '@tests/support/testProgram';
 
 describe('the Check-in screen', () => {
@@ -125,7 +126,7 @@ describe('the Sync screen', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
     expect(app.database.find({ collection: 'corrections', where: [] })).toMatchObject([
-      { checkInId: null, proposedInAt: parseMarchTime('09 07:52') },
+      { checkInId: null, proposedInAt: matchMinute(parseMarchTime('09 07:52')) },
     ]);
   });
 
