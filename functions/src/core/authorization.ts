@@ -49,6 +49,20 @@ export async function requireProgramDocument<C extends ProgramCollection>(
   throw new RefusalError('not_found', `${collection}/${id} is not in the caller's program`);
 }
 
+/** Refuses the whole list if any document is missing or in another program. */
+export async function requireProgramDocuments<C extends ProgramCollection>(
+  reader: Reader,
+  caller: User,
+  collection: C,
+  ids: readonly string[],
+): Promise<DocumentOf<C>[]> {
+  const documents = (await reader.getAll(collection, ids)).filter(
+    (document) => (document as { programId: string }).programId === caller.programId,
+  );
+  if (documents.length === new Set(ids).size) return documents;
+  throw new RefusalError('not_found', `An id in ${collection} is not in the caller's program`);
+}
+
 /** Admits the student, the student's evaluators and the coordinators. */
 export function requireStudentAccess(caller: User, studentId: string): void {
   const hasAccess =

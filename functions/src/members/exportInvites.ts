@@ -7,10 +7,9 @@ import { formatCount } from '@domain/text';
 import { getLocalDate } from '@domain/time/zonedTime';
 
 import { appendAuditEvent } from '../core/audit';
-import { requireProgramDocument } from '../core/authorization';
+import { requireProgramDocument, requireProgramDocuments } from '../core/authorization';
 import { encodeCsvAsBase64 } from '../core/csv';
 import { defineHandler } from '../core/handler';
-import { requireInvites } from './requireInvites';
 
 const HEADINGS = ['Name', 'Email', 'Role', 'Cohort', 'Invite code', 'Invite status', 'Expires'];
 
@@ -19,7 +18,7 @@ export const exportInvitesHandler = defineHandler(
   ['coordinator'],
   async (context, { codes }) => {
     const { database, caller, now } = context;
-    const invites = await requireInvites(database, caller, codes);
+    const invites = await requireProgramDocuments(database, caller, 'invites', codes);
     const cohortIds = invites.flatMap((invite) => invite.cohortId ?? []);
     const cohortsById = indexById(await database.getAll('cohorts', cohortIds));
     const program = await requireProgramDocument(database, caller, 'programs', caller.programId);

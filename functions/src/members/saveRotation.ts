@@ -8,11 +8,14 @@ import type { Rotation } from '@domain/schemas/rotations';
 import { addDays } from '@domain/time/dates';
 import { getLocalDate } from '@domain/time/zonedTime';
 
-import { findProgramDocument, requireProgramDocument } from '../core/authorization';
+import {
+  findProgramDocument,
+  requireProgramDocument,
+  requireProgramDocuments,
+} from '../core/authorization';
 import type { Reader } from '../core/database';
 import { defineHandler } from '../core/handler';
 import { changeAccess } from './changeAccess';
-import { requireInvites } from './requireInvites';
 
 async function requireNoCheckIns(reader: Reader, rotationId: string): Promise<void> {
   const where = [['rotationId', '==', rotationId]] as const;
@@ -86,7 +89,7 @@ export const saveRotationHandler = defineHandler(
         : [];
       const placedInvites = stored ? await listPlacedInvites(database, stored.id) : [];
       const invites = request.inviteCodes
-        ? await requireInvites(database, caller, request.inviteCodes)
+        ? await requireProgramDocuments(database, caller, 'invites', request.inviteCodes)
         : placedInvites;
 
       const rotation = buildSavedRotation(request, {

@@ -3,8 +3,8 @@ import { getInviteExpiry } from '@domain/members/invites';
 import { RefusalError } from '@domain/refusals/refusal';
 import type { Invite } from '@domain/schemas/members';
 
+import { requireProgramDocuments } from '../core/authorization';
 import { defineHandler, type MemberContext } from '../core/handler';
-import { requireInvites } from './requireInvites';
 
 /** Also admits invites that already have `fields.status`, so that a repeat succeeds. */
 function updatePendingInvites(
@@ -13,7 +13,7 @@ function updatePendingInvites(
   fields: Partial<Invite>,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const invites = await requireInvites(transaction, caller, codes);
+    const invites = await requireProgramDocuments(transaction, caller, 'invites', codes);
     const nonPending = invites.find(
       ({ status }) => status !== 'pending' && status !== fields.status,
     );
