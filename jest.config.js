@@ -44,7 +44,7 @@ function createPhoneProject(platform) {
     ...SHARED,
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
-    testMatch: ['<rootDir>/{src,dev,tests/phone}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/{src,tests/phone}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/tests/phone/cleanup.ts', '<rootDir>/tests/phone/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   };
@@ -54,7 +54,7 @@ module.exports = {
   testTimeout: 90_000,
   maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
-    createNodeProject('node', ['{domain,functions/src,tests/properties}/**/*.test.ts']),
+    createNodeProject('node', ['{domain,functions/src,dev,tests/properties}/**/*.test.ts']),
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['tests/functions/**/*.test.ts']),
     createPhoneProject('ios'),
