@@ -58,3 +58,18 @@ describe('with 5 past terms instead of 1', () => {
     expect(selectCounts(await countWithFiveTerms(role, screenName))).toEqual(expected);
   });
 });
+
+test('an attempt opened outside the queue reads no check-ins', async () => {
+  const countReads = await createProgram({});
+  expect(await countReads('coordinator', 'evaluate-attempt')).not.toHaveProperty('checkins');
+});
+
+test('with twice the students, a student and an evaluator read no more people or setup', async () => {
+  const counts = [];
+  for (const studentScale of [1, 2]) {
+    const countReads = await createProgram({ studentScale });
+    const homes = [await countReads('student', 'home'), await countReads('evaluator', 'home')];
+    counts.push(homes.map(({ users, rotations, sites }) => ({ users, rotations, sites })));
+  }
+  expect(counts[1]).toEqual(counts[0]);
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { findNextItem } from '@domain/review/queue';
+import { findNextItem, type QueueItem } from '@domain/review/queue';
 
 import { useAppNavigation, useRouteParams } from '@/navigation/params';
 
@@ -8,11 +8,9 @@ import { EvaluatePane } from './EvaluatePane';
 import { filterQueueItems } from './queueFilters';
 import { useReviewQueue } from './useReviewQueue';
 
-export function EvaluateScreen(): ReactElement {
+function Evaluation({ queueItems }: { queueItems: readonly QueueItem[] }): ReactElement {
   const navigation = useAppNavigation();
-  const [{ targetType, targetId, filter }, setParams] = useRouteParams<'Evaluate'>();
-  const allItems = useReviewQueue().data?.items ?? [];
-  const queueItems = filter ? filterQueueItems(allItems, filter) : [];
+  const [{ targetType, targetId }, setParams] = useRouteParams<'Evaluate'>();
 
   function openNextItem(): void {
     const next = findNextItem(queueItems, targetId);
@@ -29,4 +27,14 @@ export function EvaluateScreen(): ReactElement {
       onFinished={openNextItem}
     />
   );
+}
+
+function QueuedEvaluation({ filter }: { filter: string }): ReactElement {
+  return <Evaluation queueItems={filterQueueItems(useReviewQueue().data?.items ?? [], filter)} />;
+}
+
+/** Only an item that was opened from the queue, which `filter` marks, reads the queue. */
+export function EvaluateScreen(): ReactElement {
+  const [{ filter }] = useRouteParams<'Evaluate'>();
+  return filter ? <QueuedEvaluation filter={filter} /> : <Evaluation queueItems={[]} />;
 }
