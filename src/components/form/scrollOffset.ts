@@ -4,7 +4,7 @@ const TOP_MARGIN = 36;
 const BOTTOM_MARGIN = 76;
 
 /** A vertical range, in points from the top of a scroll view's content. */
-export interface VerticalRange {
+interface VerticalRange {
   top: number;
   height: number;
 }
