@@ -139,13 +139,13 @@ export function sortAttentionItems(items: readonly AttentionItem[]): AttentionIt
 }
 
 /** The first of each kind before the second of any, so that one kind cannot hide the others. */
-export function pickAttentionPreview(
+export function selectAttentionPreview(
   items: readonly AttentionItem[],
   maxCount: number,
 ): AttentionItem[] {
   const rankedItems = [...groupBy(items, ({ kind }) => kind).values()].flatMap((group) =>
     group.slice(0, maxCount).map((item, rank) => ({ item, rank })),
   );
-  const picked = sortBy(rankedItems, ({ rank }) => rank).slice(0, maxCount);
-  return sortAttentionItems(picked.map(({ item }) => item));
+  const selected = sortBy(rankedItems, ({ rank }) => rank).slice(0, maxCount);
+  return sortAttentionItems(selected.map(({ item }) => item));
 }

@@ -10,7 +10,7 @@ import { useIsConnected } from './useIsConnected';
 
 const ROOT_KEY = 'callable';
 
-export interface CallableResult<T> extends Loadable<T> {
+interface CallableResult<T> extends Loadable<T> {
   refetchIfStale: () => void;
 }
 

@@ -50,7 +50,7 @@ const COMPETENCY_TITLES = [
   'Mental health',
 ];
 
-function pickItem<T>(items: readonly T[], index: number) {
+function selectItem<T>(items: readonly T[], index: number) {
   return items[index % items.length];
 }
 
@@ -63,7 +63,7 @@ function buildSetup(studentCount: number) {
   const center = buildSite({ programId, name: 'Simulation Center', type: 'simulation' });
   const hall = buildSite({ programId, name: 'Hall B', type: 'classroom' });
   const students = Array.from({ length: studentCount }, (_, index) => {
-    const name = `${pickItem(STUDENT_NAMES, index)} ${index + 1}`;
+    const name = `${selectItem(STUDENT_NAMES, index)} ${index + 1}`;
     return buildUser({ programId, role: 'student', name, cohortId: cohort.id });
   });
   const simulation = buildRotation(cohort, {
@@ -81,7 +81,7 @@ function buildSetup(studentCount: number) {
     buildCompetency({ programId, title, order, code: title.slice(0, 3).toUpperCase() }),
   );
   const skills = Array.from({ length: 80 }, (_, order) =>
-    buildSkill(pickItem(competencies, order), {
+    buildSkill(selectItem(competencies, order), {
       title: `Skill ${order + 1}`,
       order,
       required: order < 24,
@@ -185,9 +185,9 @@ function writeStudent(writer: Writer, setup: Setup, group: Group, studentIndex: 
   });
   for (let index = 0; index < FORM_COUNT; index += 1) {
     const { date, endsAt: createdAt, siteId } = sessions[index];
-    const skillId = pickItem(skills, (index + studentIndex) % (15 + (studentIndex % 10))).id;
-    const type = pickItem(program.activityTypes, index % 7);
-    const ageGroup = pickItem(program.ageGroups, index % 3).value;
+    const skillId = selectItem(skills, (index + studentIndex) % (15 + (studentIndex % 10))).id;
+    const type = selectItem(program.activityTypes, index % 7);
+    const ageGroup = selectItem(program.ageGroups, index % 3).value;
     const skillIds = [skillId];
     const attempt = buildAttempt(student, { skillId, date, status: 'verified' });
     const activity = buildActivity(student, {

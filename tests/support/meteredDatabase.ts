@@ -3,7 +3,7 @@ import type { Database, Reader, Writer } from '@functions/core/database';
 
 import { requireIndex } from './indexes';
 
-export interface Usage {
+interface Usage {
   /** Billed reads: one per document, and one for an empty result. */
   readCount: number;
   writeCount: number;

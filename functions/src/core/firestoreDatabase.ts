@@ -18,7 +18,7 @@ import {
   getDocumentPath,
 } from '@domain/data/collections';
 import { removeDuplicates } from '@domain/data/lists';
-import { type QuerySpec, splitIntoChunks } from '@domain/data/query';
+import { MAX_WRITES_PER_COMMIT, type QuerySpec, splitIntoChunks } from '@domain/data/query';
 import {
   deserializeFields,
   serializeDocument,
@@ -28,7 +28,6 @@ import {
 
 import type { Database, Reader, Writer } from './database';
 
-const MAX_BATCH_WRITES = 450;
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
 interface SnapshotSource {
@@ -148,7 +147,7 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
     async runBatch(operation) {
       const writes: Write[] = [];
       operation(createWriter(firestore, (write) => writes.push(write)));
-      for (const chunk of splitIntoChunks(writes, MAX_BATCH_WRITES)) {
+      for (const chunk of splitIntoChunks(writes, MAX_WRITES_PER_COMMIT)) {
         const batch: WriteBatch = firestore.batch();
         chunk.forEach((write) => write(batch));
         await batch.commit();

@@ -10,7 +10,7 @@ import { summarizeWallet } from '@domain/wallet/summary';
 
 import type { Reader } from '../core/database';
 import type { MemberContext } from '../core/handler';
-import { loadCohortSchedule } from './loadReportSource';
+import { loadCohortEvents, loadEventSites } from './scheduleQueries';
 import { listByStudent, loadSummarizedRecords, type StudentScope } from './studentQueries';
 
 /** The names of the required credential types that have expired, keyed by student id. */
@@ -43,15 +43,18 @@ export async function loadAttentionSources(
   const today = getLocalDate(now, program.timeZone);
   const term = getTermToDate(cohort, today);
   const inProgram = ['programId', '==', program.id] as const;
-  const students = await database.list({
-    collection: 'users',
-    where: [inProgram, ['cohortId', '==', cohort.id], ['status', '==', 'active']],
-  });
+  const [events, students] = await Promise.all([
+    loadCohortEvents(database, program.id, cohort.id),
+    database.list({
+      collection: 'users',
+      where: [inProgram, ['cohortId', '==', cohort.id], ['status', '==', 'active']],
+    }),
+  ]);
   if (students.length === 0) return [];
   const scope = { programId: program.id, studentIds: students.map(({ id }) => id) };
   const termStartAt = getInstant(term.startDate, '00:00', program.timeZone);
-  const [schedule, getRecords, expiredTypesByStudentId, unsafeEvaluations] = await Promise.all([
-    loadCohortSchedule(database, program, cohort),
+  const [sites, getRecords, expiredTypesByStudentId, unsafeEvaluations] = await Promise.all([
+    loadEventSites(database, events),
     loadSummarizedRecords(database, scope, [
       ['month', '>=', getMonth(term.startDate)],
       ['month', '<=', getMonth(term.endDate)],
@@ -67,6 +70,7 @@ export async function loadAttentionSources(
     unsafeEvaluations.filter(({ reopened }) => !reopened),
     ({ studentId }) => studentId,
   );
+  const schedule = { ...events, program, cohort, sites };
   const calculateParticipation = createParticipationCalculator(schedule, term, now);
   return students.map((student) => ({
     program,

@@ -1,13 +1,13 @@
 import { RefusalError } from '@domain/refusals/refusal';
 import type { ReportFilters } from '@domain/reports/reportSchema';
-import type { CohortSchedule, ReportSource } from '@domain/reports/studentRecords';
+import type { ReportSource } from '@domain/reports/studentRecords';
 import type { User } from '@domain/schemas/members';
-import type { Cohort, Program } from '@domain/schemas/program';
 import { getMonth } from '@domain/time/dates';
 
 import { requireProgramDocument } from '../core/authorization';
-import type { Database, Reader } from '../core/database';
+import type { Database } from '../core/database';
 import type { MemberContext } from '../core/handler';
+import { type CohortEvents, loadCohortEvents, loadEventSites } from './scheduleQueries';
 import {
   listByStudent,
   loadSummarizedRecords,
@@ -32,28 +32,11 @@ export type RecordsLoader = (
 const loadRecordsFromSummaries: RecordsLoader = (database, scope, endDate) =>
   loadSummarizedRecords(database, scope, [['month', '<=', getMonth(endDate)]]);
 
-export async function loadCohortSchedule(
-  reader: Reader,
-  program: Program,
-  cohort: Cohort,
-): Promise<CohortSchedule> {
-  const where = [
-    ['programId', '==', program.id],
-    ['cohortId', '==', cohort.id],
-  ] as const;
-  const [rotations, lectures] = await Promise.all([
-    reader.list({ collection: 'rotations', where }),
-    reader.list({ collection: 'lectures', where }),
-  ]);
-  const siteIds = [...rotations, ...lectures].map(({ siteId }) => siteId);
-  return { program, cohort, rotations, lectures, sites: await reader.getAll('sites', siteIds) };
-}
-
-function listCohortStudents(users: User[], { cohort, rotations }: CohortSchedule): User[] {
+function listCohortStudents(users: User[], cohortId: string, { rotations }: CohortEvents): User[] {
   const placedIds = new Set(rotations.flatMap(({ studentIds }) => studentIds));
   return users.filter(
     ({ id, cohortMemberships }) =>
-      placedIds.has(id) || cohortMemberships.some(({ cohortId }) => cohortId === cohort.id),
+      placedIds.has(id) || cohortMemberships.some((membership) => membership.cohortId === cohortId),
   );
 }
 
@@ -64,13 +47,11 @@ export async function loadReportSource(
 ): Promise<ReportSource> {
   const { programId } = caller;
   const where = [['programId', '==', programId]] as const;
-  const [program, cohort] = await Promise.all([
+  const [program, cohort, events, users, competencies, skills] = await Promise.all([
     requireProgramDocument(database, caller, 'programs', programId),
     requireProgramDocument(database, caller, 'cohorts', cohortId),
-  ]);
-  // Firestore cannot filter on a field inside `cohortMemberships`, so every member is read.
-  const [schedule, users, competencies, skills] = await Promise.all([
-    loadCohortSchedule(database, program, cohort),
+    loadCohortEvents(database, programId, cohortId),
+    // Firestore cannot filter on a field inside `cohortMemberships`, so every member is read.
     database.list({ collection: 'users', where }),
     database.list({ collection: 'competencies', where }),
     database.list({ collection: 'skills', where }),
@@ -79,18 +60,19 @@ export async function loadReportSource(
     throw new RefusalError('not_found', `competencies/${competencyId} is not in the program`);
   }
 
-  const members = listCohortStudents(users, schedule);
+  const members = listCohortStudents(users, cohortId, events);
   const programStudentCount = users.filter(({ role }) => role === 'student').length;
   const isMostOfProgram = members.length >= PROGRAM_QUERY_MIN_SHARE * programStudentCount;
   const scope = { programId, studentIds: isMostOfProgram ? null : members.map(({ id }) => id) };
-  const [getRecords, optIns] = await Promise.all([
+  const [getRecords, optIns, sites] = await Promise.all([
     loadRecords(database, scope, endDate),
     listByStudent(database, scope, 'studentSkills', [['optedIn', '==', true]]),
+    loadEventSites(database, events),
   ]);
   const students = members.map((student) => ({
     student,
     records: getRecords(student.id),
     optedInSkillIds: (optIns.get(student.id) ?? []).map(({ skillId }) => skillId),
   }));
-  return { ...schedule, competencies, skills, students };
+  return { ...events, program, cohort, sites, competencies, skills, students };
 }

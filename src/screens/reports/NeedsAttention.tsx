@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { listAttentionItemsCallable } from '@domain/callables/reports';
-import { pickAttentionPreview } from '@domain/reports/attention';
+import { selectAttentionPreview } from '@domain/reports/attention';
 import { isCurrentCohort } from '@domain/reports/defaultFilters';
 import { formatNumber } from '@domain/text';
 
@@ -55,7 +55,7 @@ export function NeedsAttention(): ReactElement | null {
                 subtitle={NO_ATTENTION_ITEMS_TEXT}
               />
             )}
-            {pickAttentionPreview(items, PREVIEW_ROW_COUNT).map((item) => (
+            {selectAttentionPreview(items, PREVIEW_ROW_COUNT).map((item) => (
               <AttentionRow key={getAttentionKey(item)} item={item} />
             ))}
           </RowGroup>
