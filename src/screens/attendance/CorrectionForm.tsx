@@ -105,7 +105,7 @@ export function CorrectionForm({ subject }: { subject: CorrectionSubject }): Rea
       {refusalText !== null && (
         <Notice tone="warning" title="This wasn’t saved" message={refusalText} />
       )}
-      <TimesFields control={control} session={session} />
+      <TimesFields control={control} session={session} storedInAt={inAt} />
       <ReasonField control={control} name="reason" label="Reason" suggestions={COMMON_REASONS} />
       <Hint
         icon="information-circle-outline"

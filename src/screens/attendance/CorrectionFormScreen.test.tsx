@@ -9,6 +9,7 @@ import { createTestProgram, parseLocalTime } from '@tests/support/testProgram';
 import { createSyncStorage } from '@/offline/syncStorage';
 
 const NOW = parseLocalTime('2027-03-09 18:00');
+const PROPOSED_IN_AT = parseLocalTime('2027-03-08 07:56') + 20_000;
 
 async function editRefusedRequestWithoutCheckIn() {
   const database = new InMemoryDatabase();
@@ -20,7 +21,7 @@ async function editRefusedRequestWithoutCheckIn() {
     payload: {
       correctionId: 'request',
       target: { session: { rotationId: rotation.id, date: '2027-03-08' }, position: null },
-      proposedInAt: parseLocalTime('2027-03-08 07:56'),
+      proposedInAt: PROPOSED_IN_AT,
       proposedOutAt: parseLocalTime('2027-03-08 15:34'),
       reason: 'Unsent',
     },
@@ -43,6 +44,11 @@ describe('a refused correction whose check-in was never stored', () => {
     expect(screen.getByText('Mon, Mar 8 · 7:56 AM – 3:34 PM')).toBeVisible();
   });
 
+  test('shows the duration that the request will have', async () => {
+    await editRefusedRequestWithoutCheckIn();
+    expect(await screen.findByText('7 h 37 min, ending Mon, Mar 8, 3:34 PM')).toBeVisible();
+  });
+
   test('is replaced by the edited request', async () => {
     const database = await editRefusedRequestWithoutCheckIn();
     await enterText('Reason', 'Edited');
@@ -55,7 +61,7 @@ describe('a refused correction whose check-in was never stored', () => {
           checkInId: null,
           date: '2027-03-08',
           reason: 'Edited',
-          proposedInAt: parseLocalTime('2027-03-08 07:56'),
+          proposedInAt: PROPOSED_IN_AT,
         },
       ]),
     );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import { calculateElapsedMin } from '@domain/attendance/expiry';
-import { resolveSessionTimes, type SessionPeriod } from '@domain/attendance/sessionTimes';
+import { resolveEditedTimes, type SessionPeriod } from '@domain/attendance/sessionTimes';
 import type { TimesFormValues } from '@domain/attendance/timesForm';
 import { formatDateTime, formatDuration } from '@domain/time/format';
 
@@ -13,13 +13,15 @@ import { Hint } from '@/components/Notice';
 interface TimesFieldsProps {
   control: Control<TimesFormValues>;
   session: SessionPeriod;
+  /** The check-in time being edited, whose seconds count toward the duration. */
+  storedInAt?: number;
   isCheckOutOptional?: boolean;
 }
 
 export function TimesFields(props: TimesFieldsProps): ReactElement {
-  const { control, session, isCheckOutOptional } = props;
+  const { control, session, storedInAt = session.startsAt, isCheckOutOptional } = props;
   const [inTime, outTime] = useWatch({ control, name: ['inTime', 'outTime'] });
-  const times = inTime ? resolveSessionTimes(session, inTime, outTime) : null;
+  const times = inTime ? resolveEditedTimes(session, storedInAt, inTime, outTime) : null;
   return (
     <>
       <Grid minColumnWidth={isCheckOutOptional ? 170 : 135}>

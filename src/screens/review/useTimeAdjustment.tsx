@@ -61,7 +61,7 @@ export function useTimeAdjustment(session: SessionPeriod, times: AttendanceTimes
         title={isRequired ? 'Enter the times to verify' : 'Adjust times'}
         link={isRequired ? undefined : { label: 'Cancel', onPress: () => setIsRequested(false) }}
       />
-      <TimesFields control={control} session={session} />
+      <TimesFields control={control} session={session} storedInAt={times.inAt} />
       <ReasonField control={control} name="reason" label="Reason" suggestions={COMMON_REASONS} />
     </Card>
   ) : (
