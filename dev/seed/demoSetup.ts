@@ -32,7 +32,7 @@ export interface DemoSetup {
   lectures: Lecture[];
 }
 
-export interface DemoSetupOptions {
+interface DemoSetupOptions {
   program: Program;
   shift: CurrentShift;
   /** Appended to each email's local part, so that several demo programs can coexist. */

@@ -44,10 +44,10 @@ function writeProgress(context: StudentSeedContext, skill: Skill, verifiedCount:
   });
 }
 
-function chooseVerifiedCount(context: StudentSeedContext, { minAttempts }: Skill): number {
-  const usualRate = hasDemoLogin(context) ? 0.8 : 0.62;
-  const isComplete = context.random.isWithin(isBehindPace(context) ? 0.3 : usualRate);
-  return isComplete ? minAttempts : context.random.getInteger(minAttempts);
+/** The students with demo logins have completed one or two skills in every three. */
+function isCompleted(context: StudentSeedContext, skillIndex: number): boolean {
+  if (!hasDemoLogin(context)) return context.random.isWithin(0.6);
+  return skillIndex % 3 < (isBehindPace(context) ? 1 : 2);
 }
 
 /** `shifts` are the student's finished clinical shifts, oldest first. */
@@ -62,9 +62,12 @@ export function writeDemoSkills(context: StudentSeedContext, shifts: CheckIn[]):
 
   const unreadSkills = [random.pickItem(requiredSkills), random.pickItem(requiredSkills)];
 
-  [...requiredSkills, optionalSkill].forEach((skill) => {
+  [...requiredSkills, optionalSkill].forEach((skill, skillIndex) => {
     const hasUnreadFeedback = unreadSkills.includes(skill);
-    const chosenCount = hasUnreadFeedback ? skill.minAttempts : chooseVerifiedCount(context, skill);
+    const chosenCount =
+      hasUnreadFeedback || isCompleted(context, skillIndex)
+        ? skill.minAttempts
+        : random.getInteger(skill.minAttempts);
     const verifiedCount = skill === submittedSkill ? skill.minAttempts - 1 : chosenCount;
     for (let attemptIndex = 0; attemptIndex < verifiedCount; attemptIndex += 1) {
       const isUnread = hasUnreadFeedback && attemptIndex === 0;

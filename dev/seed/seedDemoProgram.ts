@@ -19,7 +19,7 @@ import { createRandom } from './random';
 
 const COORDINATOR_NAME = 'Rosa Lind';
 
-export interface DemoProgram extends DemoSetup {
+interface DemoProgram extends DemoSetup {
   program: Program;
   coordinator: User;
   skills: Skill[];

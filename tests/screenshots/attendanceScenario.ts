@@ -30,7 +30,7 @@ const CLASSMATE_NAMES = [
 ];
 
 /** A Thursday late in last month, so that its calendar is full and every instant is in the past. */
-export const DATE = addDays(getWeekStart(addDays(`${getDateFromToday(0).slice(0, 8)}01`, -7)), 3);
+const DATE = addDays(getWeekStart(addDays(`${getDateFromToday(0).slice(0, 8)}01`, -7)), 3);
 
 export function getInstantOn(dayOffset: number, time: string) {
   return parseLocalTime(`${addDays(DATE, dayOffset)} ${time}`);
