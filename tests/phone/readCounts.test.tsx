@@ -59,9 +59,10 @@ describe('with 5 past terms instead of 1', () => {
   });
 });
 
-test('an attempt opened outside the queue reads no check-ins', async () => {
+test('an attempt opened outside the queue reads no check-ins or rotations', async () => {
   const countReads = await createProgram({});
-  expect(await countReads('coordinator', 'evaluate-attempt')).not.toHaveProperty('checkins');
+  const counts = await countReads('coordinator', 'evaluate-attempt');
+  expect([counts.checkins, counts.rotations]).toEqual([undefined, undefined]);
 });
 
 test('with twice the students, a student and an evaluator read no more people or setup', async () => {

@@ -5,6 +5,7 @@ import type { QueueItem } from '@domain/review/queue';
 import { isReviewTargetType, type ReviewTarget, TARGET_COLLECTIONS } from '@domain/review/targets';
 
 import { FallbackScreen } from '@/components/FallbackScreen';
+import { useMember } from '@/contexts/MemberContext';
 import { combineLoadables, type Loadable, mapLoadable } from '@/hooks/loadable';
 import { useLiveDocument } from '@/hooks/useLiveData';
 import { useNow } from '@/hooks/useNow';
@@ -55,11 +56,11 @@ export function EvaluatePane(props: EvaluatePaneProps): ReactElement {
   const index = queueItems.findIndex(({ record }) => record.id === targetId);
   const title = index < 0 ? 'Evaluate' : `Evaluate · ${index + 1} of ${queueItems.length}`;
   const storedItem = useReviewItem(targetType, targetId);
-  // The rotations determine who can decide a check-in, so the form waits for them.
-  const sources = combineLoadables({
-    item: storedItem,
-    rotations: useRecentRotations(storedItem.data ? [storedItem.data.record.date] : []),
-  });
+  // An evaluator's rotations determine whether they can decide a check-in, so the form waits.
+  const isEvaluator = useMember().user.role === 'evaluator';
+  const dates = storedItem.data ? [storedItem.data.record.date] : [];
+  const rotations = useRecentRotations(isEvaluator ? dates : undefined);
+  const sources = combineLoadables({ item: storedItem, ...(isEvaluator && { rotations }) });
   const item = sources.data ? sources.data.item : queueItems[index];
   if (item) return <Decision {...callbacks} title={title} target={item} student={item.student} />;
   return <FallbackScreen title={title} loadable={sources} noun="item" />;
