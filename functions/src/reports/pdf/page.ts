@@ -109,12 +109,17 @@ export function buildFigureCards(figures: readonly HeadlineFigure[]): Content {
           ],
         },
         {
-          relativePosition: { x: 0, y: CARD_PADDING - CARD_HEIGHT },
-          margin: [CARD_PADDING, 0, CARD_PADDING, 0],
-          stack: [
-            { text: title, style: 'caption' },
-            { text: value, fontSize: 17, bold: true, color: COLORS.title },
-            { text: caption, style: 'caption' },
+          relativePosition: { x: CARD_PADDING, y: CARD_PADDING - CARD_HEIGHT },
+          // pdfmake ignores the side margins of a positioned node, so a column sets the width.
+          columns: [
+            {
+              width: width - 2 * CARD_PADDING,
+              stack: [
+                { text: title, style: 'caption' },
+                { text: value, fontSize: 17, bold: true, color: COLORS.title },
+                { text: caption, style: 'caption' },
+              ],
+            },
           ],
         },
       ],
