@@ -1,5 +1,5 @@
 import { getRangePhase, getWeekNumber } from '../time/rangePhase';
-import { createCohortFormSchema } from './cohorts';
+import { calculateWeeklyHours, createCohortFormSchema, getDefaultEndDate } from './cohorts';
 
 const COHORT = { name: 'Spring', startDate: '2027-01-11', endDate: '2027-05-02', targetHours: 135 };
 
@@ -28,4 +28,20 @@ test('rejects an endDate before startDate', () => {
 test('rejects a name that differs from an existing one only in letter case', () => {
   const { error } = createCohortFormSchema(['SPRING']).safeParse(COHORT);
   expect(error?.issues).toMatchObject([{ message: 'Another cohort has this name' }]);
+});
+
+test.each([
+  [null, '2027-05-02'],
+  [500, '2027-05-02'],
+  [1800, '2027-11-21'],
+])('the default end date for targetHours %s is %s', (targetHours, expectedDate) => {
+  expect(getDefaultEndDate('2027-01-11', targetHours)).toBe(expectedDate);
+});
+
+test('1,800 hours in 16 weeks is 113 a week', () => {
+  expect(calculateWeeklyHours(COHORT, 1800)).toBe(113);
+});
+
+test('a reversed range has no weekly hours', () => {
+  expect(calculateWeeklyHours({ ...COHORT, endDate: '2027-01-01' }, 500)).toBeNull();
 });

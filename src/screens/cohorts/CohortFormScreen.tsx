@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { createCohortFormSchema } from '@domain/program/cohorts';
+import { createCohortFormSchema, getDefaultEndDate } from '@domain/program/cohorts';
 import type { Cohort } from '@domain/schemas/program';
 import { getPlural } from '@domain/text';
-import { addDays } from '@domain/time/dates';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { NumberField, TextField } from '@/components/form/TextField';
@@ -19,8 +18,7 @@ import { saveCohort } from '@/services/programSetup';
 
 import { EditorGate, type EditorProps } from '../setup/EditorGate';
 import { SetupForm } from '../setup/SetupForm';
-
-const DEFAULT_TERM_DAYS = 16 * 7;
+import { WeeklyHoursHint } from './WeeklyHoursHint';
 
 function CohortForm({ id, stored, others }: EditorProps<Cohort>): ReactElement {
   const { program } = useMember();
@@ -31,11 +29,15 @@ function CohortForm({ id, stored, others }: EditorProps<Cohort>): ReactElement {
     defaultValues: stored ?? {
       name: '',
       startDate: today,
-      endDate: addDays(today, DEFAULT_TERM_DAYS - 1),
+      endDate: getDefaultEndDate(today, program.targetHours),
       targetHours: program.targetHours,
     },
   });
   const { control } = form;
+  const [startDate, endDate, targetHours] = useWatch({
+    control,
+    name: ['startDate', 'endDate', 'targetHours'],
+  });
 
   return (
     <SetupForm
@@ -72,6 +74,7 @@ function CohortForm({ id, stored, others }: EditorProps<Cohort>): ReactElement {
         isOptional
         hint="Verified clinical, lab and simulation hours for each student between these dates."
       />
+      <WeeklyHoursHint startDate={startDate} endDate={endDate} targetHours={targetHours} />
       <Hint
         icon="information-circle-outline"
         text="Students see these dates as “this term”, and their hours against this target."
