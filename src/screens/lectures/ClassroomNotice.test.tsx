@@ -21,6 +21,14 @@ test('says that a lecture at a clinical site counts as clinical hours', async ()
   expect(await screen.findByText('This will count as clinical hours')).toBeVisible();
 });
 
+test('preselects no site when the program has no classroom', async () => {
+  const database = new InMemoryDatabase();
+  const { coordinator, classroom } = await createTestProgram(database);
+  await saveDocuments(database, 'sites', { ...classroom, archived: true });
+  await renderApp({ database, user: coordinator, path: 'lecture-form' });
+  expect(await screen.findByText('No classroom yet')).toBeVisible();
+});
+
 test('opens a new site with the classroom type selected', async () => {
   await renderLectureAtHospital();
   await pressButton('Add a classroom');

@@ -53,7 +53,7 @@ function getNewValues(
     ...SINGLE_LECTURE,
     title: '',
     cohortId: findOnlyActive(cohorts)?.id,
-    siteId: (findOnlyActive(classrooms) ?? findOnlyActive(sites))?.id,
+    siteId: findOnlyActive(classrooms)?.id,
     date: today,
     startTime: '09:00',
     endTime: '10:00',

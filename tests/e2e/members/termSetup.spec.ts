@@ -6,7 +6,7 @@ import { listPeople } from '../../support/invites';
 import { getDateFromToday } from '../../support/testProgram';
 import { getPastTime } from '../checkIn/support';
 import { expect, getButton, getField, getText, test } from '../fixtures';
-import { addCohort, addSite, createProgram } from '../program/steps';
+import { addCohort, addSite, createProgram, saveSite } from '../program/steps';
 import { signUpNewUser } from '../signUp';
 import { chooseRosterFile, INVITE_CODE_PATTERN, openRedeemForm, submitInviteCode } from './steps';
 
@@ -40,6 +40,9 @@ async function placeStudentsInGroups(page: Page) {
 async function addLectureSeries(page: Page) {
   await getButton(page, /^Add a lecture/).click();
   await getField(page, 'Title').fill('Pharmacology');
+  await getButton(page, 'Add a classroom').click();
+  await saveSite(page, { name: 'Hall B', lat: 41.9, lng: -87.63 });
+  await getField(page, 'Site').selectOption({ label: 'Hall B' });
   await getField(page, 'Date').fill(getDateFromToday(2));
   await getField(page, 'Repeat weekly').click();
   await getField(page, 'Last date').fill(getDateFromToday(51));

@@ -20,9 +20,20 @@ export async function createProgram(page: Page, fields: ProgramFields = {}) {
   await getText(page, 'Add your first site').waitFor();
 }
 
+interface SiteFields {
+  name: string;
+  lat: number;
+  lng: number;
+}
+
 /** Starts and ends on a screen with an "Add a site" button: a new program's Home, or Sites. */
-export async function addSite(page: Page, fields: { name: string; lat: number; lng: number }) {
+export async function addSite(page: Page, fields: SiteFields) {
   await getButton(page, 'Add a site').first().click();
+  await saveSite(page, fields);
+}
+
+/** Starts on the site form, and ends on the screen that opened it. */
+export async function saveSite(page: Page, fields: SiteFields) {
   await getField(page, 'Name').fill(fields.name);
   await getField(page, 'Coordinates or maps link').fill(`${fields.lat}, ${fields.lng}`);
   await getButton(page, 'Save site').click();
