@@ -48,7 +48,7 @@ function EmptyQueue({ queue }: { queue: LoadedQueue }): ReactElement | null {
       icon="checkmark-done"
       tone="success"
       title="Nothing is waiting"
-      message="Shifts, skills, logs and SBARs appear here as soon as students send them."
+      message="Shifts, skills, activities and SBARs appear here as soon as students send them."
       action={members.some(({ role }) => role === 'student') ? signOffAction : undefined}
     />
   );

@@ -28,7 +28,7 @@ function getDetailText(item: SkillItem, attempts: WithSync<Attempt>[]): string |
   if (ownAttempts.some(({ status }) => status === 'returned')) return 'attempt returned';
   if (item.verifiedCount > 0) return undefined;
   if (ownAttempts.some(({ status }) => status === 'submitted')) return 'waiting for review';
-  return canChangeOptIn(item) ? 'required for me' : undefined;
+  return canChangeOptIn(item) && !item.optedIn ? 'not required for me' : undefined;
 }
 
 export function SkillList({

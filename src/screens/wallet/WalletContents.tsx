@@ -42,7 +42,8 @@ interface SummaryCardProps {
 function SummaryCard({ summary, problemCount }: SummaryCardProps): ReactElement {
   const { requirements, counts } = summary;
   const problems = `${formatCount(problemCount, 'credential')} ${problemCount === 1 ? 'needs' : 'need'}`;
-  const progress = `${counts.current} of ${requirements.length} required ${counts.current === 1 ? 'is' : 'are'} current`;
+  const validCount = counts.current + counts.expiring;
+  const progress = `${validCount} of ${requirements.length} required ${validCount === 1 ? 'is' : 'are'} current`;
   return (
     <RowGroup>
       <Row

@@ -66,6 +66,12 @@ test('shows expiry badges and the missing required credential', async () => {
   expect(screen.getByText('3 credentials need attention')).toBeVisible();
 });
 
+test('counts a credential that expires soon as current', async () => {
+  await saveCredential({ expiresOn: '2027-03-29' });
+  await openWallet();
+  expect(await screen.findByText('1 of 2 required is current')).toBeVisible();
+});
+
 test('requires a type', async () => {
   await openWallet();
   await pressButton('Add credential');
