@@ -53,23 +53,11 @@ export function serializeDocument<C extends CollectionName>(
   return serializeFields(COLLECTION_SCHEMAS[collection].parse(document));
 }
 
-/**
- * Every key is a different record id. An object literal would get a new hidden class for each key,
- * whereas an object with no prototype is a hash table from the start.
- */
-function parseEntries(storedEntries: object): Fields {
-  const entries: Fields = Object.create(null);
-  for (const id of Object.keys(storedEntries)) {
-    entries[id] = JSON.parse((storedEntries as Record<string, string>)[id] as string);
-  }
-  return entries;
-}
-
 function deserializeValue(fieldName: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (isTimestamp(value)) return Math.floor(value.toMillis());
   if (Array.isArray(value)) return value.map((item) => deserializeValue('', item));
-  if (ENTRY_MAP_NAMES.has(fieldName)) return parseEntries(value);
+  if (ENTRY_MAP_NAMES.has(fieldName)) return mapValues(value, (_, json) => JSON.parse(`${json}`));
   return mapValues(value, deserializeValue);
 }
 

@@ -1,13 +1,9 @@
+import type { SummaryLists } from '../data/summaryLists';
 import type { ScheduleSetup } from '../schedule/timetable';
 import type { User } from '../schemas/members';
 import type { Cohort } from '../schemas/program';
 import type { Competency, Skill } from '../schemas/skills';
-import type {
-  CheckInEntry,
-  EvaluationEntry,
-  ExcusedAbsenceEntry,
-  MonthlySummary,
-} from '../schemas/summaries';
+import type { CheckInEntry, EvaluationEntry, ExcusedAbsenceEntry } from '../schemas/summaries';
 
 type Evidence<Field extends keyof EvaluationEntry> = Pick<
   EvaluationEntry,
@@ -53,13 +49,13 @@ export function createEmptyRecords(): StudentRecords {
 /** Appends the entries that count to their student's records, so `summary` need not be retained. */
 export function collectSummary(
   recordsByStudentId: Map<string, StudentRecords>,
-  summary: MonthlySummary,
+  summary: SummaryLists,
 ): void {
   const records = recordsByStudentId.get(summary.studentId) ?? createEmptyRecords();
   recordsByStudentId.set(summary.studentId, records);
-  records.checkIns.push(...Object.values(summary.checkIns));
-  records.excusedAbsences.push(...Object.values(summary.excusedAbsences));
-  for (const evaluation of Object.values(summary.evaluations)) {
+  records.checkIns.push(...summary.checkIns);
+  records.excusedAbsences.push(...summary.excusedAbsences);
+  for (const evaluation of summary.evaluations) {
     const { reopened, rating, decision, targetType } = evaluation;
     if (reopened) continue;
     if (rating !== null) records.ratings.push(evaluation);

@@ -1,6 +1,8 @@
 import { createRandomId } from '@dev/seed/factories';
 import { COLLECTION_SCHEMAS, type CollectionName, type DocumentOf } from '@domain/data/collections';
 import type { FilterOperator, QuerySpec } from '@domain/data/query';
+import { serializeFields } from '@domain/data/serialization';
+import { deserializeSummaryLists, summaryListsSchema } from '@domain/data/summaryLists';
 import type { Database, Transaction, Writer } from '@functions/core/database';
 
 import { requireIndex } from './indexes';
@@ -70,8 +72,10 @@ export class InMemoryDatabase implements Database {
 
   list = async <C extends CollectionName>(query: QuerySpec<C>) => this.find(query);
 
-  async *stream<C extends CollectionName>(query: QuerySpec<C>) {
-    yield* this.find(query);
+  async *streamSummaries(query: QuerySpec<'monthlySummaries'>) {
+    for (const summary of this.find(query)) {
+      yield summaryListsSchema.parse(deserializeSummaryLists(serializeFields(summary)));
+    }
   }
 
   get = async <C extends CollectionName>(collection: C, id: string) =>

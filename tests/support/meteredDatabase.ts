@@ -51,10 +51,10 @@ export function createMeteredDatabase(database: Database): Database & { usage: U
   return {
     usage,
     ...meterReader(database),
-    async *stream(query) {
+    async *streamSummaries(query) {
       requireIndex(query as QuerySpec);
       let documentCount = 0;
-      for await (const document of database.stream(query)) {
+      for await (const document of database.streamSummaries(query)) {
         documentCount += 1;
         yield document;
       }

@@ -1,5 +1,6 @@
 import type { CollectionName, DocumentOf } from '@domain/data/collections';
 import type { QuerySpec } from '@domain/data/query';
+import type { SummaryLists } from '@domain/data/summaryLists';
 
 /** Every result is parsed with its collection's schema. */
 export interface Reader {
@@ -24,8 +25,8 @@ export interface Writer {
 export type Transaction = Reader & Writer;
 
 export interface Database extends Reader {
-  /** Yields each document on arrival and retains none, whereas `list` holds the whole result. */
-  stream<C extends CollectionName>(query: QuerySpec<C>): AsyncIterable<DocumentOf<C>>;
+  /** Yields each summary on arrival and retains none, whereas `list` holds the whole result. */
+  streamSummaries(query: QuerySpec<'monthlySummaries'>): AsyncIterable<SummaryLists>;
   createId(): string;
   runTransaction<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** Commits in batches of 450 writes. Each batch is atomic; the whole is not. */

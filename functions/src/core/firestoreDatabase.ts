@@ -5,6 +5,7 @@ import {
   FieldValue,
   type Firestore,
   type Query,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
   type WriteBatch,
 } from 'firebase-admin/firestore';
@@ -25,6 +26,7 @@ import {
   serializeFields,
   serializeValue,
 } from '@domain/data/serialization';
+import { deserializeSummaryLists, summaryListsSchema } from '@domain/data/summaryLists';
 
 import type { Database, Reader, Writer } from './database';
 
@@ -55,6 +57,7 @@ function buildQuery<C extends CollectionName>(firestore: Firestore, spec: QueryS
 
 /** Compiled on first use, so that a cold start pays only for the collections that it reads. */
 const compiledSchemas: Partial<Record<CollectionName, z.ZodType>> = {};
+let compiledSummaryListsSchema: typeof summaryListsSchema | undefined;
 
 function parseSnapshot<C extends CollectionName>(
   collection: C,
@@ -127,11 +130,13 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       getAll: (...references) => firestore.getAll(...references),
       get: (query) => query.get(),
     }),
-    async *stream(spec) {
+    async *streamSummaries(spec) {
+      compiledSummaryListsSchema ??= z.compile(summaryListsSchema);
       // The SDK types this stream of snapshots as a stream of bytes.
       const snapshots = buildQuery(firestore, spec).stream() as AsyncIterable<unknown>;
       for await (const snapshot of snapshots) {
-        yield parseSnapshot(spec.collection, snapshot as DocumentSnapshot);
+        const storedFields = (snapshot as QueryDocumentSnapshot).data();
+        yield compiledSummaryListsSchema.parse(deserializeSummaryLists(storedFields));
       }
     },
     createId: () => firestore.collection('programs').doc().id,

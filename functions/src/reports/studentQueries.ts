@@ -63,7 +63,7 @@ export async function loadSummarizedRecords(
   const recordsByStudentId = new Map<string, StudentRecords>();
   await Promise.all(
     buildStudentQueries(scope, 'monthlySummaries', where).map(async (query) => {
-      for await (const summary of database.stream(query))
+      for await (const summary of database.streamSummaries(query))
         collectSummary(recordsByStudentId, summary);
     }),
   );

@@ -47,7 +47,7 @@ describe('Home', () => {
   }
 
   test('reads no summary again when it regains focus with a recent result', async () => {
-    const stream = jest.spyOn(await leaveHomeAndSaveShift(), 'stream');
+    const stream = jest.spyOn(await leaveHomeAndSaveShift(), 'streamSummaries');
     await pressControl('tab', 'Home');
     expect(stream).not.toHaveBeenCalled();
   });
