@@ -10,7 +10,7 @@ const FILTER_LABELS: Record<QueueItem['type'], string> = {
   correction: 'Corrections',
   attempt: 'Skills',
   sbar: 'SBAR',
-  activity: 'Logs',
+  activity: 'Activities',
 };
 
 export function filterQueueItems<T extends ReviewTarget>(items: readonly T[], filter: string): T[] {
