@@ -53,3 +53,13 @@ test('website sign-in screens', async ({ openApp }) => {
   await getText(page, 'Use Wardmark on your phone').waitFor();
   await captureScreen(page, 'auth/student-on-website');
 });
+
+test('the crash screen', async ({ openApp }) => {
+  const { student } = await createCurrentProgram();
+  const page = await openApp({
+    user: student,
+    preparePage: (newPage) => newPage.route('**/SignedInApp-*.js', (route) => route.abort()),
+  });
+  await getButton(page, 'Restart').waitFor();
+  await captureScreen(page, 'auth/crash');
+});

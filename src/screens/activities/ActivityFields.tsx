@@ -5,7 +5,7 @@ import { removeDuplicates } from '@domain/data/lists';
 import type { ActivityValues } from '@domain/records/forms';
 import { getAgeGroupLabel } from '@domain/records/labels';
 import { TEXT_LIMITS } from '@domain/schemas/fields';
-import { addArticle, capitalizeFirst } from '@domain/text';
+import { capitalizeFirst } from '@domain/text';
 
 import type { Option } from '@/components/Chip';
 import { ChipField, SelectField } from '@/components/form/ChoiceFields';
@@ -37,9 +37,7 @@ export function ActivityFields({
   );
 
   function getSiteHint(): string | undefined {
-    if (siteOptions.length === 0) {
-      return `Sites appear once you have ${addArticle(program.terms.rotation)}. You can save a draft now.`;
-    }
+    if (siteOptions.length === 0) return 'No site is available yet. You can save a draft now.';
     return siteId === checkInSiteId ? 'Filled in from your check-in' : undefined;
   }
 
