@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Wardmark',
   slug: 'wardmark',
   scheme: 'wardmark',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
