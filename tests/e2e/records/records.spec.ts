@@ -37,6 +37,7 @@ test('a photo queued offline reaches the evaluator, and is refused to an unassig
   await getButton(studentPage, 'Log attempt').click();
   await submitAttemptWithPhoto(studentPage);
   await expect(getButton(studentPage, /Clinical, Pending$/)).toBeVisible();
+  await studentPage.waitForURL('**/skills/*');
   await studentPage.reload();
   await expect(getButton(studentPage, /Clinical, Pending$/)).toBeVisible();
   await updateSettings(studentPage, { isOffline: false });

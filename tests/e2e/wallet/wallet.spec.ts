@@ -27,6 +27,7 @@ test('a photo added offline survives a restart and reaches the evaluator at 1600
   await updateSettings(page, { isOffline: true });
   await getButton(page, 'Add to wallet').click();
   await getButton(page, 'BLS, No expiry, Pending').waitFor();
+  await page.waitForURL('**/wallet');
 
   await page.reload();
   await getButton(page, 'BLS, No expiry, Pending').click();
