@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   compactBody: { paddingLeft: SPACING.sm, paddingRight: 0 },
-  names: { gap: 2 },
+  names: { gap: 2, paddingRight: SPACING.sm },
 });
