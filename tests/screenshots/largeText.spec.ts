@@ -12,6 +12,7 @@ const VIEWPORT = { width: 375, height: 1500 };
 
 async function captureLargeText(page: Page, name: string) {
   await waitUntilLoaded(page);
+  await page.getByText('Not loaded yet').first().waitFor({ state: 'detached' });
   await page.screenshot({ path: `screenshots/large-text/${name}.png`, animations: 'disabled' });
 }
 

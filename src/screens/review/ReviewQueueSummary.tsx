@@ -21,7 +21,7 @@ function ItemsRow({ targets, isPartial }: TargetSample): ReactElement {
   const navigation = useAppNavigation();
   const [, ...typeOptions] = listFilterOptions(targets);
   const title = `${formatCount(targets.length, 'item')} to review`;
-  const typeCounts = typeOptions.map(({ label }) => label).join(' · ');
+  const typeCounts = typeOptions.map(({ label }) => label.replace(' ', '\u00A0')).join(' · ');
   const hasItems = targets.length > 0;
   return (
     <Row
