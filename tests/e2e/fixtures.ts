@@ -69,6 +69,12 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Ends closed pages' listeners, which would otherwise run again while the rest is deleted. */
+async function deleteUsers() {
+  const users = await database.list({ collection: 'users', where: [] });
+  await database.runBatch((writer) => users.forEach(({ id }) => writer.delete('users', id)));
+}
+
 interface Fixtures {
   emptyDatabase: void;
   openApp: (options?: OpenOptions) => Promise<Page>;
@@ -79,6 +85,7 @@ export const test = base.extend<Fixtures>({
   // lose access. So tests run one at a time, each in an empty database.
   emptyDatabase: [
     async ({ browserName: _browserName }, provide) => {
+      await deleteUsers();
       await clearEmulatorDatabase(EMULATOR_PROJECT_ID);
       await provide();
     },
