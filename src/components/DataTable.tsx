@@ -14,7 +14,7 @@ import { RowDivider } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 
 export interface Column<T> {
   title: string;
